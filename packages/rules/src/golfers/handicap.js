@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { typed } from '../fields.js';
+import { HANDICAP, NO_HANDICAP_COUNTS_AS } from './limits.js';
+
+const OUT_OF_RANGE = `A handicap runs from +${-HANDICAP.min} to ${HANDICAP.max}.`;
+const TOO_PRECISE = 'A handicap has one decimal at most, like 14.2.';
+
+export const countedHandicap = (value) => value ?? NO_HANDICAP_COUNTS_AS;
+
+/** Better than scratch is stored negative and read with a plus. */
+export const formatHandicap = (value) => (value < 0 ? `+${(-value).toFixed(1)}` : value.toFixed(1));
+
+export const describeHandicap = (value) => (
+  value === null ? 'No handicap yet' : `Handicap ${formatHandicap(value)}`
+);
+
+/** Reads "14,2" or "+2.4". Blank is no handicap, and a minus means better than scratch too. */
+export const readHandicap = (input) => {
+  const tidy = input.normalize('NFKC').trim().replace(/\s*([+.,−–-])\s*/g, '$1');
+  if (tidy === '') return { value: null };
+  const [, sign, whole, decimals = ''] = /^([+−–-]?)(\d*)(?:[.,](\d*))?$/.exec(tidy) ?? [];
+  if (!whole && !decimals) return { problem: 'Type a handicap like 14.2, or +2.4 for better than scratch.' };
+  if (!/^\d?0*$/.test(decimals)) return { problem: TOO_PRECISE };
+  const tenths = Number(whole) * 10 + Number(decimals[0] ?? 0);
+  return { value: (sign && tenths ? -tenths : tenths) / 10 };
+};
+
+export const handicap = z.number({ error: OUT_OF_RANGE })
+  .min(HANDICAP.min)
+  .max(HANDICAP.max)
+  .refine((value) => Math.abs(value * 10 - Math.round(value * 10)) < 1e-6, TOO_PRECISE);
+
+export const typedHandicap = typed(readHandicap).pipe(handicap.nullable());

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import {
+  choice, countryCode, flag, latitude, longitude, optional, photoUrl, publicText, text, wholeNumber,
+} from '../fields.js';
+import { DAY_PARTS, WEEKDAYS } from './availability.js';
+import { handicap } from './handicap.js';
+import { GENDERS, LEVELS } from './labels.js';
+import {
+  DISPLAY_NAME_LENGTH, MAX_AGE, MIN_AGE, RADIUS_KM, VIBE_COUNT,
+} from './limits.js';
+import { VIBES } from './vibes.js';
+
+const YEAR_HINT = 'Type your birth year in four digits, like 1988.';
+const VIBE_HINT = `Pick ${VIBE_COUNT.min} to ${VIBE_COUNT.max} vibes.`;
+const GRID_HINT = { error: 'Availability has seven days of four times each.' };
+
+const ageThisYear = (birthYear) => new Date().getFullYear() - birthYear;
+
+export const gender = choice(GENDERS, 'Choose a gender.');
+export const level = choice(LEVELS, 'Choose your experience level.');
+export const radiusKm = wholeNumber('The radius in km', RADIUS_KM);
+
+export const profileSchema = z.object({
+  displayName: publicText('Your name', DISPLAY_NAME_LENGTH),
+  photoUrl: optional(photoUrl),
+  gender,
+  birthYear: z.int({ error: YEAR_HINT })
+    .refine((year) => ageThisYear(year) <= MAX_AGE, YEAR_HINT)
+    .refine((year) => ageThisYear(year) >= MIN_AGE, `Teeward is for golfers aged ${MIN_AGE} and over.`),
+  acceptedTerms: z.literal(true, { error: `Confirm that you're ${MIN_AGE} or older and accept the terms.` }),
+  handicap: handicap.nullable(),
+  level,
+  vibeTags: z.array(choice(VIBES, VIBE_HINT), { error: VIBE_HINT })
+    .overwrite((tags) => [...new Set(tags)])
+    .min(VIBE_COUNT.min)
+    .max(VIBE_COUNT.max),
+  homeLat: latitude,
+  homeLng: longitude,
+  homeLabel: text('Your home area', { max: 120 }),
+  homeCountry: optional(countryCode),
+  radiusKm,
+  availability: z.array(z.array(flag, GRID_HINT).length(DAY_PARTS.length), GRID_HINT)
+    .length(WEEKDAYS.length),
+  ownGenderOnly: flag.optional(),
+});
+
+export const profileChangesSchema = profileSchema.partial();
+
+export const payoutAccountSchema = z.object({
+  payoutAccountId: text('The payout account', { min: 3, max: 100 }),
+});

@@ -1,0 +1,40 @@
+import express from 'express';
+import helmet from 'helmet';
+import adminConsole from './console/console.routes.js';
+import { NotFoundError } from './lib/errors.js';
+import { onboarded, signedIn } from './middleware/auth.middleware.js';
+import errorHandler from './middleware/errorHandler.js';
+import perMinute from './middleware/rateLimit.middleware.js';
+import requestLog from './middleware/requestLog.middleware.js';
+import healthRoutes from './routes/health.routes.js';
+import { golferRoutes, publicRoutes, signedInRoutes } from './routes/index.js';
+import photoFileRoutes from './routes/photoFiles.routes.js';
+
+/** @param ctx what every service takes: `{ config, db, clock, mailer, gateway, jobs, io, log }` */
+export default function createApp(ctx) {
+  const app = express();
+  app.request.ctx = ctx;
+  app.set('trust proxy', ctx.config.trustedProxies);
+  app.set('etag', false);
+
+  const upgradeInsecureRequests = ctx.config.publicUrl.startsWith('https:') ? [] : null;
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
+
+  // Ahead of the log: probes are noise, and a photo's address is its only lock.
+  app.use('/health', healthRoutes);
+  app.use('/photos', photoFileRoutes);
+  app.use(requestLog);
+
+  const json = express.json({ limit: '64kb' });
+  const golferLimit = perMinute(600);
+  const mount = (routers, ...guards) => Object.entries(routers)
+    .forEach(([path, router]) => app.use(path, ...guards, json, router));
+  mount(golferRoutes, signedIn, golferLimit, onboarded);
+  mount(signedInRoutes, signedIn, golferLimit);
+  mount(publicRoutes, perMinute(300));
+  app.use('/admin', adminConsole);
+
+  app.use((_req, _res, next) => next(new NotFoundError()));
+  app.use(errorHandler);
+  return app;
+}

@@ -1,0 +1,60 @@
+import { EventEmitter } from 'node:events';
+import PgBoss from 'pg-boss';
+import { afterCommit } from '../lib/transaction.js';
+
+const BATCH_SIZE = 20;
+
+// Mail and refunds are never given up. A job whose node died is taken up again once it expires.
+const UNTIL_DONE = {
+  retryLimit: 100_000,
+  retryDelay: 1,
+  retryBackoff: true,
+  expireInSeconds: 60,
+  retentionMinutes: 10 * 365 * 24 * 60,
+};
+
+const executorOf = (connection) => ({
+  executeSql: (text, values) => connection.query(text, values),
+});
+
+export default async function startQueue(pool, names, log) {
+  const boss = new PgBoss({
+    db: executorOf(pool), schedule: false, maintenanceIntervalSeconds: 30,
+  });
+  boss.on('error', (err) => log.warn({ err }, 'job queue maintenance failed'));
+  await boss.start();
+  for (const name of names) await boss.createQueue(name, UNTIL_DONE);
+  const arrivals = new EventEmitter();
+
+  return {
+    arrivals,
+
+    /** Adds one job per item, in the transaction that `ctx` has open, if any. */
+    async enqueue(ctx, name, items) {
+      if (!names.includes(name)) throw new Error(`There is no "${name}" queue.`);
+      if (items.length === 0) return;
+      const jobs = items.map((data) => ({ name, data }));
+      await boss.insert(jobs, { db: executorOf(ctx.db.connection) });
+      afterCommit(ctx, () => arrivals.emit(name));
+    },
+
+    /**
+     * Works one batch of due jobs and says how many there were. pg-boss's own `work` fails a
+     * batch as a whole, and leaves a rejection unhandled when the database drops mid-job.
+     */
+    async workBatch(name, handle) {
+      const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE });
+      await Promise.all(jobs.map((job) => handle(job.data).then(
+        // Deleted rather than archived: a mail can hold a sign-in code.
+        () => boss.deleteJob(name, job.id),
+        (err) => {
+          log.warn({ err, queue: name }, 'job failed and will be tried again');
+          return boss.fail(name, job.id, { message: err.message });
+        },
+      )));
+      return jobs.length;
+    },
+
+    stop: () => boss.stop({ graceful: false }),
+  };
+}

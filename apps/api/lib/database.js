@@ -1,0 +1,61 @@
+import pg from 'pg';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+const remembered = (compute) => {
+  const known = new Map();
+  return (key) => known.get(key) ?? known.set(key, compute(key, known.size)).get(key);
+};
+
+const camelCase = remembered((column) => (
+  column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase())
+));
+// Each distinct text is prepared once per connection, so lists go in as arrays: `= ANY(${ids})`.
+const statementName = remembered((_text, index) => `s${index}`);
+
+// SQLSTATE classes for a lost connection, exhausted resources and a server that is shutting down.
+const OUTAGE = /^(08|53|57P)/;
+
+export const flagOutage = (error) => {
+  const databaseUnreachable = !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
+  throw Object.assign(error, { databaseUnreachable });
+};
+
+export const createPool = (connectionString, max, log) => {
+  const pool = new pg.Pool({
+    connectionString, max, types, connectionTimeoutMillis: 10_000, options: '-c jit=off',
+  });
+  // Without both listeners, a dropped connection would end the process.
+  const report = (err) => log.warn({ err }, 'database connection lost');
+  pool.on('error', report);
+  pool.on('connect', (client) => client.on('error', report));
+  return pool;
+};
+
+/** Runs `sql` templates on a pool or a client, and gives rows with camelCase keys. */
+export const createDb = (connection) => {
+  const query = ({ text, values }) => connection.query({
+    name: statementName(text), text, values, rowMode: 'array',
+  }).catch(flagOutage);
+
+  const rows = async (statement) => {
+    const result = await query(statement);
+    const keys = result.fields.map((field) => camelCase(field.name));
+    return result.rows.map((values) => {
+      const row = {};
+      for (let index = 0; index < keys.length; index += 1) row[keys[index]] = values[index];
+      return row;
+    });
+  };
+
+  return {
+    connection,
+    rows,
+    row: async (statement) => (await rows(statement))[0] ?? null,
+    /** Gives the number of rows changed. */
+    run: async (statement) => (await query(statement)).rowCount,
+  };
+};

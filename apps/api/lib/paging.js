@@ -1,0 +1,44 @@
+import sql, { join, raw } from 'sql-template-tag';
+import { z } from 'zod';
+import { invalidField } from './errors.js';
+
+const CURSOR_PARTS = {
+  timestamptz: z.iso.datetime().regex(/^[1-9]/), uuid: z.guid(), bigint: z.int(),
+};
+
+/**
+ * Keyset paging over columns that together are unique.
+ * @param {'ASC' | 'DESC'} direction
+ * @param {Array<[string, string, 'timestamptz' | 'uuid' | 'bigint']>} columns
+ *   for each, its SQL expression, its key in the fetched row, and its type
+ */
+export default function keyset(direction, columns) {
+  const tuple = raw(`(${columns.map(([expression]) => expression).join(', ')})`);
+  const beyond = raw(direction === 'ASC' ? '>' : '<');
+  const order = raw(columns.map(([expression]) => `${expression} ${direction}`).join(', '));
+  const cursorShape = z.tuple(columns.map(([, , type]) => CURSOR_PARTS[type]));
+
+  const encode = (row) => Buffer.from(JSON.stringify(columns.map(([, key]) => row[key]))).toString('base64url');
+  const decode = (cursor) => {
+    try {
+      return cursorShape.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+    } catch {
+      throw invalidField('cursor', "That cursor isn't valid.");
+    }
+  };
+
+  return {
+    /** A WHERE condition for the rows past the cursor. */
+    after: ({ cursor }) => {
+      if (!cursor) return sql`TRUE`;
+      const values = decode(cursor).map((value, index) => sql`${value}::${raw(columns[index][2])}`);
+      return sql`${tuple} ${beyond} (${join(values)})`;
+    },
+    orderAndLimit: ({ limit }) => sql`ORDER BY ${order} LIMIT ${limit + 1}`,
+    page: (fetched, { limit }) => {
+      const rows = fetched.slice(0, limit);
+      const hasMore = fetched.length > limit;
+      return { rows, pagination: { nextCursor: hasMore ? encode(rows.at(-1)) : null, hasMore } };
+    },
+  };
+}

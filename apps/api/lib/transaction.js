@@ -1,0 +1,47 @@
+import { createDb, flagOutage } from './database.js';
+
+const DEADLOCK = '40P01';
+const MAX_TRIES = 3;
+
+const runOnce = async (ctx, work) => {
+  const client = await ctx.db.connection.connect().catch(flagOutage);
+  const tx = { ...ctx, db: createDb(client), onCommit: [] };
+  let result;
+  let broken;
+  try {
+    await client.query('BEGIN').catch(flagOutage);
+    result = await work(tx);
+    await client.query('COMMIT').catch(flagOutage);
+  } catch (error) {
+    await client.query('ROLLBACK').catch((failure) => { broken = failure; });
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+  tx.onCommit.forEach((effect) => effect());
+  return result;
+};
+
+export const isInTransaction = (ctx) => Boolean(ctx.onCommit);
+
+/**
+ * Calls `work` with a copy of `ctx` bound to one transaction, or joins the one already open.
+ * Rows are locked in one order: golfer, then event, session or listing, then order or booking,
+ * then payment. Work that spans many subjects can still deadlock, and is then run again.
+ */
+export const inTransaction = async (ctx, work, triesLeft = MAX_TRIES) => {
+  if (isInTransaction(ctx)) return work(ctx);
+  try {
+    return await runOnce(ctx, work);
+  } catch (error) {
+    if (error.code !== DEADLOCK || triesLeft === 1) throw error;
+    ctx.log.warn({ err: error }, 'deadlock, trying again');
+    return inTransaction(ctx, work, triesLeft - 1);
+  }
+};
+
+/** Holds `effect` back until the open transaction commits. With none open, runs it now. */
+export const afterCommit = (ctx, effect) => {
+  if (isInTransaction(ctx)) ctx.onCommit.push(effect);
+  else effect();
+};

@@ -1,0 +1,12 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+
+/** A socket server whose broadcasts reach every node through PostgreSQL. */
+export default function createIo(pool, log) {
+  return new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 100_000,
+    adapter: createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket fan-out failed') }),
+  });
+}

@@ -1,0 +1,30 @@
+import { startWorkers } from './jobs/workers.js';
+import { systemClock } from './lib/clock.js';
+import readConfig from './lib/config.js';
+import createLogger from './lib/logger.js';
+import createSmtpMailer from './lib/mailer.js';
+import loadPaymentGateway from './lib/paymentGateway.js';
+import startApi from './runtime.js';
+
+try {
+  const config = readConfig(process.env);
+  const log = createLogger(config.logLevel);
+  const gateway = config.gatewayModule ? await loadPaymentGateway(config.gatewayModule) : null;
+  const api = await startApi({
+    config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config),
+  });
+  const stopWorkers = startWorkers(api.ctx);
+  log.info({ port: api.port, payments: Boolean(gateway) }, 'Teeward is listening');
+
+  const drain = async (signal) => {
+    log.info({ signal }, 'draining');
+    await stopWorkers();
+    await api.stop();
+    process.exit(0);
+  };
+  process.once('SIGTERM', drain);
+  process.once('SIGINT', drain);
+} catch (error) {
+  process.stderr.write(`Teeward could not start.\n${error.message || error.code}\n`);
+  process.exit(1);
+}

@@ -1,0 +1,37 @@
+import sql from 'sql-template-tag';
+
+// A subject is `{ type: 'event' | 'session' | 'listing', id }`. Lock its row before changing its
+// holds. A lapsed hold stops counting at once, whether or not its row is still there.
+
+const of = (subject) => sql`subject_id = ${subject.id} AND subject_type = ${subject.type}`;
+
+/** SQL for how many are held now. `subject.id` may be a `raw` column. */
+export const heldCount = (subject, now, { exceptUserId = null } = {}) => sql`(
+  SELECT coalesce(sum(qty), 0) FROM holds
+  WHERE ${of(subject)} AND expires_at > ${now} AND holds.user_id IS DISTINCT FROM ${exceptUserId})`;
+
+export const findLiveHold = (ctx, subject, userId) => ctx.db.row(sql`
+  SELECT qty, reason, expires_at FROM holds
+  WHERE ${of(subject)} AND user_id = ${userId} AND expires_at > ${ctx.clock.now()}`);
+
+/** Replaces the golfer's hold on the subject, if they have one. */
+export const placeHold = (tx, subject, {
+  userId, expiresAt, qty = 1, reason = 'payment',
+}) => tx.db.run(sql`
+  INSERT INTO holds (subject_type, subject_id, user_id, qty, reason, expires_at)
+  VALUES (${subject.type}, ${subject.id}, ${userId}, ${qty}, ${reason}, ${expiresAt})
+  ON CONFLICT (subject_id, subject_type, user_id) DO UPDATE
+  SET qty = excluded.qty, reason = excluded.reason, expires_at = excluded.expires_at`);
+
+/** Releases one golfer's hold, or everyone's. Gives the holds released. */
+export const releaseHolds = (tx, subject, userId = null) => tx.db.rows(sql`
+  DELETE FROM holds WHERE ${of(subject)} AND user_id = coalesce(${userId}, user_id)
+  RETURNING user_id, reason, expires_at`);
+
+export const subjectsWithLapsedHolds = (ctx, type) => ctx.db.rows(sql`
+  SELECT DISTINCT subject_type AS type, subject_id AS id FROM holds
+  WHERE subject_type = ${type} AND expires_at <= ${ctx.clock.now()}`);
+
+export const releaseLapsedHolds = (tx, subject) => tx.db.rows(sql`
+  DELETE FROM holds WHERE ${of(subject)} AND expires_at <= ${tx.clock.now()}
+  RETURNING user_id, reason, expires_at`);

@@ -1,0 +1,52 @@
+import sql from 'sql-template-tag';
+import { formatMoney } from '@teeward/rules/money/format';
+import { insertValues } from '../../lib/columns.js';
+import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { requireGateway } from './gateway.js';
+
+export const getOwnPayment = async (ctx, payerId, paymentId) => {
+  const payment = await ctx.db.row(sql`SELECT * FROM payments WHERE id = ${paymentId} AND payer_id = ${payerId}`);
+  if (!payment) throw new NotFoundError('payment');
+  return payment;
+};
+
+export const lockPayment = (tx, paymentId) => (
+  tx.db.row(sql`SELECT * FROM payments WHERE id = ${paymentId} FOR NO KEY UPDATE`)
+);
+
+export const requireExpectedTotal = (expectedTotalMinor, totalMinor, currency) => {
+  if ((expectedTotalMinor ?? totalMinor) !== totalMinor) {
+    const message = `The price has changed. The total is now ${formatMoney(totalMinor, currency)}.`;
+    throw new ConflictError('price_changed', message, { totalMinor });
+  }
+};
+
+/**
+ * Gives up a subject's unsettled payments, or one payer's. An attempt under way is still asked
+ * about, and refunded if it succeeds.
+ */
+export const closePayments = (tx, { purpose, subjectId, payerId = null }) => tx.db.run(sql`
+  UPDATE payments SET closed_at = ${tx.clock.now()}
+  WHERE subject_id = ${subjectId} AND purpose = ${purpose} AND payer_id = coalesce(${payerId}, payer_id)
+    AND succeeded_at IS NULL AND closed_at IS NULL`);
+
+/** Gives the payer's one unsettled payment for a subject, whose row the caller has locked. */
+export const openPayment = async (tx, {
+  purpose, subjectId, payerId, payeeId, description, amountMinor, feeMinor = 0, currency,
+}) => {
+  requireGateway(tx);
+  const owner = { purpose, subjectId, payerId };
+  // One that was given up with its attempt under way is taken up again: a second could charge too.
+  const unsettled = await tx.db.row(sql`
+    UPDATE payments SET closed_at = NULL
+    WHERE subject_id = ${subjectId} AND purpose = ${purpose} AND payer_id = ${payerId}
+      AND succeeded_at IS NULL AND (closed_at IS NULL OR pending_since IS NOT NULL)
+    RETURNING *`);
+  if (unsettled?.pendingSince || unsettled?.amountMinor === amountMinor) return unsettled;
+  if (unsettled) await closePayments(tx, owner);
+
+  const payment = {
+    ...owner, payeeId, description, amountMinor, feeMinor, currency, createdAt: tx.clock.now(),
+  };
+  return tx.db.row(sql`INSERT INTO payments ${insertValues(payment)} RETURNING *`);
+};

@@ -1,0 +1,26 @@
+import sql, { raw } from 'sql-template-tag';
+import { NotFoundError } from '../../lib/errors.js';
+import { publicGolfer } from './golfers.js';
+
+/**
+ * The one rule for who may see whom: the `users` row named `alias` is active, and neither golfer
+ * has blocked the other. `viewerId` is an id, or a `raw` column.
+ */
+export const visibleTo = (viewerId, alias) => sql`(${raw(alias)}.status = 'active' AND NOT EXISTS (
+  SELECT FROM blocks
+  WHERE (blocker_id = ${viewerId} AND blocked_id = ${raw(alias)}.id)
+     OR (blocker_id = ${raw(alias)}.id AND blocked_id = ${viewerId})))`;
+
+/** Both accounts are active, and neither has blocked the other. */
+export const canSeeEachOther = async (ctx, oneId, otherId) => Boolean(await ctx.db.row(sql`
+  SELECT 1 FROM users one, users other
+  WHERE one.id = ${oneId} AND one.status = 'active'
+    AND other.id = ${otherId} AND ${visibleTo(oneId, 'other')}`));
+
+export const getVisibleGolfer = async (ctx, viewerId, userId) => {
+  const row = await ctx.db.row(sql`
+    SELECT ${publicGolfer('u')} AS golfer FROM users u
+    WHERE u.id = ${userId} AND ${visibleTo(viewerId, 'u')}`);
+  if (!row) throw new NotFoundError('golfer');
+  return row.golfer;
+};

@@ -1,0 +1,7 @@
+import { DAY } from '../time.js';
+
+export const SCORE_WEIGHTS = { handicap: 40, vibes: 35, availability: 25 };
+/** Handicaps this far apart, or further, earn nothing. */
+export const HANDICAP_SPAN = 20;
+export const MAX_CANDIDATES = 50;
+export const PASS_LASTS = 30 * DAY;

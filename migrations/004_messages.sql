@@ -20,6 +20,7 @@ CREATE TABLE conversation_members (
   PRIMARY KEY (conversation_id, user_id)
 );
 CREATE INDEX conversation_members_list_idx ON conversation_members (user_id, active_at, conversation_id);
+CREATE INDEX conversation_members_unread_idx ON conversation_members (user_id) WHERE unread_since IS NOT NULL;
 CREATE INDEX conversation_members_unmailed_idx ON conversation_members (unread_since)
   WHERE unread_since IS NOT NULL AND NOT unread_mailed;
 COMMENT ON COLUMN conversation_members.unread_since IS 'When the oldest unread message came. Null when all are read.';

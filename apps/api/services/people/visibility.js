@@ -11,6 +11,11 @@ export const visibleTo = (viewerId, alias) => sql`(${raw(alias)}.status = 'activ
   WHERE (blocker_id = ${viewerId} AND blocked_id = ${raw(alias)}.id)
      OR (blocker_id = ${raw(alias)}.id AND blocked_id = ${viewerId})))`;
 
+/** The same blocks as a list of ids, for ruling out many golfers with one `NOT IN`. */
+export const blockedEitherWay = (viewerId) => sql`
+  SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
+
 /** Both accounts are active, and neither has blocked the other. */
 export const canSeeEachOther = async (ctx, oneId, otherId) => Boolean(await ctx.db.row(sql`
   SELECT 1 FROM users one, users other

@@ -53,3 +53,8 @@ export const connectGolfers = async ({ ctx }, one, other) => {
       (${id}, ${other.id}, ${one.id}, ${conversationId}, ${ctx.clock.now()})`);
   return conversationId;
 };
+
+/** The bare block, without what blocking does to seats and holds. */
+export const blockGolfer = ({ ctx }, blocker, blocked) => ctx.db.run(sql`
+  INSERT INTO blocks (blocker_id, blocked_id, created_at)
+  VALUES (${blocker.id}, ${blocked.id}, ${ctx.clock.now()})`);

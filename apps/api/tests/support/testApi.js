@@ -14,7 +14,9 @@ import createLogger from '../../lib/logger.js';
 import startApi from '../../runtime.js';
 import sendOwedRefunds from '../../services/payments/payments.sendOwedRefunds.service.js';
 import { httpClient } from './client.js';
-import { connectGolfers, createGolfer, createSignedInAccount } from './golfers.js';
+import {
+  blockGolfer, connectGolfers, createGolfer, createSignedInAccount,
+} from './golfers.js';
 
 /** Stands still until moved, so that a test can sit a millisecond either side of a deadline. */
 const createStillClock = () => {
@@ -45,6 +47,7 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
       Promise.all(Array.from({ length }, () => createGolfer(api, overrides)))
     ),
     connect: (one, other) => connectGolfers(api, one, other),
+    block: (blocker, blocked) => blockGolfer(api, blocker, blocked),
     /** Moves the clock, sweeps, and tries every owed refund and queued mail once. */
     advance: async (ms = 0) => {
       clock.advance(ms);

@@ -1,0 +1,121 @@
+import { randomBytes } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import { isIPv6 } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import cors from 'cors';
+import express from 'express';
+import createApp from '../../apps/api/app.js';
+import { startWorkers } from '../../apps/api/jobs/workers.js';
+import readConfig from '../../apps/api/lib/config.js';
+import { createDb, createPool } from '../../apps/api/lib/database.js';
+import createLogger from '../../apps/api/lib/logger.js';
+import createSmtpMailer from '../../apps/api/lib/mailer.js';
+import startApi from '../../apps/api/runtime.js';
+import { createDatabase, devDatabaseUrl } from '../databases.js';
+import seedOnce from '../seed/seedOnce.js';
+import createGateway from '../stand-ins/gateway.js';
+import devRoutes from './dev.routes.js';
+import startInbox from './inbox.js';
+import { LOOPBACK_ORIGIN } from './loopback.js';
+import startMovableClock from './movableClock.js';
+import openStore from './store.js';
+
+// The clock listens on one of these, and the seed holds its lock on another.
+const STAND_IN_POOL_SIZE = 4;
+const PASSWORD_COST = 4;
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+const allowPreview = cors({
+  origin: LOOPBACK_ORIGIN, exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SECONDS,
+});
+
+const photoDirOf = (databaseUrl) => (
+  fileURLToPath(new URL(`../../.data/photos${new URL(databaseUrl).pathname}`, import.meta.url))
+);
+
+const urlOf = (host, port) => {
+  if (['0.0.0.0', '::'].includes(host)) return `http://127.0.0.1:${port}`;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+};
+
+/** Requests wait for `ready`, so that nobody, /health included, meets a half-made seed. */
+const handlerWith = (standIns, ready) => (ctx) => {
+  const app = createApp(ctx);
+  const devApp = express().use('/dev', devRoutes(ctx, standIns));
+  devApp.request.ctx = ctx;
+  return (req, res) => allowPreview(req, res, async () => {
+    await ready;
+    if (req.url.startsWith('/dev/')) devApp(req, res, () => app(req, res));
+    else app(req, res);
+  });
+};
+
+/**
+ * The real API with a local inbox, the stand-in gateway, a movable clock and the /dev routes.
+ * `settings` are further server settings, such as CURRENCY. `onProgress` hears each slow step.
+ */
+export default async function startDevApi({
+  databaseUrl = devDatabaseUrl(), port, host = '127.0.0.1', seed = true, rateLimitFactor,
+  logLevel = 'warn', settings = {}, onProgress = () => {},
+} = {}) {
+  const started = [];
+  const stop = async () => {
+    while (started.length > 0) await started.pop()();
+  };
+  const configWith = (secret, smtpUrl) => readConfig({
+    MAIL_FROM: 'Teeward <hello@teeward.example>',
+    ...settings,
+    PUBLIC_URL: settings.PUBLIC_URL || urlOf(host, port),
+    DATABASE_URL: databaseUrl,
+    PHOTO_DIR: photoDirOf(databaseUrl),
+    JWT_SECRET: secret,
+    SMTP_URL: smtpUrl,
+    HOST: host,
+    PORT: port?.toString(),
+    RATE_LIMIT_FACTOR: rateLimitFactor?.toString(),
+    LOG_LEVEL: logLevel,
+  });
+
+  try {
+    const freshSecret = randomBytes(32).toString('hex');
+    // Read ahead of its stand-ins too, so that a wrong setting is refused before anything is made.
+    const log = createLogger(configWith(freshSecret, 'smtp://127.0.0.1').logLevel);
+
+    onProgress('Preparing the database');
+    await createDatabase(databaseUrl);
+    const db = createDb(createPool(databaseUrl, STAND_IN_POOL_SIZE, log));
+    started.push(() => db.connection.end());
+    const store = await openStore({ db, log });
+    const clock = await startMovableClock({ db, store, log });
+    started.push(clock.stop);
+    const inbox = await startInbox({ db, clock, log });
+    started.push(inbox.stop);
+
+    const secret = await store.update('secret', (stored = freshSecret) => stored);
+    const config = { ...configWith(secret, inbox.smtpUrl), passwordCost: PASSWORD_COST };
+    const seeding = new EventEmitter();
+    const api = await startApi({
+      config,
+      clock,
+      log,
+      mailer: createSmtpMailer(config),
+      gateway: createGateway(store),
+      createHandler: handlerWith({ inbox, store }, once(seeding, 'over')),
+    });
+    started.push(api.stop);
+    // With port 0, the address is known only now.
+    const url = urlOf(host, api.port);
+    if (!settings.PUBLIC_URL) config.publicUrl = url;
+
+    const seeded = await seedOnce(api.ctx, {
+      db, store, wanted: seed, onProgress,
+    }).finally(() => seeding.emit('over'));
+    started.push(startWorkers(api.ctx));
+    return {
+      url, ctx: api.ctx, seeded, stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

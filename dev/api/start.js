@@ -1,0 +1,12 @@
+import runUntilStopped from '../runUntilStopped.js';
+import { describeLogins } from '../summary.js';
+import startDevApi from './devApi.js';
+import optionsFromCommandLine from './options.js';
+
+await runUntilStopped(async (onStop) => {
+  const options = optionsFromCommandLine();
+  const api = await startDevApi(options);
+  onStop(api.stop);
+  console.log(`The Teeward dev API is listening on ${api.url}`);
+  if (options.seed) console.log(`\n${describeLogins(api.seeded)}`);
+});

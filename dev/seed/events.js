@@ -1,0 +1,4 @@
+/** @param {import('./world.js').World} _world */
+export default async function seedEvents(_world) {
+  // Nothing of this area is seeded.
+}

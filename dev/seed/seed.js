@@ -1,0 +1,27 @@
+import { USUAL_BEHAVIOUR } from '../stand-ins/gateway.js';
+import seedAcademy from './academy.js';
+import seedAdmin from './admin.js';
+import seedEvents from './events.js';
+import seedShop from './shop.js';
+import seedSocial from './social.js';
+import createWorld from './world.js';
+
+const AREAS = {
+  'connections and chats': seedSocial,
+  events: seedEvents,
+  'the shop': seedShop,
+  'the academy': seedAcademy,
+  'the admin console': seedAdmin,
+};
+
+export default async function seed(ctx, onProgress) {
+  await ctx.gateway.behave(USUAL_BEHAVIOUR);
+  onProgress('Seeding golfers');
+  const world = await createWorld(ctx);
+  for (const [name, seedArea] of Object.entries(AREAS)) {
+    onProgress(`Seeding ${name}`);
+    await seedArea(world);
+  }
+  // Deadlines that the history has left behind are met here, where they send no mail.
+  await world.sweep();
+}

@@ -1,5 +1,8 @@
 import express from 'express';
+import * as candidates from '../controllers/candidates.controller.js';
 
 const router = express.Router();
+
+router.get('/', candidates.list);
 
 export default router;

@@ -1,10 +1,12 @@
 /* eslint-disable no-bitwise -- vibes and availability are stored as bit masks */
+import { availabilityGrid } from '../golfers/availability.js';
 import { countedHandicap } from '../golfers/handicap.js';
 import { HANDICAP_SPAN, SCORE_WEIGHTS } from './limits.js';
 
 export const countBits = (mask) => (mask === 0 ? 0 : 1 + countBits(mask & (mask - 1)));
 
-export const sharedMask = (one, other) => one & other;
+/** The `boolean[7][4]` grid of the times when both golfers are free. */
+export const sharedSlots = (a, b) => availabilityGrid(a.availabilityMask & b.availabilityMask);
 
 const share = (part, whole) => (whole === 0 ? 0 : part / whole);
 

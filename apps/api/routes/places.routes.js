@@ -1,5 +1,8 @@
 import express from 'express';
+import * as places from '../controllers/places.controller.js';
 
 const router = express.Router();
+
+router.get('/', places.list);
 
 export default router;

@@ -1,0 +1,17 @@
+import { isWithinLimits } from './handicapLimits.js';
+
+/** How the other players suit a golfer. Each player has `isConnection`. */
+export default function groupFit(event, players, golfer) {
+  const others = players.filter(({ id }) => id !== golfer.id);
+  const handicaps = others.map(({ handicap }) => handicap).filter((value) => value !== null);
+  return {
+    myHandicap: golfer.handicap,
+    withinLimits: isWithinLimits(event, golfer.handicap),
+    handicapSpread: handicaps.length > 0
+      ? { min: Math.min(...handicaps), max: Math.max(...handicaps) }
+      : null,
+    sharedVibes: golfer.vibeTags
+      .filter((tag) => others.some(({ vibeTags }) => vibeTags.includes(tag))),
+    connectionsGoing: others.filter(({ isConnection }) => isConnection).length,
+  };
+}

@@ -1,4 +1,11 @@
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+import { DAY } from './time.js';
+
+export const MAX_PHOTO_MEGABYTES = 10;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+// A little over what a "50 megapixel" phone camera really takes.
+export const MAX_PHOTO_MEGAPIXELS = 52;
+export const PHOTO_UPLOADS_PER_MINUTE = 30;
+export const UNUSED_PHOTO_LIFETIME = 30 * DAY;
 export const PHOTO_EDGE_PX = 1600;
 export const THUMBNAIL_EDGE_PX = 480;
 

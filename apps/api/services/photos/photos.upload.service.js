@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
+import { urlsOf, writePhotoFile } from './photoFiles.js';
+import renderPhoto from './renderPhoto.js';
+
+/** Stores a JPEG, PNG or WebP, and gives `{ url, thumbnailUrl }`. */
+export default async function uploadPhoto(ctx, ownerId, bytes) {
+  const { full, thumbnail } = await renderPhoto(bytes);
+  const id = randomUUID();
+  const now = ctx.clock.now();
+  // The row comes first: it is how the sweep finds the files of an upload that was cut short.
+  await ctx.db.run(sql`
+    INSERT INTO photos (id, owner_id, created_at, idle_since) VALUES (${id}, ${ownerId}, ${now}, ${now})`);
+
+  const photo = urlsOf(id);
+  await Promise.all([
+    writePhotoFile(ctx, photo.url, full), writePhotoFile(ctx, photo.thumbnailUrl, thumbnail),
+  ]);
+  return photo;
+}

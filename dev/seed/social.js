@@ -1,4 +1,114 @@
-/** @param {import('./world.js').World} _world */
-export default async function seedSocial(_world) {
-  // Nothing of this area is seeded.
+import { randomUUID } from 'node:crypto';
+import { messageSchema } from '@teeward/rules/chat/schemas';
+import { DAY, HOUR, MINUTE } from '@teeward/rules/time';
+import { parse } from '../../apps/api/lib/parse.js';
+import markRead from '../../apps/api/services/chat/conversations.markRead.service.js';
+import openConversationWith from '../../apps/api/services/chat/conversations.open.service.js';
+import sendMessage from '../../apps/api/services/chat/messages.send.service.js';
+import createSwipe from '../../apps/api/services/match/swipes.create.service.js';
+
+const CONNECTIONS = {
+  morgan: 'alex tess dana imani diego nora hana',
+  alex: 'jordan tess ray curtis hana brett renee vik',
+  priya: 'nora sofia',
+  jordan: 'tess vik',
+  cole: 'june carla luis',
+  grant: 'simone xavier',
+  isla: 'euan niamh',
+};
+
+// These have already chosen Connect in their own stack, so a Connect on any of them is a match.
+const ADMIRERS = {
+  morgan: 'jordan sam vik bea wren',
+  alex: 'dana wren elena',
+  priya: 'maya lucia theo',
+};
+
+const REQUESTS = [['omar', 'morgan']];
+
+const BETWEEN_MESSAGES = 3 * MINUTE;
+
+// A chat is read to its end unless it is marked `unread`.
+const CHATS = [
+  {
+    ago: 9 * DAY,
+    lines: [
+      ['hana', 'Good round today. That up-and-down on 16 was ridiculous.'],
+      ['morgan', "I'll be talking about it until Christmas."],
+    ],
+  },
+  {
+    ago: 4 * DAY,
+    lines: [
+      ['morgan', 'Did I leave a 56° wedge in your cart?'],
+      ['diego', "It's in my trunk. I'll bring it next time, or hold it hostage for a breakfast burrito."],
+      ['morgan', 'Deal.'],
+    ],
+  },
+  {
+    ago: 2 * DAY,
+    lines: [
+      ['priya', "Fair warning, I've only ever been to the range. Is that OK?"],
+      ['nora', 'More than OK. We pick up after eight shots and nobody keeps score.'],
+      ['priya', 'That sounds like my kind of golf. What should I bring?'],
+      ['nora', 'Water, a hat and balls you are not attached to.'],
+    ],
+  },
+  {
+    ago: 26 * HOUR,
+    lines: [
+      ['alex', 'Are you around this weekend? Thinking of an early walk at Saguaro Links.'],
+      ['morgan', 'I could be. How early is early?'],
+      ['alex', "Before eight, so we're in ahead of the heat. White tees, no money on it."],
+      ['morgan', "Perfect. I'll check with home tonight."],
+      ['alex', 'Coffee is on me if you make it.'],
+    ],
+  },
+  {
+    ago: 5 * HOUR,
+    unread: true,
+    lines: [
+      ['alex', 'How did the new putter behave?'],
+      ['jordan', "Thirty-one putts. It's allowed to stay."],
+    ],
+  },
+  {
+    ago: 50 * MINUTE,
+    unread: true,
+    lines: [
+      ['morgan', 'Range after work on Wednesday?'],
+      ['tess', 'Yes please. My driver and I are not on speaking terms.'],
+      ['tess', "Six o'clock? I'll get the buckets."],
+    ],
+  },
+];
+
+const pairsOf = (table) => Object.entries(table)
+  .flatMap(([key, others]) => others.split(' ').map((other) => [key, other]));
+
+const seedChat = async (world, { ago, unread, lines }) => {
+  const pair = [...new Set(lines.map(([key]) => world.golfers[key]))];
+  const chat = await openConversationWith(world.ago(ago), pair[0], { userId: pair[1].id });
+  for (const [index, [key, text]] of lines.entries()) {
+    const input = parse(messageSchema, { id: randomUUID(), conversationId: chat.id, text });
+    await sendMessage(world.ago(ago - index * BETWEEN_MESSAGES), world.golfers[key], input);
+  }
+  if (unread) return;
+  for (const reader of pair) await markRead(world.ctx, reader, chat.id, { seq: lines.length });
+};
+
+/** @param {import('./world.js').World} world */
+export default async function seedSocial(world) {
+  const connect = (ago, from, to, fromProfile) => createSwipe(world.ago(ago), world.golfers[from], {
+    toUserId: world.golfers[to].id, action: 'connect', fromProfile,
+  });
+
+  for (const [one, other] of pairsOf(CONNECTIONS)) {
+    const ago = world.chance.integer({ min: 60, max: 110 }) * DAY;
+    await connect(ago + DAY, other, one);
+    await connect(ago, one, other);
+  }
+  for (const [chosen, admirer] of pairsOf(ADMIRERS)) await connect(2 * DAY, admirer, chosen);
+  for (const [from, to] of REQUESTS) await connect(7 * HOUR, from, to, true);
+  for (const chat of CHATS) await seedChat(world, chat);
 }

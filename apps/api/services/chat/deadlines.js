@@ -1,1 +1,3 @@
-export default [];
+import mailUnreadChats from './conversations.mailUnread.service.js';
+
+export default [mailUnreadChats];

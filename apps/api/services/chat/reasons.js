@@ -1,0 +1,37 @@
+import sql from 'sql-template-tag';
+import { fillCards } from './cards.js';
+
+// Enough to find one that the viewer may see, without reading a busy host's whole calendar.
+const EVENTS_TRIED = 10;
+
+const cameToEventOf = (hostId, userId) => sql`EXISTS (
+  SELECT FROM event_attendees a JOIN events e ON e.id = a.event_id
+  WHERE a.user_id = ${userId} AND e.host_id = ${hostId})`;
+
+const haveDealings = async (ctx, viewerId, otherId) => {
+  const [userA, userB] = [viewerId, otherId].sort();
+  return Boolean(await ctx.db.row(sql`
+    SELECT 1 WHERE EXISTS (SELECT FROM conversations WHERE user_a = ${userA} AND user_b = ${userB})
+      OR EXISTS (SELECT FROM listings WHERE seller_id = ${otherId} AND status IN ('active', 'sold_out'))
+      OR EXISTS (SELECT FROM orders WHERE buyer_id = ${viewerId} AND seller_id = ${otherId})
+      OR EXISTS (SELECT FROM orders WHERE buyer_id = ${otherId} AND seller_id = ${viewerId} AND paid_at IS NOT NULL)
+      OR ${cameToEventOf(viewerId, otherId)} OR ${cameToEventOf(otherId, viewerId)}`));
+};
+
+const hostsVisibleEvent = async (ctx, viewer, hostId) => {
+  const events = await ctx.db.rows(sql`
+    SELECT 'event' AS type, e.id FROM events e
+    WHERE e.host_id = ${hostId} AND e.ends_at > ${ctx.clock.now()}
+    ORDER BY EXISTS (SELECT FROM event_invites WHERE event_id = e.id AND to_user_id = ${viewer.id}) DESC,
+      e.visibility = 'public' DESC, e.gender_limit NULLS FIRST
+    LIMIT ${EVENTS_TRIED}`);
+  return (await fillCards(ctx, viewer, events)).some(({ available }) => available);
+};
+
+/**
+ * Nobody is messaged out of the blue: either the two have dealt with each other, or the other
+ * golfer has put something in front of the viewer that invites questions.
+ */
+export default async function hasReasonToMessage(ctx, viewer, otherId) {
+  return await haveDealings(ctx, viewer.id, otherId) || hostsVisibleEvent(ctx, viewer, otherId);
+}

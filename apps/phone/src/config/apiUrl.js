@@ -1,0 +1,2 @@
+/** The API origin. babel.apiUrl.js validates and inlines it at bundle time. */
+export default process.env.TEEWARD_API_URL;

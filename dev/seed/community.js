@@ -11,6 +11,7 @@ import setFlags from '../../apps/api/services/people/profile.setFlags.service.js
 import setPayoutAccount from '../../apps/api/services/people/profile.setPayoutAccount.service.js';
 import { emailOf, LOGINS, PASSWORD } from '../logins.js';
 import { CITIES } from './cities.js';
+import { uploadPortrait } from './pictures/upload.js';
 import { ROSTER } from './roster.js';
 
 const HOME_SPREAD_DEGREES = 0.14;
@@ -54,7 +55,7 @@ const profileOf = (ctx, golfer, chance) => {
 
 const signUp = async (ago, golfer) => {
   const {
-    key, city, isTestLogin, hasPayout = false,
+    key, city, isTestLogin, hasPayout = false, hasPhoto = true,
   } = golfer;
   // A generator each, so that adding a golfer changes nobody else.
   const chance = new Chance(key);
@@ -63,7 +64,8 @@ const signUp = async (ago, golfer) => {
 
   const { id } = await createAccount(ctx, email, await hashPassword(ctx, PASSWORD));
   const profile = profileOf(ctx, golfer, chance);
-  await saveProfile(ctx, id, parse(profileSchema, profile));
+  const photoUrl = hasPhoto ? await uploadPortrait(ctx, { ...golfer, id }, chance) : null;
+  await saveProfile(ctx, id, parse(profileSchema, { ...profile, photoUrl }));
   await setFlags(ctx, id, golfer);
   if (hasPayout) await setPayoutAccount(ctx, id, { payoutAccountId: `acct_${chance.hash({ length: 12 })}` });
 

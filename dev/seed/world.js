@@ -6,6 +6,7 @@ import confirmPayment from '../../apps/api/services/checkout/checkout.confirm.se
 import sendOwedRefunds from '../../apps/api/services/payments/payments.sendOwedRefunds.service.js';
 import { CITIES } from './cities.js';
 import seedCommunity from './community.js';
+import { uploadGearPhotos } from './pictures/upload.js';
 
 /**
  * What each area's seed is handed. Areas call the real services, with input parsed by the route's
@@ -24,9 +25,9 @@ import seedCommunity from './community.js';
  *   roster.js. Each also has its `key`, `city` and `email`; sellers have `hasPayoutAccount`.
  * @property {(city: string) => object[]} golfersIn A city's golfers, without the test logins,
  *   whose parts are cast by name.
- * @property {(owner: object, kind: string, colour?: string) => Promise<string[]>} gearPhotos
- *   Uploads two views and gives their addresses. Kinds: driver, fairwayWood, hybrid, irons, wedge,
- *   putter, polo, jacket, cap, shoes, glove, standBag, balls, rangefinder, pushCart. Colours:
+ * @property {(owner: object, kind: string, color?: string) => Promise<string[]>} gearPhotos
+ *   Uploads two views and returns their URLs. Kinds: driver, fairwayWood, hybrid, irons, wedge,
+ *   putter, polo, jacket, cap, shoes, glove, standBag, balls, rangefinder, pushCart. Colors:
  *   black, white, grey, navy, blue, green, red, orange, yellow, pink, tan.
  * @property {(payer: object, payment: { id: string }, ctx?: object) => Promise<object>} pay
  *   Pays through the stand-in gateway, at the time of `ctx`.
@@ -57,6 +58,7 @@ export default async function createWorld(liveCtx) {
     cities: CITIES,
     golfers: Object.fromEntries(golfers.map((golfer) => [golfer.key, golfer])),
     golfersIn: (city) => golfers.filter((golfer) => golfer.city === city && !golfer.isTestLogin),
+    gearPhotos: (owner, kind, color) => uploadGearPhotos(ctx, owner, kind, color),
     pay: (payer, payment, when = ctx) => confirmPayment(when, payer, payment.id),
     sweep: async (when = ctx) => {
       await sweep(when);

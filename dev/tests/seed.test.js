@@ -1,0 +1,48 @@
+import sql from 'sql-template-tag';
+import { describe, expect, it } from 'vitest';
+import { httpClient } from '../../apps/api/tests/support/client.js';
+import { LOGINS } from '../logins.js';
+import useDevApi from './support/devApiFixture.js';
+
+const api = useDevApi({ seed: true });
+
+const signIn = async ({ email, password }) => (await api.post('/auth/sign-in', { email, password })).body;
+const listAccountIds = () => api.ctx.db.rows(sql`SELECT id FROM accounts ORDER BY id`);
+
+describe('the seed', () => {
+  it.each(LOGINS)('should create the test login $email with a profile', async (login) => {
+    expect((await signIn(login)).user.displayName).toBe(login.name);
+  });
+
+  it('should upload a portrait that the API serves', async () => {
+    const { user } = await signIn(LOGINS[0]);
+
+    expect((await api.get(user.photoUrl)).headers['content-type']).toBe('image/jpeg');
+  });
+
+  it.each(['candidates', 'connections', 'conversations'])('should populate %s for the first test login', async (resource) => {
+    const { accessToken } = await signIn(LOGINS[0]);
+
+    const { body } = await httpClient(api.url, accessToken).get(`/${resource}`);
+
+    expect(body[resource].length).toBeGreaterThan(2);
+  });
+
+  it('should report its cities', async () => {
+    const { body } = await api.get('/dev/logins');
+
+    expect(body.cities.map(({ name }) => name)).toEqual(['Scottsdale', 'Austin', 'Charlotte', 'Edinburgh']);
+  });
+
+  it('should leave the inbox empty', async () => {
+    expect((await api.get('/dev/mail')).body.mails).toEqual([]);
+  });
+
+  it('should not run again after a restart', async () => {
+    const expectedIds = await listAccountIds();
+
+    await api.restart();
+
+    expect(await listAccountIds()).toEqual(expectedIds);
+  });
+});

@@ -30,7 +30,7 @@ const tooling = ['dev/**', 'tests/**', 'benchmarks/**', '**/tests/**', '**/__tes
 
 module.exports = {
   root: true,
-  ignorePatterns: ['build/', '.data/', 'apps/phone/android/', 'apps/phone/ios/', '!.eslintrc.cjs'],
+  ignorePatterns: ['build/', '.data/', 'apps/phone/android/', 'apps/phone/ios/', '!.eslintrc*.cjs'],
   extends: ['airbnb-base'],
   env: { node: true, es2022: true },
   parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
@@ -62,6 +62,7 @@ module.exports = {
         'react/require-default-props': 'off',
       },
     },
+    { files: ['apps/phone/{App,index}.js', 'apps/phone/src/**', 'packages/rules/src/**'], extends: ['./.eslintrc.hermes.cjs'] },
     { files: ['dev/preview/**', 'tests/browser/**'], env: { browser: true } },
     { files: ['apps/phone/__tests__/**'], env: { jest: true } },
     {

@@ -128,6 +128,7 @@ CREATE TABLE orders (
   CONSTRAINT orders_parties_check CHECK (buyer_id <> seller_id)
 );
 CREATE UNIQUE INDEX orders_unpaid_key ON orders (listing_id, buyer_id) WHERE status = 'pending_payment';
+CREATE INDEX orders_unpaid_buyer_idx ON orders (buyer_id) WHERE status = 'pending_payment';
 CREATE INDEX orders_cancelled_idx ON orders (buyer_id, listing_id) WHERE status = 'cancelled';
 CREATE INDEX orders_purchases_idx ON orders (buyer_id, buyer_urgency, number);
 CREATE INDEX orders_sales_idx ON orders (seller_id, seller_urgency, number) WHERE paid_at IS NOT NULL;

@@ -1,11 +1,10 @@
 import { parseId } from '../lib/parse.js';
 import confirmPayment from '../services/checkout/checkout.confirm.service.js';
-import { getOwnPayment } from '../services/payments/payments.js';
-import { paymentView } from '../services/payments/paymentView.js';
+import getPayment from '../services/checkout/checkout.get.service.js';
 
 export const get = async (req, res) => {
-  const row = await getOwnPayment(req.ctx, req.viewer.id, parseId(req.params.id, 'payment'));
-  res.json({ success: true, payment: paymentView(row) });
+  const payment = await getPayment(req.ctx, req.viewer, parseId(req.params.id, 'payment'));
+  res.json({ success: true, payment });
 };
 
 export const confirm = async (req, res) => {

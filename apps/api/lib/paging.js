@@ -34,6 +34,7 @@ export default function keyset(direction, columns) {
       const values = decode(cursor).map((value, index) => sql`${value}::${raw(columns[index][2])}`);
       return sql`${tuple} ${beyond} (${join(values)})`;
     },
+    orderBy: sql`ORDER BY ${order}`,
     orderAndLimit: ({ limit }) => sql`ORDER BY ${order} LIMIT ${limit + 1}`,
     page: (fetched, { limit }) => {
       const rows = fetched.slice(0, limit);

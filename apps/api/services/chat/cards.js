@@ -1,5 +1,7 @@
+import loadListingCards from '../shop/listings.loadCards.service.js';
+
 /** Each gives those of `ids` that the viewer may see. */
-const LOADERS = {};
+const LOADERS = { listing: loadListingCards };
 
 /** Fills `{ type, id }` cards as they stand now, with only what this reader may see. */
 export const fillCards = async (ctx, viewer, cards) => {

@@ -2,8 +2,10 @@ import pTimeout from 'p-timeout';
 import { UnavailableError } from '../../lib/errors.js';
 import { isInTransaction } from '../../lib/transaction.js';
 
+export const NO_GATEWAY_MESSAGE = "Payments aren't available yet.";
+
 export const requireGateway = (ctx) => {
-  if (!ctx.gateway) throw new UnavailableError('payments_unavailable', "Payments aren't available yet.");
+  if (!ctx.gateway) throw new UnavailableError('payments_unavailable', NO_GATEWAY_MESSAGE);
 };
 
 const call = async (ctx, method, ...args) => {

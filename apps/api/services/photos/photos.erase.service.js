@@ -8,7 +8,7 @@ export default async function erasePhotos(tx, ownerId) {
   await queueFileRemoval(tx, await tx.db.rows(sql`
     DELETE FROM photos p
     WHERE owner_id = ${ownerId} AND NOT EXISTS (
-      SELECT FROM photo_uses WHERE photo_id = p.id AND subject_type IN ('order', 'dispute')
+      SELECT FROM photo_uses WHERE photo_id = p.id AND subject_type IN ('order', 'dispute', 'dispute_reply')
     )
     RETURNING id`));
 }

@@ -10,6 +10,8 @@ export const MAX_PRIVATE_QUANTITY = 1;
 export const LOFT_DEGREES = { min: 1, max: 70 };
 export const OTHER_LISTINGS_SHOWN = 6;
 export const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_WORD_LENGTH = 40;
+export const MIN_CORRECTED_WORD_LENGTH = 4;
 
 export const MAX_ADDRESS_LINE_LENGTH = 100;
 export const MAX_POSTCODE_LENGTH = 16;

@@ -3,7 +3,7 @@ import {
   choice, flag, id, pageQuery, photoUrl, text, wholeNumber,
 } from '../fields.js';
 import { expectedTotalMinor } from '../money/amounts.js';
-import { withAddress } from './addressSchemas.js';
+import { addressChangesSchema, withAddress } from './addressSchemas.js';
 import { carrierName, tidyTrackingNo } from './carriers.js';
 import { DISPUTE_DECISIONS, DISPUTE_REASONS, ORDER_ROLES } from './labels.js';
 import {
@@ -22,6 +22,8 @@ export const orderSchema = withAddress({
   expectedTotalMinor,
   saveAddress: flag.default(true),
 });
+
+export const orderAddressSchema = addressChangesSchema.extend({ saveAddress: flag.default(true) });
 
 export const ordersQuery = pageQuery.extend({
   role: choice(ORDER_ROLES, 'Choose buyer or seller.').default('buyer'),

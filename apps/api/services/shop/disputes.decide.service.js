@@ -1,0 +1,13 @@
+import { inTransaction } from '../../lib/transaction.js';
+import { lockOrder } from './orderLocks.js';
+import { applyTransition } from './orderTransitions.js';
+
+const ACTIONS = { refunded: 'decideRefunded', delivered: 'decideDelivered' };
+
+/** Applies the admin's decision, parsed with `disputeDecisionSchema`. Returns the `orders` row. */
+export default function decideDispute(ctx, orderId, { outcome, note }) {
+  return inTransaction(ctx, async (tx) => {
+    const { order } = await lockOrder(tx, orderId);
+    return applyTransition(tx, order, { action: ACTIONS[outcome], actor: 'admin', note });
+  });
+}

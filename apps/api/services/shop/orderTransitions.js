@@ -1,0 +1,73 @@
+import sql from 'sql-template-tag';
+import { TIMELINE_LABELS } from '@teeward/rules/shop/labels';
+import { ORDER_TIMERS, transition, urgencyFor } from '@teeward/rules/shop/orderFlow';
+import { after } from '@teeward/rules/time';
+import { assignments } from '../../lib/columns.js';
+import { ConflictError, ForbiddenError } from '../../lib/errors.js';
+import { emitToUsers } from '../../realtime/emit.js';
+import applyStatusEffects from './orderEffects.js';
+import { notifyTransition } from './orderNotifications.js';
+import { toOrderState } from './orderResponse.js';
+
+/** Returns the status that `action` leads to, or throws the transition table's refusal. */
+export const requireTransition = (ctx, order, { action, actor }) => {
+  const { to, code, problem } = transition(order, action, actor, ctx.clock.now());
+  if (code === 'forbidden') throw new ForbiddenError(problem);
+  if (problem) throw new ConflictError(code, problem);
+  return to;
+};
+
+export const getTimerColumns = (status, now) => {
+  const { dueAfter, remindAfter } = ORDER_TIMERS[status] ?? {};
+  return {
+    dueAt: dueAfter ? after(now, dueAfter) : null,
+    remindAt: remindAfter ? after(now, remindAfter) : null,
+  };
+};
+
+export const getUrgencyColumns = (order) => ({
+  buyerUrgency: urgencyFor(order, 'buyer'), sellerUrgency: urgencyFor(order, 'seller'),
+});
+
+/** Runs an INSERT or UPDATE of one order and appends `step` to its timeline, in one round trip. */
+export const writeOrder = (tx, statement, { action, actor, note = null }) => tx.db.row(sql`
+  WITH written AS (${statement} RETURNING *), step AS (
+    INSERT INTO order_steps (order_id, action, status, actor, note, created_at)
+    SELECT id, ${action}, status, ${actor}, ${note}, updated_at FROM written
+    WHERE ${action in TIMELINE_LABELS}
+  )
+  SELECT * FROM written`);
+
+/** The seller receives no event until the order is paid. */
+export const emitOrderUpdate = (tx, order) => {
+  for (const role of order.paidAt ? ['buyer', 'seller'] : ['buyer']) {
+    emitToUsers(tx, [order[`${role}Id`]], 'order:updated', { order: toOrderState(order, role, tx.clock.now()) });
+  }
+};
+
+/**
+ * The only code that changes an order's status. Requires the locks of `lockOrder`.
+ *
+ * @param {object} step
+ * @param {string} step.action an action of the transition table
+ * @param {'buyer' | 'seller' | 'admin' | 'system'} step.actor
+ * @param {string} [step.note] shown in the timeline
+ * @param {object} [step.columns] further `orders` columns to set, which override the timers
+ * @param {boolean} [step.shouldNotify] false when the caller sends its own notification
+ */
+export const applyTransition = async (tx, order, { columns, shouldNotify = true, ...step }) => {
+  const now = tx.clock.now();
+  const status = requireTransition(tx, order, step);
+  const hasStatusChanged = status !== order.status;
+  const changes = {
+    status, updatedAt: now, ...(hasStatusChanged && getTimerColumns(status, now)), ...columns,
+  };
+  const updated = await writeOrder(tx, sql`
+    UPDATE orders SET ${assignments({ ...changes, ...getUrgencyColumns({ ...order, ...changes }) })}
+    WHERE id = ${order.id}`, step);
+
+  if (hasStatusChanged) await applyStatusEffects(tx, updated, { ...step, from: order.status });
+  if (shouldNotify) await notifyTransition(tx, updated, step);
+  emitOrderUpdate(tx, updated);
+  return updated;
+};

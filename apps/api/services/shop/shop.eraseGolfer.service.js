@@ -1,0 +1,30 @@
+import sql from 'sql-template-tag';
+import { URGENCY } from '@teeward/rules/shop/orderFlow';
+import { countOf } from '@teeward/rules/text';
+import { ConflictError } from '../../lib/errors.js';
+import { eraseOrderAddresses } from './addressBook.js';
+import { lockSellerListings } from './orderLocks.js';
+import listOpenSales from './orders.listOpenSales.service.js';
+import withdrawGolferFromShop from './shop.withdrawGolfer.service.js';
+
+/**
+ * For account deletion: removes the golfer's listings, unpaid orders and addresses. Throws 409
+ * `open_orders`, with `orders`, while they have open sales. Requires `lockGolfersExclusively`.
+ */
+export default async function eraseGolferFromShop(tx, userId) {
+  // Locked before the check, so that no payment can open a sale after it.
+  const listingIds = await lockSellerListings(tx, userId);
+  const orders = await listOpenSales(tx, userId);
+  if (orders.length > 0) {
+    const message = `Finish or refund your ${countOf(orders.length, 'open sale')} before you delete your account.`;
+    throw new ConflictError('open_orders', message, { orders });
+  }
+
+  await withdrawGolferFromShop(tx, userId);
+  await tx.db.run(sql`UPDATE listings SET status = 'removed' WHERE id = ANY(${listingIds})`);
+  await tx.db.run(sql`DELETE FROM addresses WHERE user_id = ${userId}`);
+  // An open purchase that finishes concurrently then waits, and erases its own address.
+  await tx.db.run(sql`
+    SELECT FROM orders WHERE buyer_id = ${userId} AND buyer_urgency > ${URGENCY.finished} FOR NO KEY UPDATE`);
+  await eraseOrderAddresses(tx, sql`buyer_id = ${userId} AND buyer_urgency = ${URGENCY.finished}`);
+}

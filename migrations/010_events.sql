@@ -12,6 +12,9 @@ CREATE TABLE events (
   time_zone text NOT NULL,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
+  time_zone_name text NOT NULL,
+  venue_starts_at text NOT NULL,
+  venue_ends_at text NOT NULL,
   venue_date date NOT NULL,
   promised_start timestamptz NOT NULL,
   capacity integer NOT NULL,
@@ -30,6 +33,7 @@ CREATE TABLE events (
   nearby_alerted_at timestamptz,
   cancelled_at timestamptz,
   cancel_reason text,
+  removed_at timestamptz,
   completed_at timestamptz,
   earnings_due_at timestamptz,
   status text GENERATED ALWAYS AS (CASE
@@ -53,6 +57,8 @@ CREATE INDEX events_host_idx ON events (host_id, ends_at);
 CREATE INDEX events_remind_idx ON events (remind_at) WHERE remind_at IS NOT NULL;
 CREATE INDEX events_unfinished_idx ON events (ends_at) WHERE completed_at IS NULL AND cancelled_at IS NULL;
 CREATE INDEX events_earnings_due_idx ON events (earnings_due_at) WHERE earnings_due_at IS NOT NULL;
+COMMENT ON COLUMN events.venue_starts_at IS 'starts_at as ISO 8601 with the venue''s offset. Stored, like venue_ends_at and time_zone_name, so that lists do no time-zone conversion.';
+COMMENT ON COLUMN events.removed_at IS 'Set by the admin. A removed event is hidden from every golfer.';
 COMMENT ON COLUMN events.venue_date IS 'The date at the venue when the event starts.';
 COMMENT ON COLUMN events.promised_start IS 'The start that paid players had fair notice of. Short-notice moves are measured from it, so that small ones cannot add up.';
 COMMENT ON COLUMN events.going_count IS 'Going attendees plus guests, recounted under the row lock.';
@@ -115,5 +121,5 @@ CREATE TABLE nearby_alerts (
 );
 COMMENT ON COLUMN nearby_alerts.sent_at IS 'The golfer''s last few Find a fourth alerts, newest first.';
 
-CREATE INDEX users_nearby_alerts_idx ON users (home_lat, home_lng) WHERE 'nearby' <> ALL (muted_kinds);
+CREATE INDEX users_nearby_alerts_idx ON users (home_band, home_lng) WHERE 'nearby' <> ALL (muted_kinds);
 CREATE INDEX holds_event_user_idx ON holds (user_id) WHERE subject_type = 'event';

@@ -1,7 +1,7 @@
 import { isWithinLimits } from './handicapLimits.js';
 
 /** How the other players suit a golfer. Each player has `isConnection`. */
-export default function groupFit(event, players, golfer) {
+export default function getGroupFit(event, players, golfer) {
   const others = players.filter(({ id }) => id !== golfer.id);
   const handicaps = others.map(({ handicap }) => handicap).filter((value) => value !== null);
   return {

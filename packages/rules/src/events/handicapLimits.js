@@ -14,7 +14,7 @@ export const describeLimits = ({ handicapMin, handicapMax }) => {
 };
 
 /** @param {'Yours' | 'Theirs'} whose */
-export const limitsRefusal = (event, handicap, whose = 'Yours') => {
+export const getLimitsRefusal = (event, handicap, whose = 'Yours') => {
   if (isWithinLimits(event, handicap)) return null;
   const actual = handicap === null
     ? `No handicap yet counts as ${NO_HANDICAP_COUNTS_AS}.`

@@ -5,15 +5,15 @@ import { REFUND_NOTICE } from './limits.js';
 const NOTICE = `${REFUND_NOTICE / HOUR} hours`;
 const IF_SEAT_IS_TAKEN = 'only if someone else pays for your seat';
 
-const fullRefundUntil = ({ startsAt, freeLeaveUntil }) => {
+const getRefundDeadline = ({ startsAt, freeLeaveUntil }) => {
   const usual = before(startsAt, REFUND_NOTICE);
   return freeLeaveUntil > usual ? earliest(freeLeaveUntil, startsAt) : usual;
 };
 
 /** What leaving now would give back. Null unless the golfer has a paid seat. */
-export const leaveTerms = (event, now) => {
-  if (event.myState !== 'going' || !event.paymentId) return null;
-  const until = fullRefundUntil(event);
+export const getLeaveTerms = (event, now) => {
+  if (event.myState !== 'going' || !event.paymentId || event.status === 'cancelled') return null;
+  const until = getRefundDeadline(event);
   const inTime = now < until;
   const amount = formatMoney(event.priceMinor, event.currency);
   return {
@@ -26,7 +26,7 @@ export const leaveTerms = (event, now) => {
 };
 
 /** The terms shown before paying. Null for a free event. */
-export const refundTerms = (event, now) => {
+export const getRefundTerms = (event, now) => {
   if (event.priceMinor === 0) return null;
   const leaving = now < before(event.startsAt, REFUND_NOTICE)
     ? `Leave more than ${NOTICE} before the start for a full refund. After that, you're refunded ${IF_SEAT_IS_TAKEN}.`

@@ -31,7 +31,7 @@ export const EVENT_DEFAULTS = {
   sameGenderOnly: false,
 };
 
-/** Each field alone. `planProblems` holds the rules between fields. */
+/** Each field alone. `validatePlan` holds the rules between fields. */
 export const eventFields = z.object({
   title: publicText('The title', TITLE_LENGTH),
   type: eventType,

@@ -1,7 +1,7 @@
 /**
- * An event together with where one golfer stands in it. Times are Dates.
+ * An event row joined with one golfer's participation in it. Times are Dates.
  *
- * @typedef {object} Standing
+ * @typedef {object} ViewerEvent
  * @property {?string} myState hosting, going, held, requested, waitlisted, invited, declined, left
  *   or removed
  * @property {?number} myHandicap
@@ -12,23 +12,25 @@
  */
 
 /** The states in which a golfer has something to give up. */
-export const PLACE_STATES = ['going', 'held', 'requested', 'waitlisted'];
+export const PARTICIPANT_STATES = ['going', 'held', 'requested', 'waitlisted'];
 
-export const hasPlace = (event) => PLACE_STATES.includes(event.myState);
+export const isParticipant = (event) => PARTICIPANT_STATES.includes(event.myState);
 
 export const isHost = (event) => event.myState === 'hosting';
 
 export const isHostOrGoing = (event) => isHost(event) || event.myState === 'going';
 
-export const spotsLeft = (event) => Math.max(0, event.capacity - event.goingCount - event.heldCount);
+export const getSpotsLeft = ({ capacity, goingCount, heldCount }) => (
+  Math.max(0, capacity - goingCount - heldCount)
+);
 
 /** There is a seat for this golfer once others' holds are counted. */
-export const hasRoom = (event) => (
+export const hasSeatAvailable = (event) => (
   event.goingCount + event.heldCount - (event.holdReason ? 1 : 0) < event.capacity
 );
 
 /** An event is completed from its end, without waiting for the sweep. */
-export const statusAt = (event, now) => (
+export const getStatus = (event, now) => (
   event.status !== 'cancelled' && event.endsAt <= now ? 'completed' : event.status
 );
 

@@ -1,0 +1,81 @@
+import { DateTime } from 'luxon';
+import sql, { raw } from 'sql-template-tag';
+import { NEARBY_ALERTS_PER_DAY, NEARBY_ALERTS_PER_EVENT } from '@teeward/rules/events/limits';
+import { getDayPartIndex } from '@teeward/rules/events/plan';
+import { getFindPlayersRefusal } from '@teeward/rules/events/refusals';
+import { getSpotsLeft } from '@teeward/rules/events/viewerEvent';
+import { slotBit } from '@teeward/rules/golfers/availability';
+import { RADIUS_KM } from '@teeward/rules/golfers/limits';
+import { formatPrice } from '@teeward/rules/money/format';
+import { countOf } from '@teeward/rules/text';
+import { before, DAY } from '@teeward/rules/time';
+import { inTransaction } from '../../lib/transaction.js';
+import { scoreSql } from '../match/scoreSql.js';
+import searchArea from '../match/searchArea.js';
+import { visibleTo } from '../people/visibility.js';
+import getEvent from './events.get.service.js';
+import { isEligible } from './eventSql.js';
+import { formatTimeAndVenue } from './eventText.js';
+import { notifyAboutEvent } from './recipients.js';
+import { lockForAction } from './viewerEvents.js';
+
+const DAILY_LIMIT = raw(String(NEARBY_ALERTS_PER_DAY));
+
+const isUnderDailyLimit = (now) => sql`(alerts.sent_at[${DAILY_LIMIT}] > ${before(now, DAY)}) IS NOT TRUE`;
+
+const getAvailabilityBit = (event) => {
+  const { weekday, hour } = DateTime.fromJSDate(event.startsAt, { zone: event.timeZone });
+  return slotBit(weekday - 1, getDayPartIndex(hour));
+};
+
+const selectBestMatches = (event, host, now) => {
+  const area = searchArea(event, RADIUS_KM.max);
+  const pluckStrips = (key) => area.strips.map((strip) => strip[key]);
+  return sql`
+    SELECT u.id FROM events e
+    CROSS JOIN unnest(${pluckStrips('band')}::smallint[], ${pluckStrips('west')}::float8[], ${pluckStrips('east')}::float8[])
+      AS strip (band, west, east)
+    JOIN users u ON u.home_band = strip.band AND u.home_lng BETWEEN strip.west AND strip.east
+    LEFT JOIN nearby_alerts alerts ON alerts.user_id = u.id
+    WHERE e.id = ${event.id} AND 'nearby' <> ALL (u.muted_kinds)
+      AND u.home_x * ${area.x} + u.home_y * ${area.y} + u.home_z * ${area.z} >= u.radius_cosine
+      AND u.availability_mask & ${getAvailabilityBit(event)} <> 0
+      AND ${isEligible('u')} AND ${visibleTo(host.id, 'u')} AND ${isUnderDailyLimit(now)}
+      AND u.id NOT IN (
+        SELECT ${host.id}::uuid
+        UNION ALL SELECT user_id FROM event_attendees WHERE event_id = ${event.id}
+        UNION ALL SELECT to_user_id FROM event_invites WHERE event_id = ${event.id}
+        UNION ALL SELECT user_id FROM holds WHERE subject_id = ${event.id})
+      AND NOT EXISTS (
+        SELECT FROM event_attendees a JOIN events other ON other.id = a.event_id
+        WHERE a.user_id = u.id AND a.state = 'going' AND other.cancelled_at IS NULL
+          AND other.starts_at < e.ends_at AND other.ends_at > e.starts_at)
+    ORDER BY ${scoreSql(host)} DESC, u.id LIMIT ${NEARBY_ALERTS_PER_EVENT}`;
+};
+
+// ON CONFLICT rechecks the daily limit under the row lock, so concurrent hosts cannot exceed it.
+const recordAlerts = (tx, event, host, now) => tx.db.rows(sql`
+  INSERT INTO nearby_alerts AS alerts (user_id, sent_at)
+  SELECT id, ARRAY[${now}::timestamptz] FROM (${selectBestMatches(event, host, now)}) best ORDER BY id
+  ON CONFLICT (user_id) DO UPDATE SET sent_at = (excluded.sent_at || alerts.sent_at)[1:${DAILY_LIMIT}]
+    WHERE ${isUnderDailyLimit(now)}
+  RETURNING user_id`);
+
+/** "Find a fourth": notifies the best-matching nearby golfers of an open seat. */
+export default async function findPlayers(ctx, viewer, eventId) {
+  const alertedCount = await inTransaction(ctx, async (tx) => {
+    const event = await lockForAction(tx, eventId, viewer.id, getFindPlayersRefusal);
+    const now = tx.clock.now();
+    const alerts = await recordAlerts(tx, event, viewer, now);
+    if (alerts.length === 0) return 0;
+
+    await tx.db.run(sql`UPDATE events SET nearby_alerted_at = ${now} WHERE id = ${eventId}`);
+    await notifyAboutEvent(tx, event, alerts.map(({ userId }) => userId), {
+      kind: 'nearby',
+      title: `${countOf(getSpotsLeft(event), 'spot')} open near you: ${event.title}`,
+      body: `${formatTimeAndVenue(event)}. ${formatPrice(event.priceMinor, event.currency)}.`,
+    });
+    return alerts.length;
+  });
+  return { event: await getEvent(ctx, viewer, eventId), alertedCount };
+}

@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+import { NotFoundError } from '../../lib/errors.js';
+import { visibleTo } from '../people/visibility.js';
+import { IS_HOST_OR_GOING, selectRelatedEventIds } from './eventSql.js';
+import {
+  getHomePoint, selectSummaries, SOONEST_FIRST, toEventSummary,
+} from './eventSummary.js';
+import { INVITE_STATUS, toInviteFields } from './inviteStatus.js';
+
+export default async function listInvitableEvents(ctx, viewer, query) {
+  const connection = await ctx.db.row(sql`
+    SELECT 1 FROM connections c JOIN users u ON u.id = c.other_id
+    WHERE c.user_id = ${viewer.id} AND c.other_id = ${query.userId} AND ${visibleTo(viewer.id, 'u')}`);
+  if (!connection) throw new NotFoundError('connection');
+
+  const now = ctx.clock.now();
+  const statusColumn = sql`,
+    (SELECT ${INVITE_STATUS} FROM users invitee WHERE invitee.id = ${query.userId}) AS invite_status`;
+  const { rows, pagination } = SOONEST_FIRST.page(await ctx.db.rows(sql`
+    ${selectSummaries(viewer.id, now, statusColumn)} AND e.id = ANY(${selectRelatedEventIds(viewer.id)})
+      AND ${IS_HOST_OR_GOING} AND e.cancelled_at IS NULL AND e.starts_at > ${now}
+      AND ${SOONEST_FIRST.after(query)}
+    ${SOONEST_FIRST.orderAndLimit(query)}`), query);
+  const events = rows.map((row) => ({
+    ...toEventSummary(row, getHomePoint(viewer), now), ...toInviteFields(row),
+  }));
+  return { events, pagination };
+}

@@ -1,0 +1,18 @@
+import sql from 'sql-template-tag';
+import { selectRelatedEventIds } from './eventSql.js';
+import { findViewerEvent } from './viewerEvents.js';
+
+/**
+ * Locks, in id order, the events related to `userId` that are neither started nor cancelled, and
+ * returns them as ViewerEvents. `hostId` restricts them to one host.
+ */
+export default async function lockUpcomingEvents(tx, userId, hostId = null) {
+  const rows = await tx.db.rows(sql`
+    SELECT id FROM events
+    WHERE id = ANY(${selectRelatedEventIds(userId)}) AND host_id = coalesce(${hostId}, host_id)
+      AND cancelled_at IS NULL AND starts_at > ${tx.clock.now()}
+    ORDER BY id FOR NO KEY UPDATE`);
+  const events = [];
+  for (const { id } of rows) events.push(await findViewerEvent(tx, id, userId));
+  return events;
+}

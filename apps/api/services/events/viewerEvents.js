@@ -1,0 +1,71 @@
+import sql from 'sql-template-tag';
+import { getManageRefusal } from '@teeward/rules/events/refusals';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
+import {
+  countHeldSeats, isEventVisible, joinGolfer, MY_STATE,
+} from './eventSql.js';
+
+const FORBIDDEN_CODES = ['forbidden', 'handicap_limit'];
+
+export const toRefusalError = ({ code, message }) => (
+  FORBIDDEN_CODES.includes(code)
+    ? new ForbiddenError(message, code)
+    : new ConflictError(code, message)
+);
+
+export const throwIfRefused = (refusal) => {
+  if (refusal) throw toRefusalError(refusal);
+};
+
+/** The columns of a ViewerEvent (see `@teeward/rules/events/viewerEvent`). */
+export const selectViewerEventColumns = (userId, now) => sql`
+  e.*, me.id AS user_id, me.display_name AS my_name, me.handicap AS my_handicap,
+  ${MY_STATE} AS my_state, ${isEventVisible(userId)} IS TRUE AS is_visible,
+  a.payment_id, a.free_leave_until, i.from_user_id AS inviter_id,
+  (i.from_user_id = e.host_id) IS TRUE AS invited_by_host,
+  h.reason AS hold_reason, h.expires_at AS hold_expires_at, ${countHeldSeats(now)} AS held_count`;
+
+/** Returns the ViewerEvent for `userId`, visible to them or not, or null if either is unknown. */
+export const findViewerEvent = (ctx, eventId, userId) => {
+  const now = ctx.clock.now();
+  return ctx.db.row(sql`
+    SELECT ${selectViewerEventColumns(userId, now)}, EXISTS (
+      SELECT FROM holds WHERE subject_id = e.id AND subject_type = 'event' AND expires_at <= ${now}
+    ) AS has_expired_holds
+    FROM events e ${joinGolfer(userId, now)} WHERE e.id = ${eventId}`);
+};
+
+export const requireVisible = (event) => {
+  if (!event?.isVisible) throw new NotFoundError('event');
+  return event;
+};
+
+export const getVisibleEvent = async (ctx, eventId, userId) => (
+  requireVisible(await findViewerEvent(ctx, eventId, userId))
+);
+
+export const getHostedEvent = async (ctx, eventId, hostId) => {
+  const event = await getVisibleEvent(ctx, eventId, hostId);
+  throwIfRefused(getManageRefusal(event));
+  return event;
+};
+
+/** Serialises every change to an event, its attendees and its holds. Returns the `events` row. */
+export const lockEvent = async (tx, eventId) => {
+  const event = await tx.db.row(sql`SELECT * FROM events WHERE id = ${eventId} FOR NO KEY UPDATE`);
+  if (!event) throw new NotFoundError('event');
+  return event;
+};
+
+/** Reads in a second statement, whose snapshot includes what the previous lock holder committed. */
+export const lockViewerEvent = async (tx, eventId, userId) => {
+  await lockEvent(tx, eventId);
+  return findViewerEvent(tx, eventId, userId);
+};
+
+/** Locks the event for `userId`, and throws 404 or the refusal that `getRefusal` returns. */
+export const lockForAction = async (tx, eventId, userId, getRefusal) => {
+  const event = requireVisible(await lockViewerEvent(tx, eventId, userId));
+  throwIfRefused(getRefusal(event, tx.clock.now()));
+  return event;
+};

@@ -1,0 +1,72 @@
+import sql from 'sql-template-tag';
+import { WAITLIST_HOLD, WAITLIST_OPEN_CALL } from '@teeward/rules/events/limits';
+import { getSpotsLeft } from '@teeward/rules/events/viewerEvent';
+import { releaseLapsedHolds } from '../holds/holds.js';
+import { visibleTo } from '../people/visibility.js';
+import { formatVenueTime } from '../places/venueTime.js';
+import { countHeldSeats, isEligible, toEventSubject } from './eventSql.js';
+import { formatTimeAndVenue } from './eventText.js';
+import { notifyAboutEvent } from './recipients.js';
+import { deleteAttendee, holdSeat, publishSeats } from './seats.js';
+import { findViewerEvent } from './viewerEvents.js';
+
+const findEventWithQueue = (tx, eventId, now) => tx.db.row(sql`
+  SELECT e.*, ${countHeldSeats(now)} AS held_count, ARRAY(
+    SELECT u.id FROM event_attendees a JOIN users u ON u.id = a.user_id
+    WHERE a.event_id = e.id AND a.state = 'waitlisted'
+      AND ${isEligible('u')} AND ${visibleTo(sql`e.host_id`, 'u')}
+      AND NOT EXISTS (SELECT FROM holds WHERE subject_id = e.id AND user_id = u.id AND expires_at > ${now})
+    ORDER BY a.position
+  ) AS queued_ids
+  FROM events e WHERE e.id = ${eventId} AND e.cancelled_at IS NULL AND e.starts_at > ${now}`);
+
+const offerSeat = async (tx, event, userId) => {
+  // The hold replaces the waitlist entry, so an expired offer leaves nothing behind.
+  await deleteAttendee(tx, event.id, userId);
+  const expiresAt = await holdSeat(tx, event, { userId, reason: 'waitlist', durationMs: WAITLIST_HOLD });
+  await notifyAboutEvent(tx, event, [userId], {
+    title: `A seat opened in ${event.title}`,
+    body: `It's held for you until ${formatVenueTime(expiresAt, event.timeZone)}. Join to take it.`,
+  });
+};
+
+/** Offers free seats to the waitlist. Call it under the event's lock, before `publishSeats`. */
+export const offerFreeSeats = async (tx, eventId) => {
+  const now = tx.clock.now();
+  const event = await findEventWithQueue(tx, eventId, now);
+  if (!event || getSpotsLeft(event) === 0) return;
+
+  if (event.startsAt - now <= WAITLIST_OPEN_CALL) {
+    await notifyAboutEvent(tx, event, event.queuedIds, {
+      title: `A seat opened in ${event.title}`,
+      body: `${formatTimeAndVenue(event)}. The first to join has it.`,
+    });
+    return;
+  }
+  for (const userId of event.queuedIds.slice(0, getSpotsLeft(event))) {
+    await offerSeat(tx, event, userId);
+  }
+};
+
+/** Deletes the locked event's expired holds and passes their seats to the waitlist. */
+export const releaseExpiredHolds = async (tx, event) => {
+  const expired = await releaseLapsedHolds(tx, toEventSubject(event));
+  if (expired.length === 0) return;
+  const offeredIds = expired.filter(({ reason }) => reason !== 'payment').map(({ userId }) => userId);
+  await notifyAboutEvent(tx, event, offeredIds, {
+    title: `Your held seat in ${event.title} was released`,
+    body: "It wasn't taken in time. Open the event to see if there's still room.",
+  });
+  await offerFreeSeats(tx, event.id);
+  await publishSeats(tx, event.id);
+};
+
+/**
+ * Returns the locked ViewerEvent after `releaseExpiredHolds`. Called before a seat is assigned, so
+ * that nobody overtakes the waitlist between a hold's expiry and the next sweep.
+ */
+export const applyExpiredHolds = async (tx, event) => {
+  if (!event.hasExpiredHolds) return event;
+  await releaseExpiredHolds(tx, event);
+  return findViewerEvent(tx, event.id, event.userId);
+};

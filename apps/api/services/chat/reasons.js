@@ -8,6 +8,10 @@ const cameToEventOf = (hostId, userId) => sql`EXISTS (
   SELECT FROM event_attendees a JOIN events e ON e.id = a.event_id
   WHERE a.user_id = ${userId} AND e.host_id = ${hostId})`;
 
+const hasBookedWith = (instructorId, userId) => sql`EXISTS (
+  SELECT FROM bookings b JOIN sessions s ON s.id = b.session_id JOIN offerings o ON o.id = s.offering_id
+  WHERE b.user_id = ${userId} AND o.instructor_id = ${instructorId})`;
+
 const haveDealings = async (ctx, viewerId, otherId) => {
   const [userA, userB] = [viewerId, otherId].sort();
   return Boolean(await ctx.db.row(sql`
@@ -15,6 +19,7 @@ const haveDealings = async (ctx, viewerId, otherId) => {
       OR EXISTS (SELECT FROM listings WHERE seller_id = ${otherId} AND status IN ('active', 'sold_out'))
       OR EXISTS (SELECT FROM orders WHERE buyer_id = ${viewerId} AND seller_id = ${otherId})
       OR EXISTS (SELECT FROM orders WHERE buyer_id = ${otherId} AND seller_id = ${viewerId} AND paid_at IS NOT NULL)
+      OR ${hasBookedWith(viewerId, otherId)} OR ${hasBookedWith(otherId, viewerId)}
       OR ${cameToEventOf(viewerId, otherId)} OR ${cameToEventOf(otherId, viewerId)}`));
 };
 

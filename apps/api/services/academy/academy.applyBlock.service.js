@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import { endBooking, findBookings } from './bookingTransitions.js';
+import { lockUpcomingSessions } from './sessions.js';
+
+const endUnpaidBookings = async (tx, { studentId, instructorId }) => {
+  const isUnpaid = sql`b.user_id = ${studentId} AND b.state = 'pending_payment'`;
+  const sessions = await lockUpcomingSessions(tx, sql`
+    o.instructor_id = ${instructorId} AND s.id IN (SELECT session_id FROM bookings b WHERE ${isUnpaid})`);
+  for (const session of sessions) {
+    for (const booking of await findBookings(tx, session, isUnpaid)) {
+      await endBooking(tx, session, booking, { reason: 'This lesson is no longer available.' });
+    }
+  }
+};
+
+/**
+ * Ends unpaid bookings and holds between two golfers, in both directions. Confirmed bookings stand.
+ * Call it in the blocking transaction, after `lockGolfersExclusively`.
+ */
+export default async function applyBlockToAcademy(tx, blockerId, blockedId) {
+  await endUnpaidBookings(tx, { studentId: blockerId, instructorId: blockedId });
+  await endUnpaidBookings(tx, { studentId: blockedId, instructorId: blockerId });
+}

@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import { findBookings } from './bookingTransitions.js';
+import { cancelAndRefundSession, cancelAsStudent } from './cancellations.js';
+import { lockUpcomingSessions } from './sessions.js';
+
+/**
+ * Cancels and refunds the future sessions that `userId` teaches, and cancels their own future
+ * bookings on the usual terms. Call it in the suspending or deleting transaction, after
+ * `lockGolfersExclusively`.
+ */
+export default async function withdrawFromAcademy(tx, userId) {
+  for (const session of await lockUpcomingSessions(tx, sql`o.instructor_id = ${userId}`)) {
+    await cancelAndRefundSession(tx, session, 'This lesson is no longer available.');
+  }
+
+  const isOpen = sql`b.user_id = ${userId} AND b.state IN ('pending_payment', 'confirmed')`;
+  const bookedSessions = await lockUpcomingSessions(tx, sql`s.id IN (SELECT session_id FROM bookings b WHERE ${isOpen})`);
+  for (const session of bookedSessions) {
+    for (const booking of await findBookings(tx, session, isOpen)) {
+      await cancelAsStudent(tx, session, booking);
+    }
+  }
+}

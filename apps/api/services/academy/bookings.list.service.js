@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import keyset from '../../lib/paging.js';
+import { selectOwnBookings, toBookingResponse } from './bookingResponse.js';
+
+const SORT_COLUMNS = [['s.starts_at', 'startsAt', 'timestamptz'], ['b.id', 'id', 'uuid']];
+const soonestFirst = keyset('ASC', SORT_COLUMNS);
+const latestFirst = keyset('DESC', SORT_COLUMNS);
+
+const getPeriodCondition = (period, now) => {
+  const isUpcoming = sql`(b.state IN ('pending_payment', 'confirmed') AND s.ends_at > ${now})`;
+  const isAbandoned = sql`(b.state = 'cancelled' AND b.confirmed_at IS NULL)`;
+  if (period === 'upcoming') return isUpcoming;
+  return period === 'past' ? sql`NOT ${isUpcoming} AND NOT ${isAbandoned}` : sql`TRUE`;
+};
+
+export default async function listBookings(ctx, viewer, query) {
+  const now = ctx.clock.now();
+  const order = query.period === 'upcoming' ? soonestFirst : latestFirst;
+  const { rows, pagination } = order.page(await ctx.db.rows(sql`
+    ${selectOwnBookings(viewer.id, now)} AND ${getPeriodCondition(query.period, now)} AND ${order.after(query)}
+    ${order.orderAndLimit(query)}`), query);
+  return { bookings: rows.map((row) => toBookingResponse(row, now)), pagination };
+}

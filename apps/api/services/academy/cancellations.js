@@ -1,0 +1,48 @@
+import sql from 'sql-template-tag';
+import { getCancelTerms } from '@teeward/rules/academy/refunds';
+import { formatMoney } from '@teeward/rules/money/format';
+import { ConflictError } from '../../lib/errors.js';
+import notify from '../notifications/notify.js';
+import { endBooking, findBookings } from './bookingTransitions.js';
+import { formatSessionName } from './sessions.js';
+
+/** Cancels `booking` of the locked `session` on the student's refund terms. */
+export const cancelAsStudent = async (tx, session, booking, expectedRefundMinor = null) => {
+  const { startsAt, currency } = session;
+  const terms = getCancelTerms({ ...booking, startsAt, currency }, tx.clock.now());
+  if (!terms) throw new ConflictError('wrong_state', 'This booking can no longer be cancelled.');
+  const { refundMinor, message } = terms;
+  if ((expectedRefundMinor ?? refundMinor) !== refundMinor) {
+    throw new ConflictError('price_changed', `The refund has changed. ${message}`, { refundMinor });
+  }
+
+  await endBooking(tx, session, booking, { reason: 'You cancelled this booking.', refund: refundMinor > 0 });
+  if (booking.state !== 'confirmed') return;
+  await notify(tx, [session.instructorId], {
+    kind: 'seat',
+    title: 'Booking cancelled',
+    body: `A seat is free again for ${formatSessionName(session)}.`,
+    subject: { type: 'offering', id: session.offeringId },
+  });
+};
+
+/** Cancels the locked `session` and refunds every charge, including those of late cancellations. */
+export const cancelAndRefundSession = async (tx, session, reason) => {
+  await tx.db.run(sql`
+    UPDATE sessions SET cancelled_at = ${tx.clock.now()}, earnings_due_at = NULL WHERE id = ${session.id}`);
+  const bookings = await findBookings(tx, session, sql`
+    b.state IN ('pending_payment', 'confirmed') OR (b.state = 'cancelled' AND p.status = 'succeeded')`);
+
+  for (const booking of bookings) {
+    await endBooking(tx, session, booking, { reason, refund: booking.isCharged });
+    const summary = `${formatSessionName(session)} was cancelled.`;
+    await notify(tx, [booking.userId], {
+      kind: 'plan',
+      title: 'Lesson cancelled',
+      body: booking.isCharged
+        ? `${summary} You'll get ${formatMoney(booking.totalMinor, session.currency)} back.`
+        : summary,
+      subject: { type: 'booking', id: booking.id },
+    });
+  }
+};

@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+import keyset from '../../lib/paging.js';
+import { publicGolfer } from '../people/golfers.js';
+import { venueIso } from '../places/venueTime.js';
+import { countOthersHolds, toOfferingResponse } from './offeringResponse.js';
+
+const newestFirst = keyset('DESC', [['o.created_at', 'createdAt', 'timestamptz'], ['o.id', 'id', 'uuid']]);
+
+/** Returns one page of offerings `o`, joined to their instructors `u`, that meet `condition`. */
+export default async function fetchOfferingPage(ctx, viewer, condition, query) {
+  const now = ctx.clock.now();
+  const { rows, pagination } = newestFirst.page(await ctx.db.rows(sql`
+    SELECT o.*, ${publicGolfer('u')} AS instructor, (
+      SELECT s.starts_at FROM sessions s
+      WHERE s.offering_id = o.id AND s.cancelled_at IS NULL AND s.ends_at > ${now} AND s.starts_at > ${now}
+        AND s.seats_taken + ${countOthersHolds(viewer.id, now)} < s.seats
+      ORDER BY s.ends_at LIMIT 1
+    ) AS next_starts_at
+    FROM offerings o JOIN users u ON u.id = o.instructor_id
+    WHERE ${condition} AND ${newestFirst.after(query)}
+    ${newestFirst.orderAndLimit(query)}`), query);
+
+  const offerings = rows.map((row) => ({
+    ...toOfferingResponse(row, viewer),
+    nextStartsAt: row.nextStartsAt && venueIso(row.nextStartsAt, row.timeZone),
+  }));
+  return { offerings, pagination };
+}

@@ -1,0 +1,12 @@
+import sql from 'sql-template-tag';
+import withinKm from '../places/nearby.js';
+import fetchOfferingPage from './offeringPage.js';
+import { isOfferedTo } from './offerings.js';
+
+export default function listOfferings(ctx, viewer, query) {
+  const home = { lat: viewer.homeLat, lng: viewer.homeLng };
+  return fetchOfferingPage(ctx, viewer, sql`
+    ${isOfferedTo(viewer.id)} AND ${withinKm('o', home, query.radiusKm ?? viewer.radiusKm)}
+    AND o.kind = coalesce(${query.kind}, o.kind)
+    AND o.price_minor <= coalesce(${query.maxPriceMinor}, o.price_minor)`, query);
+}

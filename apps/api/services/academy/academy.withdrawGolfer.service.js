@@ -1,14 +1,16 @@
 import sql from 'sql-template-tag';
 import { findBookings } from './bookingTransitions.js';
-import { cancelAndRefundSession, cancelAsStudent } from './cancellations.js';
+import { cancelAndRefundSession, cancelAsStudent, withdrawBooking } from './cancellations.js';
 import { lockUpcomingSessions } from './sessions.js';
 
 /**
  * Cancels and refunds the future sessions that `userId` teaches, and cancels their own future
- * bookings on the usual terms. Call it in the suspending or deleting transaction, after
- * `lockGolfersExclusively`.
+ * bookings. Call it in the suspending or deleting transaction, after `lockGolfersExclusively`.
+ *
+ * @param {'suspended' | 'deleted'} status suspension refunds the golfer's bookings in full;
+ *   deletion applies the 24-hour rule
  */
-export default async function withdrawFromAcademy(tx, userId) {
+export default async function withdrawFromAcademy(tx, userId, status) {
   for (const session of await lockUpcomingSessions(tx, sql`o.instructor_id = ${userId}`)) {
     await cancelAndRefundSession(tx, session, 'This lesson is no longer available.');
   }
@@ -17,7 +19,11 @@ export default async function withdrawFromAcademy(tx, userId) {
   const bookedSessions = await lockUpcomingSessions(tx, sql`s.id IN (SELECT session_id FROM bookings b WHERE ${isOpen})`);
   for (const session of bookedSessions) {
     for (const booking of await findBookings(tx, session, isOpen)) {
-      await cancelAsStudent(tx, session, booking);
+      if (status === 'suspended') {
+        await withdrawBooking(tx, session, booking, { reason: 'Your account was suspended.', refund: booking.isCharged });
+      } else {
+        await cancelAsStudent(tx, session, booking);
+      }
     }
   }
 }

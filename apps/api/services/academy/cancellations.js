@@ -6,6 +6,18 @@ import notify from '../notifications/notify.js';
 import { endBooking, findBookings } from './bookingTransitions.js';
 import { formatSessionName } from './sessions.js';
 
+/** `endBooking`, followed by a notification to the instructor if a confirmed seat was freed. */
+export const withdrawBooking = async (tx, session, booking, options) => {
+  await endBooking(tx, session, booking, options);
+  if (booking.state !== 'confirmed') return;
+  await notify(tx, [session.instructorId], {
+    kind: 'seat',
+    title: 'Booking cancelled',
+    body: `A seat is free again for ${formatSessionName(session)}.`,
+    subject: { type: 'offering', id: session.offeringId },
+  });
+};
+
 /** Cancels `booking` of the locked `session` on the student's refund terms. */
 export const cancelAsStudent = async (tx, session, booking, expectedRefundMinor = null) => {
   const { startsAt, currency } = session;
@@ -16,14 +28,7 @@ export const cancelAsStudent = async (tx, session, booking, expectedRefundMinor 
     throw new ConflictError('price_changed', `The refund has changed. ${message}`, { refundMinor });
   }
 
-  await endBooking(tx, session, booking, { reason: 'You cancelled this booking.', refund: refundMinor > 0 });
-  if (booking.state !== 'confirmed') return;
-  await notify(tx, [session.instructorId], {
-    kind: 'seat',
-    title: 'Booking cancelled',
-    body: `A seat is free again for ${formatSessionName(session)}.`,
-    subject: { type: 'offering', id: session.offeringId },
-  });
+  await withdrawBooking(tx, session, booking, { reason: 'You cancelled this booking.', refund: refundMinor > 0 });
 };
 
 /** Cancels the locked `session` and refunds every charge, including those of late cancellations. */

@@ -6,8 +6,11 @@ import { countOthersHolds, toOfferingResponse } from './offeringResponse.js';
 
 const newestFirst = keyset('DESC', [['o.created_at', 'createdAt', 'timestamptz'], ['o.id', 'id', 'uuid']]);
 
-/** Returns one page of offerings `o`, joined to their instructors `u`, that meet `condition`. */
-export default async function fetchOfferingPage(ctx, viewer, condition, query) {
+/**
+ * Returns one page of the offerings `o` that meet `filter`. They are sorted before the join, so
+ * that `visibility`, which also reads the instructor `u`, is evaluated only until the page is full.
+ */
+export default async function fetchOfferingPage(ctx, viewer, { filter, visibility }, query) {
   const now = ctx.clock.now();
   const { rows, pagination } = newestFirst.page(await ctx.db.rows(sql`
     SELECT o.*, ${publicGolfer('u')} AS instructor, (
@@ -16,8 +19,11 @@ export default async function fetchOfferingPage(ctx, viewer, condition, query) {
         AND s.seats_taken + ${countOthersHolds(viewer.id, now)} < s.seats
       ORDER BY s.ends_at LIMIT 1
     ) AS next_starts_at
-    FROM offerings o JOIN users u ON u.id = o.instructor_id
-    WHERE ${condition} AND ${newestFirst.after(query)}
+    FROM (
+      SELECT * FROM offerings o WHERE ${filter} AND ${newestFirst.after(query)}
+      ORDER BY o.created_at DESC, o.id DESC
+    ) o JOIN users u ON u.id = o.instructor_id
+    WHERE ${visibility ?? sql`TRUE`}
     ${newestFirst.orderAndLimit(query)}`), query);
 
   const offerings = rows.map((row) => ({

@@ -5,8 +5,9 @@ import { isOfferedTo } from './offerings.js';
 
 export default function listOfferings(ctx, viewer, query) {
   const home = { lat: viewer.homeLat, lng: viewer.homeLng };
-  return fetchOfferingPage(ctx, viewer, sql`
-    ${isOfferedTo(viewer.id)} AND ${withinKm('o', home, query.radiusKm ?? viewer.radiusKm)}
+  const filter = sql`
+    o.active AND ${withinKm('o', home, query.radiusKm ?? viewer.radiusKm)}
     AND o.kind = coalesce(${query.kind}, o.kind)
-    AND o.price_minor <= coalesce(${query.maxPriceMinor}, o.price_minor)`, query);
+    AND o.price_minor <= coalesce(${query.maxPriceMinor}, o.price_minor)`;
+  return fetchOfferingPage(ctx, viewer, { filter, visibility: isOfferedTo(viewer.id) }, query);
 }

@@ -2,5 +2,5 @@ import sql from 'sql-template-tag';
 import fetchOfferingPage from './offeringPage.js';
 
 export default function listOwnOfferings(ctx, viewer, query) {
-  return fetchOfferingPage(ctx, viewer, sql`o.instructor_id = ${viewer.id}`, query);
+  return fetchOfferingPage(ctx, viewer, { filter: sql`o.instructor_id = ${viewer.id}` }, query);
 }

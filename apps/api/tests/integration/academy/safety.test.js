@@ -16,7 +16,9 @@ const applyBlock = async (blocker, blocked) => {
   await inTransaction(api.ctx, (tx) => applyBlockToAcademy(tx, blocker.id, blocked.id));
 };
 
-const withdrawGolfer = ({ id }) => inTransaction(api.ctx, (tx) => withdrawFromAcademy(tx, id));
+const withdrawGolfer = ({ id }, status = 'deleted') => (
+  inTransaction(api.ctx, (tx) => withdrawFromAcademy(tx, id, status))
+);
 
 describe('a block', () => {
   it.each([['student', 'instructor'], ['instructor', 'student']])('should end the hold when the %s blocks the %s', async (blocker, blocked) => {
@@ -59,9 +61,11 @@ describe('withdrawing a golfer', () => {
     expect(await fetchEarnings(api, lesson)).toMatchObject([{ status: 'available' }]);
   });
 
-  it.each([[DAY + 1, 'refunded'], [DAY, 'cancelled']])("should leave a student's booking %i ms ahead %s", async (startsIn, expected) => {
+  it.each([
+    ['deleted', DAY + 1, 'refunded'], ['deleted', DAY, 'cancelled'], ['suspended', DAY, 'refunded'],
+  ])("should leave a %s student's booking %i ms ahead %s", async (status, startsIn, expected) => {
     const lesson = await createPaidLesson(api, { startsIn });
-    await withdrawGolfer(lesson.student);
+    await withdrawGolfer(lesson.student, status);
     expect((await fetchBooking(lesson)).booking.state).toBe(expected);
   });
 });

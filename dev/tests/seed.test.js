@@ -28,6 +28,14 @@ describe('the seed', () => {
     expect(body[resource].length).toBeGreaterThan(2);
   });
 
+  it('should give the first test login a purchase in each of the seven statuses', async () => {
+    const { accessToken } = await signIn(LOGINS[0]);
+
+    const { body } = await httpClient(api.url, accessToken).get('/orders');
+
+    expect(new Set(body.orders.map(({ status }) => status)).size).toBe(7);
+  });
+
   it('should report its cities', async () => {
     const { body } = await api.get('/dev/logins');
 

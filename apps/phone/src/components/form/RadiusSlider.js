@@ -1,0 +1,34 @@
+import Slider from '@react-native-community/slider';
+import { RADIUS_KM } from '@teeward/rules/golfers/limits';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  Column, MIN_TARGET, Row, Text,
+} from '../../design-system';
+
+export default function RadiusSlider({ label, value, onChange }) {
+  const { colors } = useTheme();
+  return (
+    <Column>
+      <Row justify="space-between">
+        <Text variant="label">{label}</Text>
+        <Text variant="label" color="primary">{`${value} km`}</Text>
+      </Row>
+      <Slider
+        aria-label={label}
+        aria-valuemin={RADIUS_KM.min}
+        aria-valuemax={RADIUS_KM.max}
+        aria-valuenow={value}
+        minimumValue={RADIUS_KM.min}
+        maximumValue={RADIUS_KM.max}
+        step={5}
+        value={value}
+        onValueChange={onChange}
+        tapToSeek
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.fieldLine}
+        thumbTintColor={colors.primary}
+        style={{ minHeight: MIN_TARGET }}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  IconButton, MIN_TARGET, Row, spacing, Text,
+} from '../../design-system';
+
+export default function Header({
+  title, actions, isModal = false, onBack,
+}) {
+  const navigation = useNavigation();
+  return (
+    <Row gap="none" style={styles.header}>
+      <Row style={styles.side}>
+        <IconButton
+          icon={isModal ? 'close' : 'chevron-back'}
+          label={isModal ? 'Close' : 'Back'}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      </Row>
+      {title ? <Text variant="subheading" role="heading" numberOfLines={1}>{title}</Text> : null}
+      <Row gap="none" justify="flex-end" style={styles.side}>{actions}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  side: { flexGrow: 1, flexBasis: 2 * MIN_TARGET },
+});

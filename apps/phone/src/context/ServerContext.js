@@ -1,0 +1,5 @@
+import { createContext, useContext } from 'react';
+
+export const ServerContext = createContext(null);
+
+export const useServer = () => useContext(ServerContext);

@@ -1,0 +1,88 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext, useContext, useEffect, useState,
+} from 'react';
+import { SECOND } from '@teeward/rules/time';
+import useStableCallback from '../hooks/useStableCallback';
+import useOnline from '../hooks/useOnline';
+import { useAuth } from './AuthContext';
+import { useServer } from './ServerContext';
+
+const MAX_RECONNECT_DELAY = 30 * SECOND;
+
+const SocketContext = createContext(null);
+
+export const useSocket = () => useContext(SocketContext);
+
+export const useSocketEvent = (event, handler) => {
+  const socket = useSocket();
+  const listener = useStableCallback(handler);
+  useEffect(() => {
+    socket.on(event, listener);
+    return () => { socket.off(event, listener); };
+  }, [event, listener, socket]);
+};
+
+/** socket.io retries after a transport error, but not after the server rejects or closes it. */
+const connectWithRetry = (socket, refreshToken) => {
+  let retryCount = 0;
+  let timer;
+  let stopped = false;
+
+  const scheduleReconnect = () => {
+    if (stopped || socket.active) return;
+    const delay = Math.min(MAX_RECONNECT_DELAY, (2 ** retryCount - 1) * SECOND);
+    timer = setTimeout(() => socket.connect(), delay);
+    retryCount += 1;
+  };
+  const listeners = Object.entries({
+    connect: () => { retryCount = 0; },
+    disconnect: scheduleReconnect,
+    connect_error: async (error) => {
+      if (error.data?.code === 'unauthenticated') await refreshToken().catch(() => {});
+      scheduleReconnect();
+    },
+  });
+
+  listeners.forEach(([event, listener]) => socket.on(event, listener));
+  socket.connect();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    listeners.forEach(([event, listener]) => socket.off(event, listener));
+    socket.disconnect();
+  };
+};
+
+export function SocketProvider({ children }) {
+  const server = useServer();
+  const { session } = useAuth();
+  const queryClient = useQueryClient();
+  const online = useOnline();
+
+  const [{ socket, refreshToken }] = useState(() => {
+    let handshakeToken;
+    return {
+      refreshToken: () => session.refreshTokens(handshakeToken),
+      socket: server.createSocket(() => {
+        handshakeToken = session.getCredentials()?.accessToken;
+        return handshakeToken;
+      }),
+    };
+  });
+
+  useEffect(() => {
+    // Events emitted during a disconnection are lost, so active queries refetch on reconnect.
+    let wasDisconnected = false;
+    const markDisconnected = () => { wasDisconnected = true; };
+    const refetchQueries = () => wasDisconnected && queryClient.invalidateQueries();
+    socket.on('disconnect', markDisconnected).on('connect_error', markDisconnected).on('connect', refetchQueries);
+    return () => { socket.off('disconnect', markDisconnected).off('connect_error', markDisconnected).off('connect', refetchQueries); };
+  }, [queryClient, socket]);
+
+  useEffect(() => (
+    online ? connectWithRetry(socket, refreshToken) : undefined
+  ), [online, refreshToken, socket]);
+
+  return <SocketContext value={socket}>{children}</SocketContext>;
+}

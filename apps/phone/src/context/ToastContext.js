@@ -1,0 +1,34 @@
+import {
+  createContext, useCallback, useContext, useEffect, useState,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { SECOND } from '@teeward/rules/time';
+import Toast from '../components/layout/Toast';
+
+const SHORT_DURATION = 3 * SECOND;
+const LONG_DURATION = 8 * SECOND;
+
+const ToastContext = createContext(null);
+
+/** Returns `showToast(message, { isError?, action?: { title, onPress } })`. */
+export const useToast = () => useContext(ToastContext);
+
+export function ToastProvider({ children }) {
+  const [toastProps, setToastProps] = useState(null);
+  const showToast = useCallback((message, options) => setToastProps({ message, ...options }), []);
+
+  useEffect(() => {
+    if (!toastProps) return undefined;
+    AccessibilityInfo.announceForAccessibility(toastProps.message);
+    const duration = toastProps.action || toastProps.isError ? LONG_DURATION : SHORT_DURATION;
+    const timer = setTimeout(() => setToastProps(null), duration);
+    return () => clearTimeout(timer);
+  }, [toastProps]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toastProps && <Toast {...toastProps} onDismiss={() => setToastProps(null)} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,115 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef } from 'react';
+import {
+  BackHandler, Keyboard, Platform, View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import Column from './Column';
+import IconButton from './IconButton';
+import makeStyles from './makeStyles';
+import Row from './Row';
+import Text from './Text';
+import { motion, radii, spacing } from './tokens';
+
+export const IsInSheetContext = createContext(false);
+
+const ANIMATION_CONFIG = { duration: motion.normal };
+
+function Backdrop({ style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Dismiss"
+      style={[style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+// Unmounting plays the closing animation with the last rendered content.
+function OpenSheet({
+  title, onClose, tall = false, children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modal = useRef(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => { onClose(); return true; });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top + spacing.xl}
+      snapPoints={tall ? ['100%'] : undefined}
+      enableDynamicSizing={!tall}
+      // Horizontal drags go to the sliders and chips in the content.
+      activeOffsetY={[-8, 8]}
+      failOffsetX={[-8, 8]}
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      onDismiss={() => modal.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <IsInSheetContext value>
+          <Column
+            gap="lg"
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" role="heading">{title}</Text>
+              <IconButton icon="close" color="muted" label="Close" onPress={() => onClose()} />
+            </Row>
+            {children}
+          </Column>
+        </IsInSheetContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * A bottom sheet sized to its content, or full height with `tall`. Children render in a portal
+ * outside the screen, so screen-scoped hooks such as `useRoute` are unavailable to them.
+ */
+export default function Sheet({ visible = true, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+const useStyles = makeStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  header: { marginRight: -spacing.sm, marginBottom: -spacing.sm },
+}));

@@ -1,0 +1,86 @@
+// Identical in the light and dark palettes.
+const sharedColors = {
+  flag: '#F2C14E',
+  onFlag: '#14231B',
+  onPhoto: '#FFFFFF',
+  photoBackdrop: '#000000',
+  scrim: 'rgba(6, 14, 10, 0.6)',
+};
+
+export const palettes = {
+  light: {
+    ...sharedColors,
+    background: '#F6F5EF',
+    surface: '#FFFFFF',
+    line: '#E1E2D8',
+    fieldLine: '#8A968E',
+    text: '#14231B',
+    muted: '#55645B',
+    primary: '#14593A',
+    onPrimary: '#FFFFFF',
+    primarySoft: '#E1EFE5',
+    warning: '#6B4200',
+    warningSoft: '#FCEFD0',
+    danger: '#B3261E',
+    dangerSoft: '#FBE7E4',
+  },
+  dark: {
+    ...sharedColors,
+    background: '#0E1512',
+    surface: '#17211C',
+    line: '#2A3831',
+    fieldLine: '#62736A',
+    text: '#EDF2EE',
+    muted: '#A3B2A9',
+    primary: '#6FD39B',
+    onPrimary: '#06210F',
+    primarySoft: '#1D3529',
+    warning: '#F5D58A',
+    warningSoft: '#3A2E10',
+    danger: '#FFB4AB',
+    dangerSoft: '#3F1D1A',
+  },
+};
+
+export const avatarColors = ['#2F6F4F', '#8A5A2B', '#35618E', '#7B4B83', '#9C4636', '#2B6A73'];
+
+export const spacing = {
+  none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48,
+};
+
+export const radii = {
+  sm: 8, md: 12, lg: 16, round: 999,
+};
+
+const createTextStyle = (fontSize, lineHeight, fontWeight, overrides) => ({
+  fontSize, lineHeight, fontWeight, ...overrides,
+});
+
+export const typography = {
+  display: createTextStyle(32, 38, '700', { letterSpacing: -0.6 }),
+  title: createTextStyle(24, 30, '700', { letterSpacing: -0.4 }),
+  heading: createTextStyle(20, 26, '700', { letterSpacing: -0.2 }),
+  subheading: createTextStyle(17, 22, '600'),
+  strong: createTextStyle(16, 22, '600'),
+  body: createTextStyle(16, 22, '400'),
+  label: createTextStyle(14, 20, '600'),
+  small: createTextStyle(14, 20, '400'),
+  tag: createTextStyle(12, 16, '600'),
+  caption: createTextStyle(12, 16, '400'),
+  overline: createTextStyle(12, 16, '600', { letterSpacing: 0.6, textTransform: 'uppercase' }),
+};
+
+export const motion = { fast: 150, normal: 250 };
+
+export const MIN_TARGET = 44;
+
+export const dropShadow = { boxShadow: '0 4px 12px rgba(6, 14, 10, 0.25)' };
+
+/** The [background, foreground] palette keys of each tone. */
+export const tones = {
+  primary: ['primarySoft', 'primary'],
+  neutral: ['line', 'text'],
+  flag: ['flag', 'onFlag'],
+  warning: ['warningSoft', 'warning'],
+  danger: ['dangerSoft', 'danger'],
+};

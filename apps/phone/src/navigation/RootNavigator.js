@@ -1,0 +1,44 @@
+import Body from '../components/layout/Body';
+import QueryFallback from '../components/layout/QueryFallback';
+import Screen from '../components/layout/Screen';
+import { useAuth } from '../context/AuthContext';
+import { SocketProvider } from '../context/SocketContext';
+import { useAboutQuery } from '../hooks/useAbout';
+import { useProfileQuery } from '../hooks/useMe';
+import { areas, areaScreens } from './areas';
+import { legalScreens, onboardingScreens, signedOutScreens } from './areas/signedOut';
+import HomeTabs from './HomeTabs';
+import ScreenStack from './ScreenStack';
+
+const SIGNED_OUT_SCREENS = [...signedOutScreens, ...legalScreens];
+const ONBOARDING_SCREENS = [...onboardingScreens, ...legalScreens];
+const SIGNED_IN_SCREENS = [{ name: 'Home', component: HomeTabs }, ...areaScreens, ...legalScreens];
+
+const listeners = Object.entries(areas).map(([name, { Listener }]) => (
+  Listener && <Listener key={name} />
+));
+
+function SignedInNavigator({ linking }) {
+  const profile = useProfileQuery();
+  const unloadedQuery = [profile, useAboutQuery()].find(({ data }) => data === undefined);
+  if (unloadedQuery) {
+    return (
+      <Screen header={null}>
+        <Body centered><QueryFallback query={unloadedQuery} /></Body>
+      </Screen>
+    );
+  }
+  if (profile.data === null) return <ScreenStack screens={ONBOARDING_SCREENS} />;
+  return (
+    <SocketProvider>
+      <ScreenStack screens={SIGNED_IN_SCREENS} linking={linking}>{listeners}</ScreenStack>
+    </SocketProvider>
+  );
+}
+
+export default function RootNavigator({ linking }) {
+  const { accountId } = useAuth();
+  return accountId
+    ? <SignedInNavigator linking={linking} />
+    : <ScreenStack screens={SIGNED_OUT_SCREENS} />;
+}

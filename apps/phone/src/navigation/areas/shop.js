@@ -1,0 +1,8 @@
+import ShopScreen from '../../screens/shop/ShopScreen';
+
+export default {
+  tab: {
+    name: 'Shop', icon: 'bag', path: 'shop', component: ShopScreen,
+  },
+  screens: [],
+};

@@ -1,0 +1,1 @@
+export const countUnreadNotifications = async (api) => (await api.get('/notifications/unread')).count;

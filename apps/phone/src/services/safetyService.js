@@ -1,0 +1,3 @@
+export const sendReport = (api, report) => api.post('/reports', report);
+
+export const blockGolfer = (api, blockedId) => api.post('/blocks', { blockedId });

@@ -47,7 +47,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['apps/phone/**', 'dev/preview/**'],
+      files: ['apps/phone/**', 'dev/preview/src/**'],
       extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime'],
       parserOptions: { ecmaVersion: 'latest' },
       settings: { 'import/resolver': { exports: {}, node: {} } },
@@ -63,7 +63,9 @@ module.exports = {
       },
     },
     { files: ['apps/phone/{App,index}.js', 'apps/phone/src/**', 'packages/rules/src/**'], extends: ['./.eslintrc.hermes.cjs'] },
-    { files: ['dev/preview/**', 'tests/browser/**'], env: { browser: true } },
+    { files: ['dev/preview/src/**', 'tests/browser/**'], env: { browser: true } },
+    // Alerts stand in for the system share sheet, maps app and settings.
+    { files: ['dev/preview/src/device/**'], rules: { 'no-alert': 'off' } },
     { files: ['apps/phone/__tests__/**'], env: { jest: true } },
     {
       files: tooling,

@@ -1,20 +1,5 @@
 import { io } from 'socket.io-client';
-import request from 'supertest';
 import { onTestFinished, vi } from 'vitest';
-
-/** `get` takes a query, the others a body. Each gives supertest's reply. */
-export const httpClient = (url, accessToken) => {
-  const start = (method, path) => request(url)[method](path)
-    .set(accessToken ? { Authorization: `Bearer ${accessToken}` } : {});
-  const withBody = (method) => (path, body) => start(method, path).send(body);
-  return {
-    get: (path, query = {}) => start('get', path).query(query),
-    post: withBody('post'),
-    put: withBody('put'),
-    patch: withBody('patch'),
-    delete: withBody('delete'),
-  };
-};
 
 /** A connected socket that remembers what it receives, and closes with the test. */
 export const openSocket = async (url, token) => {

@@ -8,7 +8,7 @@ import openConversation from '../../services/messages/conversations.js';
 import saveProfile from '../../services/people/profile.save.service.js';
 import setFlags from '../../services/people/profile.setFlags.service.js';
 import setPayoutAccount from '../../services/people/profile.setPayoutAccount.service.js';
-import { httpClient, openSocket } from './client.js';
+import createHttpClient from './httpClient.js';
 import { newEmail, PASSWORD, profileInput } from './profiles.js';
 
 /** Signed in, but not yet onboarded. */
@@ -21,8 +21,7 @@ export const createSignedInAccount = async ({ ctx, url }) => {
     email,
     accessToken,
     refreshToken,
-    ...httpClient(url, accessToken),
-    socket: () => openSocket(url, accessToken),
+    ...createHttpClient(url, accessToken),
     /** The address of an upload of theirs, with no file behind it. */
     photo: async () => {
       const id = randomUUID();

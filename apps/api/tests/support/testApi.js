@@ -13,10 +13,11 @@ import readConfig from '../../lib/config.js';
 import createLogger from '../../lib/logger.js';
 import startApi from '../../runtime.js';
 import sendOwedRefunds from '../../services/payments/payments.sendOwedRefunds.service.js';
-import { httpClient } from './client.js';
+import { openSocket } from './client.js';
 import {
   blockGolfer, connectGolfers, createGolfer, createSignedInAccount,
 } from './golfers.js';
+import createHttpClient from './httpClient.js';
 
 /** Stands still until moved, so that a test can sit a millisecond either side of a deadline. */
 const createStillClock = () => {
@@ -27,6 +28,10 @@ const createStillClock = () => {
     advance: (ms) => { now = after(now, ms); },
   };
 };
+
+const addSocketFactory = ({ url }, account) => (
+  { ...account, socket: () => openSocket(url, account.accessToken) }
+);
 
 /**
  * Gives a test file the real API on a database of its own. Nothing runs in the background: the
@@ -41,10 +46,10 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
   const api = {
     clock,
     gateway,
-    account: () => createSignedInAccount(api),
-    golfer: (overrides) => createGolfer(api, overrides),
+    account: async () => addSocketFactory(api, await createSignedInAccount(api)),
+    golfer: async (overrides) => addSocketFactory(api, await createGolfer(api, overrides)),
     golfers: (length, overrides) => (
-      Promise.all(Array.from({ length }, () => createGolfer(api, overrides)))
+      Promise.all(Array.from({ length }, () => api.golfer(overrides)))
     ),
     connect: (one, other) => connectGolfers(api, one, other),
     block: (blocker, blocked) => blockGolfer(api, blocker, blocked),
@@ -79,7 +84,7 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
     });
     const url = `http://127.0.0.1:${port}`;
     Object.assign(api, {
-      ctx, stop, url, db: ctx.db, anonymous: httpClient(url),
+      ctx, stop, url, db: ctx.db, anonymous: createHttpClient(url),
     });
   });
 

@@ -34,7 +34,7 @@ export default function CacheProvider({ children }) {
   }, [accountId, notifications, storage]);
 
   return (
-    <PersistQueryClientProvider client={client} createPersistOptions={options}>
+    <PersistQueryClientProvider client={client} persistOptions={options}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -13,7 +13,8 @@ const MAX_PERSISTED_PAGES = 2;
 export const createQueryClient = () => new QueryClient({
   defaultOptions: {
     queries: {
-      gcTime: CACHE_LIFETIME,
+      // Garbage collection would also drop the query from the offline cache.
+      gcTime: Infinity,
       staleTime: 5 * SECOND,
       retry: (failures, error) => error.retryable && failures < 1,
     },
@@ -25,7 +26,10 @@ export const createQueryClient = () => new QueryClient({
 const truncatePages = (query) => {
   const { pages, pageParams } = query.state.data ?? {};
   if (!pages) return query;
-  const data = { pages: pages.slice(0, MAX_PERSISTED_PAGES), pageParams: pageParams.slice(0, MAX_PERSISTED_PAGES) };
+  const data = {
+    pages: pages.slice(0, MAX_PERSISTED_PAGES),
+    pageParams: pageParams.slice(0, MAX_PERSISTED_PAGES),
+  };
   return { ...query, state: { ...query.state, data } };
 };
 
@@ -61,7 +65,7 @@ export const createPersistOptions = (storage, session, accountId) => ({
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
-      // Writes are throttled, so the last first can come after its account has signed out.
+      // Writes are throttled, so the last write can run after this account has signed out.
       setItem: async (key, value) => {
         if (accountId && session.getCredentials()?.accountId === accountId) {
           await storage.setItem(key, value);

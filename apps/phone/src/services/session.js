@@ -48,7 +48,8 @@ export default function createSession(http, keychain) {
     /** Concurrent callers with the same `expiredAccessToken` share one refresh request. */
     refreshTokens: async (expiredAccessToken) => {
       if (!credentials || credentials.accessToken !== expiredAccessToken) return;
-      pendingRefresh ??= exchangeRefreshToken(credentials).finally(() => { pendingRefresh = null; });
+      pendingRefresh ??= exchangeRefreshToken(credentials)
+        .finally(() => { pendingRefresh = null; });
       await pendingRefresh;
     },
 

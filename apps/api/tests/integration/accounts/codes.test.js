@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
-import { httpClient } from '../../support/client.js';
+import createHttpClient from '../../support/httpClient.js';
 import { newEmail, PASSWORD } from '../../support/profiles.js';
 import useTestApi from '../../support/testApi.js';
 
@@ -19,7 +19,7 @@ describe('signing up', () => {
     const code = await requestCode('/auth/sign-up', ` ${email.toUpperCase()} `);
     const { body } = await verify(email, `${code.slice(0, 3)} ${code.slice(3)}`).expect(200);
     expect(body.user).toBeNull();
-    await httpClient(api.url, body.accessToken).get('/profile').expect(200, { success: true, user: null });
+    await createHttpClient(api.url, body.accessToken).get('/profile').expect(200, { success: true, user: null });
     await verify(email, code).expect(400);
   });
 

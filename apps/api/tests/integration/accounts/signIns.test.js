@@ -1,7 +1,8 @@
 import jwt from 'jsonwebtoken';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { httpClient, openSocket } from '../../support/client.js';
+import { openSocket } from '../../support/client.js';
+import createHttpClient from '../../support/httpClient.js';
 import { PASSWORD } from '../../support/profiles.js';
 import useTestApi from '../../support/testApi.js';
 
@@ -14,7 +15,7 @@ describe('access tokens', () => {
     const { iat, exp, ...claims } = jwt.decode((await api.golfer()).accessToken);
     expect(exp - iat).toBe(900);
     const expired = jwt.sign(claims, api.ctx.config.secretKey, { expiresIn: -1 });
-    await httpClient(api.url, expired).get('/profile').expect(401);
+    await createHttpClient(api.url, expired).get('/profile').expect(401);
     await expect(openSocket(api.url, expired)).rejects.toMatchObject({ data: { code: 'unauthenticated' } });
   });
 });
@@ -33,7 +34,7 @@ describe('refresh tokens', () => {
     const third = (await refresh(second)).body;
     await refresh(golfer).expect(401);
     await refresh(third).expect(401);
-    await httpClient(api.url, third.accessToken).get('/profile').expect(401);
+    await createHttpClient(api.url, third.accessToken).get('/profile').expect(401);
   });
 
   it.each([['29 days 23 hours', 200], ['30 days', 401]])('should answer after %s idle with %i', async (idle, status) => {
@@ -49,7 +50,7 @@ describe('with two phones signed in', () => {
   const twoPhones = async () => {
     const first = await api.golfer();
     const { body } = await api.anonymous.post('/auth/sign-in', { email: first.email, password: PASSWORD });
-    return [first, httpClient(api.url, body.accessToken)];
+    return [first, createHttpClient(api.url, body.accessToken)];
   };
 
   it('should sign out one at once and leave the other', async () => {

@@ -1,4 +1,6 @@
-export const signedOutScreens = [];
+import WelcomeScreen from '../../screens/auth/WelcomeScreen';
+
+export const signedOutScreens = [{ name: 'Welcome', component: WelcomeScreen }];
 
 export const onboardingScreens = [];
 

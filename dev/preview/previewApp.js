@@ -1,0 +1,32 @@
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+
+const require = createRequire(import.meta.url);
+
+const BUNDLE_PATH = '/src/index.bundle';
+const FONT_FILES = {
+  '/fonts/ionicons.ttf': '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
+  '/fonts/inter.woff2': '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+  '/fonts/inter-ext.woff2': '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2',
+};
+
+export const serveFile = (file) => (_req, res) => res.sendFile(file, { dotfiles: 'allow' });
+
+/**
+ * Creates the Express app that serves the browser preview against the API at `apiUrl`.
+ * `serveBundle` is Metro's middleware, or `serveFile` with a prebuilt bundle.
+ */
+export default function createPreviewApp({ apiUrl, serveBundle }) {
+  const app = express();
+  app.set('views', fileURLToPath(new URL('views', import.meta.url)));
+  app.get([BUNDLE_PATH, '/assets/'], serveBundle);
+  Object.entries(FONT_FILES).forEach(([route, moduleId]) => {
+    app.get(route, serveFile(require.resolve(moduleId)));
+  });
+  // Every other path is a deep link into the app.
+  app.get('/{*path}', (_req, res) => {
+    res.render('app.ejs', { apiUrl, bundleUrl: `${BUNDLE_PATH}?platform=web` });
+  });
+  return app;
+}

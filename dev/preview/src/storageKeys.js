@@ -1,0 +1,3 @@
+// localStorage keys, shared with the code that signs the preview in or inspects it.
+export const CREDENTIALS_KEY = 'preview.credentials';
+export const SCHEDULED_NOTIFICATIONS_KEY = 'preview.scheduledNotifications';

@@ -8,6 +8,10 @@ import { visibleTo } from '../people/visibility.js';
 
 export const toEventSubject = ({ id }) => ({ type: 'event', id });
 
+/** The value of `going_count`, computed from the attendee rows. */
+export const GOING_COUNT = raw(`cardinality(e.guests) + (
+  SELECT count(*) FROM event_attendees WHERE event_id = e.id AND state = 'going')`);
+
 export const countHeldSeats = (now) => heldCount(toEventSubject({ id: raw('e.id') }), now);
 
 /** Joins `host`, `me`, `a`, `i` and `h` to `e`. `userId` is an id or a `raw` column. */

@@ -5,7 +5,9 @@ import { after, earliest } from '@teeward/rules/time';
 import { emitToRooms, userRoom } from '../../realtime/emit.js';
 import { placeHold, releaseHolds } from '../holds/holds.js';
 import buildCalendarFile from './calendar.js';
-import { countHeldSeats, selectParticipants, toEventSubject } from './eventSql.js';
+import {
+  countHeldSeats, GOING_COUNT, selectParticipants, toEventSubject,
+} from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
 import { notifyAboutEvent } from './recipients.js';
 
@@ -17,9 +19,7 @@ export const getEventRoom = (eventId) => `event:${eventId}`;
 export const publishSeats = async (tx, eventId) => {
   const now = tx.clock.now();
   const event = await tx.db.row(sql`
-    UPDATE events e SET revision = revision + 1, going_count = cardinality(guests) + (
-      SELECT count(*) FROM event_attendees WHERE event_id = e.id AND state = 'going')
-    WHERE id = ${eventId}
+    UPDATE events e SET revision = revision + 1, going_count = ${GOING_COUNT} WHERE id = ${eventId}
     RETURNING e.*, ${countHeldSeats(now)} AS held_count,
       to_json(ARRAY(SELECT user_id FROM (${selectParticipants(now)}) participant)) AS participant_ids`);
 

@@ -4,14 +4,17 @@ import { getSpotsLeft } from '@teeward/rules/events/viewerEvent';
 import { releaseLapsedHolds } from '../holds/holds.js';
 import { visibleTo } from '../people/visibility.js';
 import { formatVenueTime } from '../places/venueTime.js';
-import { countHeldSeats, isEligible, toEventSubject } from './eventSql.js';
+import {
+  countHeldSeats, GOING_COUNT, isEligible, toEventSubject,
+} from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
 import { notifyAboutEvent } from './recipients.js';
 import { deleteAttendee, holdSeat, publishSeats } from './seats.js';
 import { findViewerEvent } from './viewerEvents.js';
 
 const findEventWithQueue = (tx, eventId, now) => tx.db.row(sql`
-  SELECT e.*, ${countHeldSeats(now)} AS held_count, ARRAY(
+  SELECT e.id, e.title, e.venue_name, e.starts_at, e.time_zone, e.capacity,
+    ${GOING_COUNT} AS going_count, ${countHeldSeats(now)} AS held_count, ARRAY(
     SELECT u.id FROM event_attendees a JOIN users u ON u.id = a.user_id
     WHERE a.event_id = e.id AND a.state = 'waitlisted'
       AND ${isEligible('u')} AND ${visibleTo(sql`e.host_id`, 'u')}

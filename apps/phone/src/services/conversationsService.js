@@ -1,0 +1,3 @@
+export const openConversation = async (api, userId) => (
+  await api.post('/conversations', { userId })
+).conversation;

@@ -23,6 +23,11 @@ export const palettes = {
     warningSoft: '#FCEFD0',
     danger: '#B3261E',
     dangerSoft: '#FBE7E4',
+    mapWater: '#C6DFE8',
+    mapLand: '#E4EDDA',
+    mapUrban: '#F1EEE2',
+    mapRoad: '#D3D0BF',
+    mapHighway: '#E9CF8E',
   },
   dark: {
     ...sharedColors,
@@ -39,6 +44,11 @@ export const palettes = {
     warningSoft: '#3A2E10',
     danger: '#FFB4AB',
     dangerSoft: '#3F1D1A',
+    mapWater: '#10283A',
+    mapLand: '#16231C',
+    mapUrban: '#222D27',
+    mapRoad: '#35423A',
+    mapHighway: '#4A4528',
   },
 };
 

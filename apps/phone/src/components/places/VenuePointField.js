@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Column } from '../../design-system';
+import MapPreview from '../map/MapPreview';
+import CityField from './CityField';
+import VenuePointSheet from './VenuePointSheet';
+
+/** The field value is null or `{ lat, lng, label }`, where `label` names the nearest city. */
+export default function VenuePointField({
+  form, name, label = 'Location', disabled, ...props
+}) {
+  const { field } = useController({ control: form.control, name });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Column gap="sm">
+      <CityField form={form} name={name} label={label} disabled={disabled} {...props} />
+      {field.value && (
+        <MapPreview
+          point={field.value}
+          icon="pin-outline"
+          title="Move the pin"
+          disabled={disabled}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <VenuePointSheet
+          initialPoint={field.value}
+          onSelect={field.onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}

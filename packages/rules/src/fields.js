@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isDecent } from './decency.js';
 import { PHOTO_URL_PATTERN } from './photos.js';
+import { containsProfanity } from './profanity.js';
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
@@ -21,7 +21,7 @@ export const text = (name, { min = 1, max, multiline = false }) => z
 
 /** Text that strangers will read. */
 export const publicText = (name, options) => text(name, options)
-  .refine(isDecent, `${name} has a word that isn't allowed on Teeward.`);
+  .refine((value) => !containsProfanity(value), `${name} has a word that isn't allowed on Teeward.`);
 
 const isBlank = (value) => typeof value === 'string' && value.trim() === '';
 

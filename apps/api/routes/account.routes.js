@@ -1,5 +1,8 @@
 import express from 'express';
+import * as account from '../controllers/account.controller.js';
 
 const router = express.Router();
+
+router.delete('/', account.deleteAccount);
 
 export default router;

@@ -1,5 +1,8 @@
 import express from 'express';
+import * as reports from '../controllers/reports.controller.js';
 
 const router = express.Router();
+
+router.post('/', reports.submitReport);
 
 export default router;

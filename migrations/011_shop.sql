@@ -113,6 +113,7 @@ CREATE TABLE orders (
   buyer_urgency smallint NOT NULL,
   seller_urgency smallint NOT NULL,
   was_declined boolean NOT NULL DEFAULT false,
+  was_replaced boolean NOT NULL DEFAULT false,
   disputed_from text,
   awaits_reply boolean NOT NULL DEFAULT false,
   due_at timestamptz,
@@ -139,6 +140,7 @@ COMMENT ON COLUMN orders.item IS 'The listing''s description and details as boug
 COMMENT ON COLUMN orders.ship_name IS 'The address is erased once the order is finished and the buyer''s account deleted.';
 COMMENT ON COLUMN orders.buyer_urgency IS 'Like seller_urgency: 2 needs that side''s action, 1 is under way, 0 is finished.';
 COMMENT ON COLUMN orders.was_declined IS 'Only the first failed payment restarts the time to pay.';
+COMMENT ON COLUMN orders.was_replaced IS 'Cancelled by a newer order for the same listing, and so not listed.';
 COMMENT ON COLUMN orders.disputed_from IS 'The status in which the latest dispute was opened.';
 COMMENT ON COLUMN orders.due_at IS 'When the sweep moves the order on. Null while it is disputed, and once it is finished.';
 

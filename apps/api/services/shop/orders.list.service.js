@@ -10,7 +10,7 @@ const PAGING = {
 
 export default function listOrders(ctx, viewer, query) {
   const condition = query.role === 'buyer'
-    ? sql`o.buyer_id = ${viewer.id}`
+    ? sql`o.buyer_id = ${viewer.id} AND NOT o.was_replaced`
     : sql`o.seller_id = ${viewer.id} AND o.paid_at IS NOT NULL`;
   return fetchOrderPage(ctx, viewer, { condition, paging: PAGING[query.role], query });
 }

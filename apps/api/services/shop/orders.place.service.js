@@ -100,7 +100,9 @@ const resolveOrderId = async (tx, buyerId, input) => {
 
   if (previous) {
     if (!input.id && await isIdenticalOrder(tx, previous, input, totalMinor)) return previous.id;
-    await applyTransition(tx, previous, { action: 'cancel', actor: 'buyer', note: 'Replaced by a new order.' });
+    await applyTransition(tx, previous, {
+      action: 'cancel', actor: 'buyer', note: 'Replaced by a new order.', columns: { wasReplaced: true },
+    });
   } else if (unsettledOrders.length >= MAX_UNPAID_ORDERS) {
     throw new ConflictError('wrong_state', `You have ${MAX_UNPAID_ORDERS} unpaid orders. Pay or cancel one in Orders first.`);
   }

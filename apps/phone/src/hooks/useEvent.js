@@ -1,0 +1,12 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { EVENT_LISTS_KEY, getEvent, getEventKey } from '../services/eventsService';
+import useApiQuery from './useApiQuery';
+import { findCachedRow } from './usePagedQuery';
+
+/** While `isPlaceholderData`, `data` is the summary from a cached list, without `actions`. */
+export default function useEvent(id) {
+  const queryClient = useQueryClient();
+  return useApiQuery(getEventKey(id), (api) => getEvent(api, id), {
+    placeholderData: () => findCachedRow(queryClient, EVENT_LISTS_KEY, 'events', id),
+  });
+}

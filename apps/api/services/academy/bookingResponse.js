@@ -10,6 +10,7 @@ export const selectOwnBookings = (viewerId, now) => sql`
     o.venue_address, o.city_label, o.time_zone,
     ${publicGolfer('u')} AS instructor, ${visibleTo(viewerId, 'u')} AS is_instructor_visible,
     coalesce(p.amount_minor, 0) AS total_minor, p.pending_since IS NOT NULL AS payment_pending,
+    p.succeeded_at IS NOT NULL AS charged,
     p.refund_owed_at IS NOT NULL AND p.refunded_at IS NULL AS refund_owed, h.expires_at AS hold_expires_at
   FROM bookings b
   JOIN sessions s ON s.id = b.session_id
@@ -33,6 +34,7 @@ export const toBookingResponse = (row, now) => {
     totalMinor: row.totalMinor,
     currency: row.currency,
     paymentPending: row.paymentPending,
+    charged: row.charged,
     refundOwed: row.refundOwed,
     holdExpiresAt: row.holdExpiresAt,
     offeringId: row.offeringId,

@@ -25,8 +25,9 @@ export const getCancelTerms = (booking, now) => {
 };
 
 /** Returns the terms shown before payment, or null when `priceMinor` is 0. */
-export const formatRefundTerms = ({ priceMinor, startsAt }, now) => {
+export const formatRefundTerms = ({ priceMinor, startsAt, freeCancelUntil }, now) => {
   if (priceMinor === 0) return null;
+  if (now < freeCancelUntil) return 'The time or venue has changed, so cancelling now refunds you in full.';
   const golferTerms = hasRefundNotice(startsAt, now)
     ? `Cancel more than ${NOTICE} before the start for a full refund. After that there's no refund.`
     : `The start is within ${NOTICE}, so there's no refund if you cancel.`;

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatPrice } from '@teeward/rules/money/format';
+import {
+  Card, Column, Row, Text,
+} from '../../design-system';
+import { formatLessonStart } from '../../utils/lessons';
+import { joinWithDots } from '../../utils/text';
+import BookingTag from './BookingTag';
+
+export default function BookingCard({ booking }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.push('Bookings', { id: booking.id })}>
+      <Column>
+        <Text variant="label" color="primary">{formatLessonStart(booking.startsAt)}</Text>
+        <Text variant="subheading">{booking.title}</Text>
+        <Text variant="small" color="muted">{joinWithDots(booking.instructor?.displayName, booking.venueName)}</Text>
+      </Column>
+      <Row justify="space-between" wrap>
+        <BookingTag booking={booking} />
+        <Text variant="strong">{formatPrice(booking.totalMinor, booking.currency)}</Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { OFFERING_KINDS } from '@teeward/rules/academy/labels';
+import { formatDistanceBand } from '@teeward/rules/golfers/distance';
+import { formatPrice } from '@teeward/rules/money/format';
+import {
+  Avatar, Card, Column, Row, Tag, Text,
+} from '../../design-system';
+import { formatLessonStart } from '../../utils/lessons';
+import { joinWithDots } from '../../utils/text';
+
+const getTagProps = ({ active, nextStartsAt }) => {
+  if (!active) return { title: 'Hidden', tone: 'warning', icon: 'eye-off-outline' };
+  if (!nextStartsAt) return { title: 'No open times', tone: 'neutral' };
+  return { title: formatLessonStart(nextStartsAt), icon: 'calendar-outline' };
+};
+
+export default function OfferingCard({ offering }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Offering', { id: offering.id })}>
+      <Row gap="md" align="flex-start">
+        <Avatar golfer={offering.instructor} size={48} />
+        <Column grow>
+          <Text variant="subheading">{offering.title}</Text>
+          <Text variant="small" color="muted">
+            {joinWithDots(OFFERING_KINDS[offering.kind], offering.instructor.displayName)}
+          </Text>
+          <Text variant="small" color="muted">
+            {joinWithDots(offering.venueName, formatDistanceBand(offering.distanceBand))}
+          </Text>
+        </Column>
+      </Row>
+      <Row justify="space-between" wrap>
+        <Tag {...getTagProps(offering)} />
+        <Text variant="strong">{formatPrice(offering.priceMinor, offering.currency)}</Text>
+      </Row>
+    </Card>
+  );
+}

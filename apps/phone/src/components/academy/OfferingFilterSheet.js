@@ -1,0 +1,33 @@
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
+import { optional } from '@teeward/rules/fields';
+import { radiusKm } from '@teeward/rules/golfers/schemas';
+import { typedAmount } from '@teeward/rules/money/amounts';
+import { decimalAmount } from '@teeward/rules/money/format';
+import { Button, Sheet } from '../../design-system';
+import useAbout from '../../hooks/useAbout';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import AmountField from '../form/AmountField';
+import RadiusSlider from '../form/RadiusSlider';
+
+export default function OfferingFilterSheet({ filters, onApply, onClose }) {
+  const { currency } = useAbout();
+  const schema = z.object({ radiusKm, maxPriceMinor: optional(typedAmount(currency)) });
+  const form = useSchemaForm(schema, {
+    radiusKm: filters.radiusKm,
+    maxPriceMinor: filters.maxPriceMinor === null ? '' : decimalAmount(filters.maxPriceMinor, currency),
+  });
+  const applyFilters = form.handleSubmit((values) => { onApply(values); onClose(); });
+
+  return (
+    <Sheet title="Filters" onClose={onClose}>
+      <Controller
+        control={form.control}
+        name="radiusKm"
+        render={({ field }) => <RadiusSlider label="Distance" value={field.value} onChange={field.onChange} />}
+      />
+      <AmountField form={form} name="maxPriceMinor" label="Highest price" currency={currency} placeholder="Any" hint="Type 0 to see only what's free." />
+      <Button title="Show lessons" onPress={applyFilters} />
+    </Sheet>
+  );
+}

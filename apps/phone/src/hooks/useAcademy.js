@@ -1,0 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { ACADEMY_KEY, getBooking, getOffering } from '../services/academyService';
+import useApiQuery from './useApiQuery';
+import { findCachedRow } from './usePagedQuery';
+
+export const getBookingKey = (id) => [...ACADEMY_KEY, 'booking', id];
+
+/** The placeholder is a list row, which has no `sessions`. */
+export const useOfferingQuery = (id) => {
+  const queryClient = useQueryClient();
+  return useApiQuery([...ACADEMY_KEY, 'offering', id], (api) => getOffering(api, id), {
+    placeholderData: () => findCachedRow(queryClient, ACADEMY_KEY, 'offerings', id),
+  });
+};
+
+export const useBookingQuery = (id, options) => {
+  const queryClient = useQueryClient();
+  return useApiQuery(getBookingKey(id), (api) => getBooking(api, id), {
+    placeholderData: () => findCachedRow(queryClient, [...ACADEMY_KEY, 'bookings'], 'bookings', id),
+    ...options,
+  });
+};

@@ -5,6 +5,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import useStableCallback from '../hooks/useStableCallback';
 import Column from './Column';
 import IconButton from './IconButton';
 import makeStyles from './makeStyles';
@@ -47,11 +48,13 @@ function OpenSheet({
     modal.current.present();
   }, []);
 
+  // The newest subscription handles Back, so subscribing again would overtake a sheet on top.
+  const handleBackPress = useStableCallback(() => { onClose(); return true; });
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => { onClose(); return true; });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
-  }, [onClose]);
+  }, [handleBackPress]);
 
   return (
     <BottomSheetModal

@@ -1,8 +1,8 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button, Column, makeStyles, Row, spacing, Text,
 } from '../../design-system';
 import useOnline from '../../hooks/useOnline';
+import useBottomInset from './useBottomInset';
 
 /**
  * The bottom bar with the primary action. `action` and `secondary` hold Button props; `title` and
@@ -12,7 +12,7 @@ export default function ActionBar({
   title, note, action, secondary,
 }) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const paddingBottom = Math.max(useBottomInset(), spacing.md);
   const reason = !useOnline() && action?.requiresNetwork ? 'Reconnect to do this' : note;
   const reasonText = reason ? <Text variant="caption" color="muted" center={!title}>{reason}</Text> : null;
   return (

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../design-system';
+import useBottomInset from './useBottomInset';
 import usePullToRefresh from './usePullToRefresh';
 
 /** A screen's scrolling content. `query` enables pull to refresh. */
@@ -13,7 +13,7 @@ export default function Body({
     gap: spacing[gap],
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: useSafeAreaInsets().bottom + spacing.xl,
+    paddingBottom: useBottomInset() + spacing.xl,
   };
   return (
     <ScrollView

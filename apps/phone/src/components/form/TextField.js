@@ -15,6 +15,8 @@ export default function TextField({
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         invalid={fieldState.invalid}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={props.multiline ? false : undefined}
         {...props}
       />
     </Field>

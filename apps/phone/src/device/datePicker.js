@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useCallback, useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import useStableCallback from '../hooks/useStableCallback';
 
 const isDialog = Platform.OS === 'android';
 
@@ -21,13 +21,6 @@ const MODES = {
     timeZoneName: 'UTC',
   },
 };
-
-/** Returns a function with a constant identity that calls the latest `callback`. */
-function useStableCallback(callback) {
-  const callbackRef = useRef(callback);
-  useEffect(() => { callbackRef.current = callback; });
-  return useCallback((...args) => callbackRef.current(...args), []);
-}
 
 function Picker({
   mode, value, min, label, dark, onChange, onDismiss,

@@ -1,12 +1,12 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@teeward/rules/time';
-import adviceFor from './advice.js';
+import getAdvice from './advice.js';
 
-const STOP_PATIENCE = 5 * SECOND;
+const STOP_TIMEOUT = 5 * SECOND;
 
 /**
- * Runs a dev command. `start(onStop)` names what to stop on Ctrl-C, or when the start fails. A
- * failure that has a known cure is told in one sentence, and any other with its stack.
+ * Runs `start(onStop)`. `onStop` registers a callback that runs on Ctrl-C or if `start` throws.
+ * An error with a known fix is printed as one sentence, and any other with its stack trace.
  */
 export default async function runUntilStopped(start) {
   const stops = [];
@@ -15,7 +15,7 @@ export default async function runUntilStopped(start) {
     // npm passes Ctrl-C on, so the signal arrives twice.
     if (stopping) return;
     stopping = true;
-    await Promise.race([Promise.allSettled(stops.map((stop) => stop())), pause(STOP_PATIENCE)]);
+    await Promise.race([Promise.allSettled(stops.map((stop) => stop())), sleep(STOP_TIMEOUT)]);
     process.exit(code);
   };
   ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => exit(0)));
@@ -23,7 +23,7 @@ export default async function runUntilStopped(start) {
   try {
     await start((stop) => stops.push(stop));
   } catch (error) {
-    if (!stopping) console.error(adviceFor(error) ?? error);
+    if (!stopping) console.error(getAdvice(error) ?? error);
     await exit(1);
   }
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { isIPv6 } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express from 'express';
@@ -12,6 +11,7 @@ import createLogger from '../../apps/api/lib/logger.js';
 import createSmtpMailer from '../../apps/api/lib/mailer.js';
 import startApi from '../../apps/api/runtime.js';
 import { createDatabase, devDatabaseUrl } from '../databases.js';
+import { formatUrl } from '../ports.js';
 import seedOnce from '../seed/seedOnce.js';
 import createGateway from '../stand-ins/gateway.js';
 import devRoutes from './dev.routes.js';
@@ -29,22 +29,19 @@ const allowPreview = cors({
   origin: LOOPBACK_ORIGIN, exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SECONDS,
 });
 
-const photoDirOf = (databaseUrl) => (
+const getPhotoDirectory = (databaseUrl) => (
   fileURLToPath(new URL(`../../.data/photos${new URL(databaseUrl).pathname}`, import.meta.url))
 );
 
-const urlOf = (host, port) => {
-  if (['0.0.0.0', '::'].includes(host)) return `http://127.0.0.1:${port}`;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-};
-
-/** Requests wait for `ready`, so that nobody, /health included, meets a half-made seed. */
-const handlerWith = (standIns, ready) => (ctx) => {
+/** Every request, including /health, awaits `ready`, so that none reads a partial seed. */
+const createHandlerFactory = (standIns, ready) => (ctx) => {
   const app = createApp(ctx);
   const devApp = express().use('/dev', devRoutes(ctx, standIns));
   devApp.request.ctx = ctx;
   return (req, res) => allowPreview(req, res, async () => {
     await ready;
+    // The preview shifts its own clock by this offset.
+    res.setHeader('Dev-Clock-Offset-Ms', ctx.clock.offsetMs());
     if (req.url.startsWith('/dev/')) devApp(req, res, () => app(req, res));
     else app(req, res);
   });
@@ -52,22 +49,22 @@ const handlerWith = (standIns, ready) => (ctx) => {
 
 /**
  * The real API with a local inbox, the stand-in gateway, a movable clock and the /dev routes.
- * `settings` are further server settings, such as CURRENCY. `onProgress` hears each slow step.
+ * `settings` are further server settings, such as CURRENCY. `onProgress` receives each step.
  */
 export default async function startDevApi({
   databaseUrl = devDatabaseUrl(), port, host = '127.0.0.1', seed = true, rateLimitFactor,
   logLevel = 'warn', settings = {}, onProgress = () => {},
 } = {}) {
-  const started = [];
+  const stopCallbacks = [];
   const stop = async () => {
-    while (started.length > 0) await started.pop()();
+    while (stopCallbacks.length > 0) await stopCallbacks.pop()();
   };
-  const configWith = (secret, smtpUrl) => readConfig({
+  const createConfig = (secret, smtpUrl) => readConfig({
     MAIL_FROM: 'Teeward <hello@teeward.example>',
     ...settings,
-    PUBLIC_URL: settings.PUBLIC_URL || urlOf(host, port),
+    PUBLIC_URL: settings.PUBLIC_URL || formatUrl(host, port),
     DATABASE_URL: databaseUrl,
-    PHOTO_DIR: photoDirOf(databaseUrl),
+    PHOTO_DIR: getPhotoDirectory(databaseUrl),
     JWT_SECRET: secret,
     SMTP_URL: smtpUrl,
     HOST: host,
@@ -78,21 +75,21 @@ export default async function startDevApi({
 
   try {
     const freshSecret = randomBytes(32).toString('hex');
-    // Read ahead of its stand-ins too, so that a wrong setting is refused before anything is made.
-    const log = createLogger(configWith(freshSecret, 'smtp://127.0.0.1').logLevel);
+    // Validates the settings before any resource is created.
+    const log = createLogger(createConfig(freshSecret, 'smtp://127.0.0.1').logLevel);
 
     onProgress('Preparing the database');
     await createDatabase(databaseUrl);
     const db = createDb(createPool(databaseUrl, STAND_IN_POOL_SIZE, log));
-    started.push(() => db.connection.end());
+    stopCallbacks.push(() => db.connection.end());
     const store = await openStore({ db, log });
     const clock = await startMovableClock({ db, store, log });
-    started.push(clock.stop);
+    stopCallbacks.push(clock.stop);
     const inbox = await startInbox({ db, clock, log });
-    started.push(inbox.stop);
+    stopCallbacks.push(inbox.stop);
 
     const secret = await store.update('secret', (stored = freshSecret) => stored);
-    const config = { ...configWith(secret, inbox.smtpUrl), passwordCost: PASSWORD_COST };
+    const config = { ...createConfig(secret, inbox.smtpUrl), passwordCost: PASSWORD_COST };
     const seeding = new EventEmitter();
     const api = await startApi({
       config,
@@ -100,17 +97,17 @@ export default async function startDevApi({
       log,
       mailer: createSmtpMailer(config),
       gateway: createGateway(store),
-      createHandler: handlerWith({ inbox, store }, once(seeding, 'over')),
+      createHandler: createHandlerFactory({ inbox, store }, once(seeding, 'finished')),
     });
-    started.push(api.stop);
+    stopCallbacks.push(api.stop);
     // With port 0, the address is known only now.
-    const url = urlOf(host, api.port);
+    const url = formatUrl(host, api.port);
     if (!settings.PUBLIC_URL) config.publicUrl = url;
 
     const seeded = await seedOnce(api.ctx, {
-      db, store, wanted: seed, onProgress,
-    }).finally(() => seeding.emit('over'));
-    started.push(startWorkers(api.ctx));
+      db, store, shouldSeed: seed, onProgress,
+    }).finally(() => seeding.emit('finished'));
+    stopCallbacks.push(startWorkers(api.ctx));
     return {
       url, ctx: api.ctx, seeded, stop,
     };

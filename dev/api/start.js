@@ -1,10 +1,10 @@
 import runUntilStopped from '../runUntilStopped.js';
 import { describeLogins } from '../summary.js';
 import startDevApi from './devApi.js';
-import optionsFromCommandLine from './options.js';
+import readDevApiOptions from './options.js';
 
 await runUntilStopped(async (onStop) => {
-  const options = optionsFromCommandLine();
+  const options = readDevApiOptions();
   const api = await startDevApi(options);
   onStop(api.stop);
   console.log(`The Teeward dev API is listening on ${api.url}`);

@@ -1,10 +1,12 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
+import { CLOCK_OFFSET_KEY, CREDENTIALS_KEY } from './src/storageKeys.js';
 
 const require = createRequire(import.meta.url);
 
 const BUNDLE_PATH = '/src/index.bundle';
+export const BUNDLE_URL = `${BUNDLE_PATH}?platform=web`;
 const FONT_FILES = {
   '/fonts/ionicons.ttf': '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
   '/fonts/inter.woff2': '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
@@ -24,9 +26,11 @@ export default function createPreviewApp({ apiUrl, serveBundle }) {
   Object.entries(FONT_FILES).forEach(([route, moduleId]) => {
     app.get(route, serveFile(require.resolve(moduleId)));
   });
+  app.get('/panel', (_req, res) => res.render('panel.ejs', { apiUrl, CLOCK_OFFSET_KEY, CREDENTIALS_KEY }));
+  app.use('/panel', express.static(fileURLToPath(new URL('../panel', import.meta.url))));
   // Every other path is a deep link into the app.
   app.get('/{*path}', (_req, res) => {
-    res.render('app.ejs', { apiUrl, bundleUrl: `${BUNDLE_PATH}?platform=web` });
+    res.render('app.ejs', { apiUrl, bundleUrl: BUNDLE_URL });
   });
   return app;
 }

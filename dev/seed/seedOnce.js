@@ -14,27 +14,26 @@ const clearUnfinishedSeed = async (db) => {
   await db.run(sql`DELETE FROM dev.state WHERE key NOT IN ('secret', 'clock')`);
 };
 
-// Loaded only when it is needed, which is once in a database's life.
-const plantCommunity = async (...args) => (await import('./seed.js')).default(...args);
-
 /**
- * Seeds a database that has no accounts, if that is `wanted`, and says whether it now holds the
- * seed. Dev APIs that start together take turns on a lock that dies with its holder.
+ * Seeds the database if `shouldSeed` is true and it has no accounts. Returns whether it is seeded.
+ * A session-level advisory lock serialises dev APIs that start concurrently.
  */
 export default async function seedOnce(ctx, {
-  db, store, wanted, onProgress, plant = plantCommunity,
+  db, store, shouldSeed, onProgress,
 }) {
-  const turn = await db.connection.connect();
+  const lockClient = await db.connection.connect();
   try {
-    await turn.query("SELECT pg_advisory_lock(hashtext('dev'), hashtext('seed'))");
+    await lockClient.query("SELECT pg_advisory_lock(hashtext('dev'), hashtext('seed'))");
     if (await store.read('seed') === BEGUN) await clearUnfinishedSeed(db);
-    if (wanted && !await db.row(sql`SELECT 1 FROM accounts LIMIT 1`)) {
+    if (shouldSeed && !await db.row(sql`SELECT 1 FROM accounts LIMIT 1`)) {
       await store.update('seed', () => BEGUN);
-      await plant(ctx, onProgress);
+      // Imported lazily, because it runs only once per database.
+      const { default: seed } = await import('./seed.js');
+      await seed(ctx, onProgress);
       await store.update('seed', () => DONE);
     }
     return await isSeeded(store);
   } finally {
-    turn.release(true);
+    lockClient.release(true);
   }
 }

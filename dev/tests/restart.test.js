@@ -1,7 +1,7 @@
 import {
   beforeAll, describe, expect, it,
 } from 'vitest';
-import { httpClient } from '../../apps/api/tests/support/client.js';
+import createHttpClient from '../../apps/api/tests/support/httpClient.js';
 import { createGolfer } from '../../apps/api/tests/support/golfers.js';
 import useDevApi from './support/devApiFixture.js';
 
@@ -23,7 +23,7 @@ describe('the dev API after a restart', () => {
   });
 
   it('should keep a golfer signed in', async () => {
-    const { body } = await httpClient(api.url, golfer.accessToken).get('/profile');
+    const { body } = await createHttpClient(api.url, golfer.accessToken).get('/profile');
 
     expect(body.user.displayName).toBe(golfer.displayName);
   });

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { httpClient } from '../../apps/api/tests/support/client.js';
+import createHttpClient from '../../apps/api/tests/support/httpClient.js';
 import { LOGINS } from '../logins.js';
 import useDevApi from './support/devApiFixture.js';
 
@@ -23,7 +23,7 @@ describe('the seed', () => {
   it.each(['candidates', 'connections', 'conversations'])('should populate %s for the first test login', async (resource) => {
     const { accessToken } = await signIn(LOGINS[0]);
 
-    const { body } = await httpClient(api.url, accessToken).get(`/${resource}`);
+    const { body } = await createHttpClient(api.url, accessToken).get(`/${resource}`);
 
     expect(body[resource].length).toBeGreaterThan(2);
   });
@@ -31,7 +31,7 @@ describe('the seed', () => {
   it('should give the first test login a purchase in each of the seven statuses', async () => {
     const { accessToken } = await signIn(LOGINS[0]);
 
-    const { body } = await httpClient(api.url, accessToken).get('/orders');
+    const { body } = await createHttpClient(api.url, accessToken).get('/orders');
 
     expect(new Set(body.orders.map(({ status }) => status)).size).toBe(7);
   });

@@ -1,8 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { afterAll, beforeAll, inject } from 'vitest';
-import { httpClient } from '../../../apps/api/tests/support/client.js';
+import { MINUTE } from '@teeward/rules/time';
+import createHttpClient from '../../../apps/api/tests/support/httpClient.js';
 import startDevApi from '../../api/devApi.js';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../databases.js';
+
+const START_TIMEOUT = 3 * MINUTE;
 
 /** Runs the dev API on its own database for the enclosing suite. */
 export default function useDevApi({ seed = false } = {}) {
@@ -13,7 +16,7 @@ export default function useDevApi({ seed = false } = {}) {
     const server = await startDevApi({
       databaseUrl, seed, port: 0, rateLimitFactor: 1000, logLevel: 'error',
     });
-    Object.assign(api, server, httpClient(server.url));
+    Object.assign(api, server, createHttpClient(server.url));
   };
 
   api.restart = async () => {
@@ -24,7 +27,7 @@ export default function useDevApi({ seed = false } = {}) {
   beforeAll(async () => {
     await createDatabase(databaseUrl, { templateUrl: inject('templateUrl') });
     await startServer();
-  });
+  }, START_TIMEOUT);
 
   afterAll(async () => {
     await api.stop();

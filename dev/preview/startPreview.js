@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import Metro from 'metro';
+import { SECOND } from '@teeward/rules/time';
+import { metroConfig } from './metroConfig.js';
+import createPreviewApp, { BUNDLE_URL } from './previewApp.js';
+
+const PROGRESS_INTERVAL = 5 * SECOND;
+
+const createProgressReporter = (onProgress) => {
+  let reportedAt;
+  return {
+    update: ({ type, transformedFileCount }) => {
+      if (type === 'bundle_build_started') reportedAt = Date.now();
+      if (type !== 'bundle_transform_progressed' || Date.now() - reportedAt < PROGRESS_INTERVAL) return;
+      reportedAt = Date.now();
+      onProgress(`  ${transformedFileCount} modules compiled`);
+    },
+  };
+};
+
+/** Serves the preview on loopback with Metro in watch mode. Resolves after the first build. */
+export default async function startPreview({ apiUrl, port, onProgress }) {
+  const reporter = createProgressReporter(onProgress);
+  const metro = await Metro.createConnectMiddleware({ ...metroConfig, reporter });
+  const server = createPreviewApp({ apiUrl, serveBundle: metro.middleware }).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+
+  const url = `http://127.0.0.1:${port}`;
+  // A build error is not fatal: the page displays it, and a reload rebuilds.
+  const response = await fetch(url + BUNDLE_URL);
+  await response.body.cancel();
+
+  const stop = async () => {
+    server.close();
+    await metro.end();
+  };
+  return { url, stop };
+}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import {
-  Column, IconButton, makeStyles, Row, spacing, Text,
+  Column, IconButton, makeStyles, radii, Row, spacing, Text,
 } from '../../design-system';
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 import { getScaleBar } from './projection';
@@ -30,7 +30,15 @@ export default function MapControls({ camera, onZoom }) {
 const useStyles = makeStyles((colors) => ({
   zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },
   legend: {
-    position: 'absolute', left: spacing.md, bottom: spacing.sm, pointerEvents: 'none',
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderTopRightRadius: radii.sm,
+    backgroundColor: colors.background,
+    opacity: 0.9,
+    pointerEvents: 'none',
   },
   scaleBar: {
     height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text,

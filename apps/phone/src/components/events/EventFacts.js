@@ -1,0 +1,38 @@
+import { describeLimits } from '@teeward/rules/events/handicapLimits';
+import { Card, ListRow, Text } from '../../design-system';
+import { getCityName } from '../../utils/places';
+import { describeEligibility, formatTimeRange, getForeignTimeZoneName } from './eventText';
+
+function HandicapRow({ event }) {
+  const limits = describeLimits(event);
+  if (!limits) return <ListRow icon="golf-outline" title="All levels welcome" subtitle="No handicap needed" />;
+  return (
+    <ListRow
+      icon="golf-outline"
+      tone={event.fit?.withinLimits === false ? 'warning' : 'primary'}
+      title={`Handicap ${limits}`}
+      subtitle={event.fit && describeEligibility(event.fit)}
+    />
+  );
+}
+
+export default function EventFacts({ event, onOpenMap }) {
+  return (
+    <Card>
+      <ListRow icon="calendar-outline" title={formatTimeRange(event)} subtitle={getForeignTimeZoneName(event)} />
+      <ListRow
+        icon="location-outline"
+        title={event.venueName}
+        subtitle={(
+          <>
+            {`${getCityName(event.cityLabel)} · `}
+            <Text variant="label" color="primary">Map and directions</Text>
+          </>
+        )}
+        chevron={false}
+        onPress={onOpenMap}
+      />
+      <HandicapRow event={event} />
+    </Card>
+  );
+}

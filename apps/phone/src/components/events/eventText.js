@@ -1,0 +1,30 @@
+import { formatHandicap } from '@teeward/rules/golfers/handicap';
+import { NO_HANDICAP_COUNTS_AS } from '@teeward/rules/golfers/limits';
+import {
+  formatDayAndTime, formatTime, hasDeviceOffset, parseWallClock,
+} from '../../utils/dates';
+
+/** Returns the 'YYYY-MM-DD' part of a venue time from the API. */
+export const getVenueDate = (venueTime) => venueTime.slice(0, 10);
+
+/** Returns the venue's time zone name, or null if its offset equals the device's. */
+export const getForeignTimeZoneName = (event) => (
+  hasDeviceOffset(event.startsAt) ? null : event.timeZoneName
+);
+
+/** Returns text such as "Sat, May 8 · 7:40 AM – 12:00 PM", in venue time. */
+export const formatTimeRange = ({ startsAt, endsAt }) => {
+  const formatEnd = getVenueDate(startsAt) === getVenueDate(endsAt) ? formatTime : formatDayAndTime;
+  return `${formatDayAndTime(parseWallClock(startsAt))} – ${formatEnd(parseWallClock(endsAt))}`;
+};
+
+export const formatTimeAndVenue = (event) => (
+  `${formatDayAndTime(parseWallClock(event.startsAt))} at ${event.venueName}`
+);
+
+export const describeEligibility = ({ myHandicap, withinLimits }) => {
+  if (myHandicap === null) {
+    return withinLimits ? 'You qualify with no handicap' : `No handicap yet counts as ${NO_HANDICAP_COUNTS_AS}`;
+  }
+  return `${withinLimits ? 'You qualify at' : 'Yours is'} ${formatHandicap(myHandicap)}`;
+};

@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import Checkout from '../../components/checkout/Checkout';
+import { formatTimeAndVenue, formatTimeRange, getForeignTimeZoneName } from '../../components/events/eventText';
+import { Card, ListRow, Text } from '../../design-system';
+import useEvent from '../../hooks/useEvent';
+import { EVENTS_KEY } from '../../services/eventsService';
+import { getCityName } from '../../utils/places';
+
+/** Opened from Event Detail, which has cached the event together with its open `payment`. */
+export default function EventCheckoutScreen({ navigation, route }) {
+  const queryClient = useQueryClient();
+  const event = useEvent(route.params.id).data;
+  // Fixed at mount, because `event.payment` becomes null if the payment is closed.
+  const [payment] = useState(event.payment);
+  const bill = {
+    title: event.title,
+    lines: [{ label: 'One seat', minor: payment.amountMinor }],
+    totalMinor: payment.amountMinor,
+    currency: payment.currency,
+    terms: event.refundTerms,
+  };
+
+  return (
+    <Checkout
+      bill={bill}
+      payment={payment}
+      heldUntil={event.hold?.expiresAt}
+      onChange={() => queryClient.invalidateQueries({ queryKey: EVENTS_KEY })}
+      confirmation={{
+        title: "You're in",
+        body: `${formatTimeAndVenue(event)}.`,
+        action: { title: 'View event', onPress: () => navigation.goBack() },
+      }}
+    >
+      <Card>
+        <Text variant="subheading">{event.title}</Text>
+        <ListRow icon="calendar-outline" title={formatTimeRange(event)} subtitle={getForeignTimeZoneName(event)} />
+        <ListRow icon="location-outline" title={event.venueName} subtitle={getCityName(event.cityLabel)} />
+      </Card>
+    </Checkout>
+  );
+}

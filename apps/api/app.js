@@ -32,7 +32,7 @@ export default function createApp(ctx) {
   mount(golferRoutes, signedIn, golferLimit, onboarded);
   mount(signedInRoutes, signedIn, golferLimit);
   mount(publicRoutes, perMinute(300));
-  app.use('/admin', adminConsole);
+  app.use('/admin', perMinute(300), adminConsole);
 
   app.use((_req, _res, next) => next(new NotFoundError()));
   app.use(errorHandler);

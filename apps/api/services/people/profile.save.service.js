@@ -3,14 +3,16 @@ import { availabilityMask } from '@teeward/rules/golfers/availability';
 import { snapToHomeGrid } from '@teeward/rules/golfers/distance';
 import { vibeMask } from '@teeward/rules/golfers/vibes';
 import { KINDS_OFF_AT_FIRST } from '@teeward/rules/notifications/kinds';
+import { foldText } from '@teeward/rules/text';
 import { assignments, insertValues } from '../../lib/columns.js';
 import { invalidField, UnauthenticatedError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import attachPhotos from '../photos/photos.attach.service.js';
 import getProfile from './profile.get.service.js';
 
-const columnsOf = (profile) => ({
+const toColumns = (profile) => ({
   displayName: profile.displayName,
+  searchText: foldText(profile.displayName),
   photoUrl: profile.photoUrl,
   gender: profile.gender,
   birthYear: profile.birthYear,
@@ -34,7 +36,7 @@ export default function saveProfile(ctx, userId, changes) {
       SELECT 1 FROM accounts WHERE id = ${userId} AND email IS NOT NULL FOR NO KEY UPDATE`);
     if (!account) throw new UnauthenticatedError();
 
-    const columns = columnsOf({ ...await getProfile(tx, userId), ...changes });
+    const columns = toColumns({ ...await getProfile(tx, userId), ...changes });
     if (columns.ownGenderOnly && columns.gender === 'undisclosed') {
       throw invalidField('ownGenderOnly', 'Choose your gender to be shown only to golfers who share it.');
     }

@@ -1,0 +1,16 @@
+import sql from 'sql-template-tag';
+import keyset from '../../lib/paging.js';
+import fetchPage from './fetchPage.js';
+import buildSearchFilter from './searchFilter.js';
+
+const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
+
+const select = sql`
+  SELECT e.*, e.host_id AS user_id, u.display_name AS user_name FROM events e JOIN users u ON u.id = e.host_id`;
+
+export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id}`);
+
+export const listEvents = (ctx, query) => fetchPage(ctx, paging, query, {
+  select,
+  filters: [query.userId && sql`e.host_id = ${query.userId}`, query.q && buildSearchFilter('e', query.q)],
+});

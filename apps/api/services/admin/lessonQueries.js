@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import keyset from '../../lib/paging.js';
+import fetchPage from './fetchPage.js';
+import buildSearchFilter from './searchFilter.js';
+
+const paging = keyset('ASC', [['s.earnings_due_at', 'earningsDueAt', 'timestamptz'], ['s.id', 'id', 'uuid']]);
+
+const select = sql`
+  SELECT s.*, o.title, o.venue_name, o.time_zone, o.price_minor, o.currency,
+    o.instructor_id AS user_id, u.display_name AS user_name
+  FROM sessions s JOIN offerings o ON o.id = s.offering_id JOIN users u ON u.id = o.instructor_id`;
+
+export const findLesson = (ctx, id) => ctx.db.row(sql`${select} WHERE s.id = ${id}`);
+
+/** Lists the sessions that can still be refunded. `query.q` matches the instructor's name. */
+export const listLessons = (ctx, query) => fetchPage(ctx, paging, query, {
+  select,
+  filters: [
+    sql`s.earnings_due_at > ${ctx.clock.now()}`,
+    query.userId && sql`o.instructor_id = ${query.userId}`,
+    query.q && buildSearchFilter('u', query.q),
+  ],
+});

@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import keyset from '../../lib/paging.js';
+import fetchPage from './fetchPage.js';
+import buildSearchFilter from './searchFilter.js';
+
+const paging = keyset('DESC', [['u.created_at', 'createdAt', 'timestamptz'], ['u.id', 'id', 'uuid']]);
+
+// Admins do not need a user's coordinates or birth year, so the console never reads them.
+const select = sql`
+  SELECT u.id, u.id AS user_id, u.display_name, u.photo_url, u.handicap, u.level, u.is_instructor,
+    u.is_shop, u.shop_name, u.payout_account_id, u.status, u.created_at, a.email,
+    (SELECT count(*) FROM reports WHERE target_user_id = u.id) AS report_count
+  FROM users u JOIN accounts a ON a.id = u.id`;
+
+const buildUserFilter = (text) => (
+  text.includes('@') ? sql`a.email = ${text.toLowerCase()}` : buildSearchFilter('u', text)
+);
+
+export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}`);
+
+export const listUsers = (ctx, query) => fetchPage(ctx, paging, query, {
+  select, filters: [query.q && buildUserFilter(query.q)],
+});

@@ -22,7 +22,8 @@ export const metroConfig = mergeConfig(getDefaultConfig(PREVIEW_DIRECTORY), {
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
+    // 'react-native' selects the builds that Metro can load: obscenity's ESM wrapper throws.
+    unstable_conditionNames: ['browser', 'react-native'],
     resolveRequest,
   },
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },

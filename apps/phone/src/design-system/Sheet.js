@@ -37,11 +37,12 @@ function Background({ style }) {
 
 // Unmounting plays the closing animation with the last rendered content.
 function OpenSheet({
-  title, onClose, tall = false, children,
+  title, onClose, tall = false, footer, children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef(null);
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -76,24 +77,20 @@ function OpenSheet({
       backgroundComponent={Background}
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <IsInSheetContext value>
-          <Column
-            gap="lg"
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" role="heading">{title}</Text>
-              <IconButton icon="close" color="muted" label="Close" onPress={() => onClose()} />
-            </Row>
-            {children}
-          </Column>
-        </IsInSheetContext>
-      </BottomSheetScrollView>
+      <Column grow role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <IsInSheetContext value>
+            <Column gap="lg" style={contentStyle}>
+              <Row justify="space-between" style={styles.header}>
+                <Text variant="heading" role="heading">{title}</Text>
+                <IconButton icon="close" color="muted" label="Close" onPress={() => onClose()} />
+              </Row>
+              {children}
+            </Column>
+          </IsInSheetContext>
+        </BottomSheetScrollView>
+        {footer ? <View style={[contentStyle, styles.footer]}>{footer}</View> : null}
+      </Column>
     </BottomSheetModal>
   );
 }
@@ -101,6 +98,7 @@ function OpenSheet({
 /**
  * A bottom sheet sized to its content, or full height with `tall`. Children render in a portal
  * outside the screen, so screen-scoped hooks such as `useRoute` are unavailable to them.
+ * `footer` stays fixed below the scrolling content, and requires `tall`.
  */
 export default function Sheet({ visible = true, ...props }) {
   return visible ? <OpenSheet {...props} /> : null;
@@ -114,5 +112,6 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'none',
   },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { borderTopWidth: 1, borderTopColor: colors.line },
   header: { marginRight: -spacing.sm, marginBottom: -spacing.sm },
 }));

@@ -28,30 +28,38 @@ const getAvailabilityBit = (event) => {
   return slotBit(weekday - 1, getDayPartIndex(hour));
 };
 
-const selectBestMatches = (event, host, now) => {
+const selectRankedGolfers = (event, host) => {
   const area = searchArea(event, RADIUS_KM.max);
   const pluckStrips = (key) => area.strips.map((strip) => strip[key]);
   return sql`
-    SELECT u.id FROM events e
+    SELECT u.id, u.status, ${scoreSql(host)} AS score FROM events e
     CROSS JOIN unnest(${pluckStrips('band')}::smallint[], ${pluckStrips('west')}::float8[], ${pluckStrips('east')}::float8[])
       AS strip (band, west, east)
     JOIN users u ON u.home_band = strip.band AND u.home_lng BETWEEN strip.west AND strip.east
-    LEFT JOIN nearby_alerts alerts ON alerts.user_id = u.id
     WHERE e.id = ${event.id} AND 'nearby' <> ALL (u.muted_kinds)
       AND u.home_x * ${area.x} + u.home_y * ${area.y} + u.home_z * ${area.z} >= u.radius_cosine
       AND u.availability_mask & ${getAvailabilityBit(event)} <> 0
-      AND ${isEligible('u')} AND ${visibleTo(host.id, 'u')} AND ${isUnderDailyLimit(now)}
+      AND ${isEligible('u')}
       AND u.id NOT IN (
         SELECT ${host.id}::uuid
         UNION ALL SELECT user_id FROM event_attendees WHERE event_id = ${event.id}
         UNION ALL SELECT to_user_id FROM event_invites WHERE event_id = ${event.id}
         UNION ALL SELECT user_id FROM holds WHERE subject_id = ${event.id})
-      AND NOT EXISTS (
-        SELECT FROM event_attendees a JOIN events other ON other.id = a.event_id
-        WHERE a.user_id = u.id AND a.state = 'going' AND other.cancelled_at IS NULL
-          AND other.starts_at < e.ends_at AND other.ends_at > e.starts_at)
-    ORDER BY ${scoreSql(host)} DESC, u.id LIMIT ${NEARBY_ALERTS_PER_EVENT}`;
+    ORDER BY score DESC, u.id OFFSET 0`;
 };
+
+// OFFSET 0 and IS TRUE stop the planner from turning these per-golfer lookups into joins, so they
+// run in score order and stop at LIMIT.
+const selectBestMatches = (event, host, now) => sql`
+  SELECT u.id FROM (${selectRankedGolfers(event, host)}) u
+  WHERE (${visibleTo(host.id, 'u')}
+    AND (SELECT ${isUnderDailyLimit(now)} FROM nearby_alerts alerts WHERE user_id = u.id) IS NOT FALSE
+    AND NOT EXISTS (
+      SELECT FROM event_attendees a JOIN events other ON other.id = a.event_id
+      WHERE a.user_id = u.id AND a.state = 'going' AND other.cancelled_at IS NULL
+        AND other.starts_at < ${event.endsAt} AND other.ends_at > ${event.startsAt} OFFSET 0)
+  ) IS TRUE
+  ORDER BY u.score DESC, u.id LIMIT ${raw(String(NEARBY_ALERTS_PER_EVENT))}`;
 
 // ON CONFLICT rechecks the daily limit under the row lock, so concurrent hosts cannot exceed it.
 const recordAlerts = (tx, event, host, now) => tx.db.rows(sql`

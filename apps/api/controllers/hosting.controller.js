@@ -10,6 +10,7 @@ import removeAttendee from '../services/events/attendees.remove.service.js';
 import cancelEvent from '../services/events/events.cancel.service.js';
 import createEvent from '../services/events/events.create.service.js';
 import findPlayers from '../services/events/events.findPlayers.service.js';
+import getEvent from '../services/events/events.get.service.js';
 import getRepeatDraft from '../services/events/events.getRepeatDraft.service.js';
 import updateEvent from '../services/events/events.update.service.js';
 import exportRoster from '../services/events/roster.export.service.js';
@@ -43,7 +44,9 @@ export const handleDecline = createAttendeeHandler(declineRequest);
 export const handleRemove = createAttendeeHandler(removeAttendee);
 
 export const handleGetRoster = async (req, res) => {
-  res.json({ success: true, roster: await getRoster(req.ctx, req.viewer, getEventId(req)) });
+  const eventId = getEventId(req);
+  const roster = await getRoster(req.ctx, req.viewer, eventId);
+  res.json({ success: true, roster, event: await getEvent(req.ctx, req.viewer, eventId) });
 };
 
 export const handleExportRoster = async (req, res) => {

@@ -2,17 +2,14 @@ import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import ProfileMenu from '../../components/profile/ProfileMenu';
 import ProfileSummary from '../../components/profile/ProfileSummary';
-import { useDevice } from '../../context/DeviceContext';
 import { IconButton } from '../../design-system';
-import useAbout from '../../hooks/useAbout';
 import { useProfileQuery } from '../../hooks/useMe';
+import useShareProfile from '../../hooks/useShareProfile';
 
 export default function ProfileScreen() {
-  const { share } = useDevice();
-  const { publicUrl } = useAbout();
   const query = useProfileQuery();
   const me = query.data;
-  const shareProfile = () => share.shareText(`Connect with me on Teeward: ${publicUrl}/share/golfers/${me.id}`);
+  const shareProfile = useShareProfile();
 
   return (
     <Screen title="Profile" actions={<IconButton icon="share-outline" label="Share your profile" onPress={shareProfile} />}>

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDevice } from '../../context/DeviceContext';
+import useApiMutation from '../../hooks/useApiMutation';
+import { getRosterCsv } from '../../services/hostingService';
+import MenuSheet from '../layout/MenuSheet';
+
+// Response decoding can strip the byte order mark, without which Excel misreads UTF-8.
+const ensureByteOrderMark = (csv) => csv.replace(/^\ufeff?/, '\ufeff');
+
+export default function ManageMenu({
+  event, visible, onCancelEvent, onClose,
+}) {
+  const navigation = useNavigation();
+  const { share } = useDevice();
+  const rosterExport = useApiMutation(getRosterCsv, {
+    onSuccess: (csv) => {
+      share.shareFile({ name: `${event.title} roster.csv`, mimeType: 'text/csv', text: ensureByteOrderMark(csv) });
+    },
+  });
+
+  const items = [
+    {
+      icon: 'download-outline',
+      title: 'Export roster',
+      subtitle: 'Players, handicaps and payments as a spreadsheet',
+      requiresNetwork: true,
+      onPress: () => rosterExport.mutate(event.id),
+    },
+    {
+      icon: 'repeat',
+      title: 'Host again',
+      subtitle: 'The same event, another week',
+      onPress: () => navigation.navigate('EventEditor', { repeatId: event.id }),
+    },
+    event.actions.cancel.allowed && {
+      icon: 'close-circle-outline', tone: 'danger', title: 'Cancel event', requiresNetwork: true, onPress: onCancelEvent,
+    },
+  ];
+  return <MenuSheet visible={visible} title="Event options" items={items} onClose={onClose} />;
+}

@@ -37,6 +37,8 @@ export default function usePayment(initialPayment) {
   const query = useApiQuery(['payments', paymentId], (api) => getPayment(api, paymentId), {
     enabled: Boolean(paymentId),
     initialData: initialPayment ?? undefined,
+    // `initialPayment` can come from the offline cache, so it is always refetched.
+    initialDataUpdatedAt: 0,
     gcTime: 0,
     meta: { persist: 'never' },
     refetchInterval: ({ state }) => (
@@ -64,6 +66,8 @@ export default function usePayment(initialPayment) {
     paymentState: getPaymentState(query.data, query.dataUpdatedAt < responseLostAt),
     /** The error of the last confirm request, if the server rejected it before any charge. */
     confirmError: isRejected ? error : null,
+    /** Whether the last confirm request ended without a response. */
+    wasInterrupted: Boolean(error) && isAmbiguousError(error),
     isSubmitting: confirmation.isPending,
     submitPayment: () => confirmation.mutate(),
     refetchPayment: () => query.refetch(),

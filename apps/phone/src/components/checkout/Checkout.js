@@ -37,7 +37,8 @@ export default function Checkout({
   const navigation = useNavigation();
   const { haptics, links } = useDevice();
   const {
-    payment, paymentState, confirmError, isSubmitting, submitPayment, refetchPayment,
+    payment, paymentState, confirmError, wasInterrupted, isSubmitting, submitPayment,
+    refetchPayment,
   } = usePayment(initialPayment);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The declined screen is skipped for an attempt that failed before this screen opened.
@@ -128,6 +129,9 @@ export default function Checkout({
   return (
     <Screen title="Checkout">
       <Body>
+        {wasInterrupted && (
+          <Notice tone="danger">Your payment didn&apos;t reach us. Try again: you won&apos;t be charged twice.</Notice>
+        )}
         {payment && <HoldNotice until={heldUntil} />}
         {children}
         <PriceBreakdown {...bill} />

@@ -3,7 +3,7 @@ import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
 import Screen from '../layout/Screen';
 
-/** A full-screen checkout emptyStateProps. The remaining props go to EmptyState. */
+/** A full-screen checkout result. The remaining props go to EmptyState. */
 export default function CheckoutResult({
   action, secondary, children, ...emptyStateProps
 }) {

@@ -6,7 +6,7 @@ export default function MenuSheet({ items, onClose, ...props }) {
     <Sheet onClose={onClose} {...props}>
       {items.filter(Boolean).map((item) => (
         <ListRow
-          key={item.title}
+          key={item.id ?? item.title}
           {...item}
           chevron={false}
           onPress={() => { onClose(); item.onPress(); }}

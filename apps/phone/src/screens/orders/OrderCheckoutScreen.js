@@ -1,0 +1,26 @@
+import Body from '../../components/layout/Body';
+import QueryFallback from '../../components/layout/QueryFallback';
+import Screen from '../../components/layout/Screen';
+import OrderCheckout from '../../components/orders/OrderCheckout';
+import useAddresses from '../../hooks/useAddresses';
+import useApiQuery from '../../hooks/useApiQuery';
+import { useOrder } from '../../hooks/useOrders';
+
+/** Takes `listingId` to buy a listing, or `orderId` to resume an unpaid order. */
+export default function OrderCheckoutScreen({ route: { params: { listingId, orderId } } }) {
+  const addresses = useAddresses();
+  const order = useOrder(orderId);
+  const id = listingId ?? order.data?.listingId;
+  const listing = useApiQuery(
+    ['listings', 'detail', id],
+    async (api) => (await api.get(`/listings/${id}`)).listing,
+    { enabled: Boolean(id) },
+  );
+
+  const requiredQueries = [orderId ? order : listing, addresses];
+  const unloadedQuery = requiredQueries.find(({ data }) => data === undefined);
+  if (unloadedQuery) {
+    return <Screen title="Checkout"><Body><QueryFallback query={unloadedQuery} /></Body></Screen>;
+  }
+  return <OrderCheckout listing={listing.data} orderId={orderId} savedAddresses={addresses.data} />;
+}

@@ -1,0 +1,4 @@
+export const listEarnings = (api, cursor) => api.get('/earnings', { cursor });
+
+// Decoding the response can strip the byte order mark, which Excel needs to read UTF-8.
+export const getStatement = async (api) => (await api.get('/earnings/statement')).replace(/^\ufeff?/, '\ufeff');

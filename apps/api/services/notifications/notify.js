@@ -4,7 +4,7 @@ import { inTransaction } from '../../lib/transaction.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import { actorVisibleTo, notificationView } from './notificationView.js';
 
-const MAIL_FOOTER = 'Open Teeward to see more. You choose which e-mails you get under Profile, Notifications.';
+const MAIL_FOOTER = 'Open Teeward to see more. You choose which e-mails you get under Profile, Settings, Notifications.';
 
 /**
  * Records a notification in each golfer's inbox, sends it over the socket and, for the kinds that

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { availabilityMask } from '@teeward/rules/golfers/availability';
 import { snapToHomeGrid } from '@teeward/rules/golfers/distance';
+import { isVisibilityValid, OWN_GENDER_HINT } from '@teeward/rules/golfers/schemas';
 import { vibeMask } from '@teeward/rules/golfers/vibes';
 import { KINDS_OFF_AT_FIRST } from '@teeward/rules/notifications/kinds';
 import { foldText } from '@teeward/rules/text';
@@ -37,9 +38,7 @@ export default function saveProfile(ctx, userId, changes) {
     if (!account) throw new UnauthenticatedError();
 
     const columns = toColumns({ ...await getProfile(tx, userId), ...changes });
-    if (columns.ownGenderOnly && columns.gender === 'undisclosed') {
-      throw invalidField('ownGenderOnly', 'Choose your gender to be shown only to golfers who share it.');
-    }
+    if (!isVisibilityValid(columns)) throw invalidField('ownGenderOnly', OWN_GENDER_HINT);
     const created = { id: userId, mutedKinds: KINDS_OFF_AT_FIRST, createdAt: tx.clock.now() };
     await tx.db.run(sql`
       INSERT INTO users ${insertValues({ ...created, ...columns })}

@@ -54,6 +54,38 @@ export const palettes = {
 
 export const avatarColors = ['#2F6F4F', '#8A5A2B', '#35618E', '#7B4B83', '#9C4636', '#2B6A73'];
 
+/** The Welcome illustration: dawn in the light scheme, moonlight in the dark one. */
+export const coursePalettes = {
+  light: {
+    horizon: '#FBE3A8',
+    sun: '#F2C14E',
+    cloud: '#FFFFFF',
+    mountain: '#BFD3BC',
+    farHill: '#7FB08C',
+    rough: '#2F7350',
+    fairway: '#62B07A',
+    green: '#9AD6A0',
+    sand: '#F7EBC8',
+    water: '#A5D3D6',
+    tree: '#14593A',
+    teeBox: '#103F2A',
+  },
+  dark: {
+    horizon: '#24504A',
+    sun: '#EDE9D0',
+    cloud: '#22372F',
+    mountain: '#1F423A',
+    farHill: '#1A4A35',
+    rough: '#1B5A3B',
+    fairway: '#2F7F54',
+    green: '#55B07C',
+    sand: '#B5AE8E',
+    water: '#3D7C85',
+    tree: '#0D2E1F',
+    teeBox: '#123825',
+  },
+};
+
 export const spacing = {
   none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48,
 };

@@ -5,6 +5,9 @@ import { useDevice } from '../context/DeviceContext';
 import { useToast } from '../context/ToastContext';
 import useStableCallback from './useStableCallback';
 
+/** The query key prefix that matches every query. */
+export const ALL_QUERIES = [];
+
 /**
  * `mutate(input)` calls `sendRequest(api, input)` and ignores calls while a request is in flight.
  * Field errors are set on `form`; other errors show a toast, with Retry if they are retryable.

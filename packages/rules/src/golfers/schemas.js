@@ -44,6 +44,11 @@ export const profileSchema = z.object({
   ownGenderOnly: flag.optional(),
 });
 
+export const OWN_GENDER_HINT = 'Choose your gender to be shown only to golfers who share it.';
+
+/** Not part of `profileSchema`, because a PATCH can contain either field without the other. */
+export const isVisibilityValid = (profile) => !profile.ownGenderOnly || profile.gender !== 'undisclosed';
+
 export const profileChangesSchema = profileSchema.partial();
 
 export const payoutAccountSchema = z.object({

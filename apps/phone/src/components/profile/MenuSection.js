@@ -12,8 +12,10 @@ export default function MenuSection({ title, items }) {
     <Column gap="sm">
       <Text variant="overline" color="muted" role="heading">{title}</Text>
       <Card gap="sm" style={styles.card}>
-        {items.filter(Boolean).map(({ screen, params, ...rowProps }, index) => (
-          <Fragment key={rowProps.title}>
+        {items.filter(Boolean).map(({
+          key, screen, params, ...rowProps
+        }, index) => (
+          <Fragment key={key ?? rowProps.title}>
             {index > 0 && <Divider />}
             <ListRow onPress={() => navigation.navigate(screen, params)} {...rowProps} />
           </Fragment>

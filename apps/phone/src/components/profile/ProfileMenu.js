@@ -2,13 +2,28 @@ import MenuSection from './MenuSection';
 
 export default function ProfileMenu({ me }) {
   return (
-    <MenuSection
-      title="Buying and selling"
-      items={[
-        {
-          icon: 'wallet-outline', title: 'Payout account', subtitle: me.payoutAccountId ? 'Set up' : 'Not set up yet', screen: 'PayoutSetup',
-        },
-      ]}
-    />
+    <>
+      <MenuSection
+        title="Playing and teaching"
+        items={[
+          { icon: 'calendar-outline', title: 'My bookings', screen: 'Bookings' },
+          me.isInstructor && { icon: 'easel-outline', title: 'Instructor Studio', screen: 'Studio' },
+          !me.isInstructor && {
+            icon: 'school-outline', title: 'Apply as an instructor', screen: 'Apply', params: { role: 'instructor' },
+          },
+        ]}
+      />
+      <MenuSection
+        title="Buying and selling"
+        items={[
+          {
+            icon: 'wallet-outline', title: 'Payout account', subtitle: me.payoutAccountId ? 'Set up' : 'Not set up yet', screen: 'PayoutSetup',
+          },
+          !me.isShop && {
+            icon: 'storefront-outline', title: 'Apply as a pro shop', screen: 'Apply', params: { role: 'shop' },
+          },
+        ]}
+      />
+    </>
   );
 }

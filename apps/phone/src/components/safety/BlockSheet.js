@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../../context/ToastContext';
-import useApiMutation from '../../hooks/useApiMutation';
+import useApiMutation, { ALL_QUERIES } from '../../hooks/useApiMutation';
 import { blockGolfer } from '../../services/safetyService';
 import ConfirmSheet from '../layout/ConfirmSheet';
-
-const ALL_QUERIES = [];
 
 export default function BlockSheet({ golfer, onClose }) {
   const navigation = useNavigation();

@@ -48,9 +48,10 @@ export default function PayoutSetupScreen({ navigation }) {
           <ListRow icon="golf-outline" title="Events and lessons" subtitle={`Yours ${EARNINGS_HELD_AFTER_END / DAY} days after they end, with no fee.`} />
         </Card>
       </Body>
-      <ActionBar action={{
-        title: 'Save payout account', requiresNetwork: true, busy: save.isPending, onPress: submitForm,
-      }}
+      <ActionBar
+        action={{
+          title: 'Save payout account', requiresNetwork: true, busy: save.isPending, onPress: submitForm,
+        }}
       />
       <DiscardGuard isDirty={form.formState.isDirty} isSavedRef={isSavedRef} />
     </Screen>

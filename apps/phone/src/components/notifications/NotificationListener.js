@@ -1,0 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDevice } from '../../context/DeviceContext';
+import { useSocketEvent } from '../../context/SocketContext';
+import { PROFILE_KEY } from '../../hooks/useMe';
+import useOpenSubject from '../../navigation/useOpenSubject';
+
+export default function NotificationListener() {
+  const { notifications } = useDevice();
+  const queryClient = useQueryClient();
+  const openSubject = useOpenSubject();
+
+  useSocketEvent('notification:new', async ({ notification, muted }) => {
+    queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    // An admin's decision changes `isInstructor` or `isShop`.
+    if (notification.kind === 'account') queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+    if (!muted && await notifications.requestPermission()) await notifications.show(notification);
+  });
+
+  useEffect(() => notifications.onOpen(openSubject), [notifications, openSubject]);
+
+  return null;
+}

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { NOTIFICATION_KINDS } from '@teeward/rules/notifications/kinds';
+import { Toggle } from '../../design-system';
+import useApiMutation from '../../hooks/useApiMutation';
+import { updateNotificationSwitches } from '../../services/notificationsService';
+
+export const SWITCHES_KEY = ['notifications', 'switches'];
+
+/** Saves on every change. It shows the requested value meanwhile, and reverts on an error. */
+export default function NotificationSwitch({ kind, savedValue }) {
+  const queryClient = useQueryClient();
+  const [requestedValue, setRequestedValue] = useState(savedValue);
+  const update = useApiMutation(updateNotificationSwitches, {
+    invalidates: [SWITCHES_KEY],
+    onSuccess: (_response, changes) => (
+      queryClient.setQueryData(SWITCHES_KEY, (switches) => ({ ...switches, ...changes }))
+    ),
+  });
+
+  const saveValue = (value) => {
+    if (update.isPending) return;
+    setRequestedValue(value);
+    update.mutate({ [kind]: value });
+  };
+
+  return (
+    <Toggle
+      label={NOTIFICATION_KINDS[kind].label}
+      value={update.isPending ? requestedValue : savedValue}
+      onChange={saveValue}
+      requiresNetwork
+    />
+  );
+}

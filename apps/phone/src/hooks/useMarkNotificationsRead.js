@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAuth } from '../context/AuthContext';
+import { markNotificationsRead } from '../services/notificationsService';
+import useOnline from './useOnline';
+
+/** Marks the inbox read up to `newestNotification` while the screen is focused and online. */
+export default function useMarkNotificationsRead(newestNotification) {
+  const { api } = useAuth();
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const isOnline = useOnline();
+  // Not `useApiMutation`: an error here needs no toast, and overlapping calls must not be dropped.
+  const { mutate } = useMutation({
+    mutationFn: (upToId) => markNotificationsRead(api, upToId),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: ['notifications', 'unread'] });
+      // Without a refetch, the rows keep their "New" tag until the next visit.
+      queryClient.invalidateQueries({ queryKey: ['notifications', 'list'], refetchType: 'none' });
+    },
+  });
+
+  const unreadId = newestNotification?.read === false ? newestNotification.id : null;
+  useEffect(() => {
+    if (unreadId && isFocused && isOnline) mutate(unreadId);
+  }, [isFocused, isOnline, mutate, unreadId]);
+}

@@ -1,0 +1,39 @@
+import { signInSchema } from '@teeward/rules/accounts/schemas';
+import EmailField from '../../components/auth/EmailField';
+import PasswordField from '../../components/auth/PasswordField';
+import ActionBar from '../../components/layout/ActionBar';
+import Body from '../../components/layout/Body';
+import PageHeading from '../../components/layout/PageHeading';
+import Screen from '../../components/layout/Screen';
+import { Button, Notice } from '../../design-system';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import useSignInMutation from '../../hooks/useSignInMutation';
+import { signIn } from '../../services/authService';
+
+export default function SignInScreen({ navigation }) {
+  const form = useSchemaForm(signInSchema, { email: '', password: '' });
+  // `error` is rendered in a Notice, so `onError` suppresses the toast.
+  const { mutate, isPending, error } = useSignInMutation(signIn, { onError: () => true });
+  const submitForm = form.handleSubmit(mutate);
+
+  return (
+    <Screen>
+      <Body gap="lg">
+        <PageHeading title="Welcome back" description="Sign in to see your rounds, chats and orders." />
+        {error && <Notice tone="danger">{error.message}</Notice>}
+        <EmailField form={form} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
+        <PasswordField form={form} returnKeyType="go" onSubmitEditing={submitForm} />
+        <Button
+          variant="link"
+          title="Forgot password?"
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+        />
+      </Body>
+      <ActionBar
+        action={{
+          title: 'Sign in', requiresNetwork: true, busy: isPending, onPress: submitForm,
+        }}
+      />
+    </Screen>
+  );
+}

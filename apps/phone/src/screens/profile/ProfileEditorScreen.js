@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import DiscardGuard from '../../components/form/DiscardGuard';
+import Body from '../../components/layout/Body';
+import Screen from '../../components/layout/Screen';
+import GameFields from '../../components/profile/GameFields';
+import IdentityFields from '../../components/profile/IdentityFields';
+import { profileEditorSchema, toFormValues, toProfileInput } from '../../components/profile/profileForm';
+import ProfileSubmitBar from '../../components/profile/ProfileSubmitBar';
+import ScheduleFields from '../../components/profile/ScheduleFields';
+import { useToast } from '../../context/ToastContext';
+import { Divider, Text } from '../../design-system';
+import { ALL_QUERIES } from '../../hooks/useApiMutation';
+import useMe from '../../hooks/useMe';
+import useProfileMutation from '../../hooks/useProfileMutation';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import { updateProfile } from '../../services/profileService';
+
+export default function ProfileEditorScreen({ navigation }) {
+  const showToast = useToast();
+  const isSavedRef = useRef(false);
+  const form = useSchemaForm(profileEditorSchema, toFormValues(useMe()));
+  const update = useProfileMutation(updateProfile, {
+    form,
+    // Candidates, distances and event eligibility all depend on the profile.
+    invalidates: [ALL_QUERIES],
+    onSuccess: () => {
+      isSavedRef.current = true;
+      showToast('Profile saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen title="Edit profile" isModal>
+      <Body gap="lg">
+        <IdentityFields form={form} />
+        <Divider />
+        <Text variant="heading" role="heading">Your game</Text>
+        <GameFields form={form} />
+        <Divider />
+        <Text variant="heading" role="heading">Where and when</Text>
+        <ScheduleFields form={form} />
+      </Body>
+      <ProfileSubmitBar form={form} title="Save profile" onSubmit={(values) => update.mutate(toProfileInput(values))} />
+      <DiscardGuard isDirty={form.formState.isDirty} isSavedRef={isSavedRef} />
+    </Screen>
+  );
+}

@@ -4,8 +4,8 @@ import {
 } from '../../design-system';
 import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
+import AttendanceCard from './AttendanceCard';
 import FindPlayersCard from './FindPlayersCard';
-import SeatsCard from './SeatsCard';
 import Takings from './Takings';
 
 export default function ManageOverview({ event, takings, onAnnounce }) {
@@ -20,9 +20,9 @@ export default function ManageOverview({ event, takings, onAnnounce }) {
         </Text>
       </Column>
       {event.cancelReason ? <Notice tone="danger">{`Cancelled: ${event.cancelReason}`}</Notice> : null}
-      <SeatsCard event={event}>
+      <AttendanceCard event={event}>
         {event.priceMinor > 0 && <Takings takings={takings} />}
-      </SeatsCard>
+      </AttendanceCard>
       {announce.allowed && (
         <Row>
           <Button grow small requiresNetwork variant="secondary" icon="megaphone-outline" title="Announce" onPress={onAnnounce} />

@@ -10,6 +10,7 @@ import LeaveSheet from '../../components/events/LeaveSheet';
 import SeatsCard from '../../components/events/SeatsCard';
 import useEventWatch from '../../components/events/useEventWatch';
 import VenueSheet from '../../components/events/VenueSheet';
+import InviteSheet from '../../components/hosting/InviteSheet';
 import Body from '../../components/layout/Body';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
@@ -44,6 +45,7 @@ function EventDetail({ event, query }) {
       </Body>
       <EventActionBar event={event} onInvite={openInviteSheet} onLeave={openLeaveSheet} />
       <VenueSheet event={event} visible={openSheet === 'venue'} onClose={closeSheet} />
+      <InviteSheet event={event} visible={openSheet === 'invite'} onClose={closeSheet} />
       {openSheet === 'leave' && <LeaveSheet event={event} onClose={closeSheet} />}
     </>
   );

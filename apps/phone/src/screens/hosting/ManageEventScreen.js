@@ -9,7 +9,6 @@ import ActionBar from '../../components/layout/ActionBar';
 import Body from '../../components/layout/Body';
 import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';
-import { useSocketEvent } from '../../context/SocketContext';
 import { IconButton } from '../../design-system';
 import useApiQuery from '../../hooks/useApiQuery';
 import { EVENTS_KEY } from '../../services/eventsService';
@@ -25,7 +24,6 @@ const getRefetchInterval = ({ state }) => (
 export default function ManageEventScreen({ navigation, route: { params: { id } } }) {
   const [openSheet, setOpenSheet] = useState(null);
   const query = useApiQuery([...EVENTS_KEY, 'roster', id], (api) => getRoster(api, id), { refetchInterval: getRefetchInterval });
-  useSocketEvent('event:updated', ({ event }) => event.id === id && query.refetch());
 
   if (!query.data || query.error?.code === 'not_found') {
     return <Screen title="Manage"><Body><QueryFallback query={query} /></Body></Screen>;

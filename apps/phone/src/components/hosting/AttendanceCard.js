@@ -1,23 +1,16 @@
 import { View } from 'react-native';
-import { countOf } from '@teeward/rules/text';
 import {
-  Card, makeStyles, radii, Row, Tag, Text,
+  Card, makeStyles, radii, Row, Text,
 } from '../../design-system';
+import SpotsTag from '../events/SpotsTag';
 
-const getStatusTag = ({ status, spotsLeft }) => {
-  if (status === 'cancelled') return { title: 'Cancelled', tone: 'danger' };
-  if (status === 'completed') return { title: 'Ended', tone: 'neutral' };
-  if (spotsLeft === 0) return { title: 'Full', tone: 'primary' };
-  return { title: `${countOf(spotsLeft, 'spot')} left`, tone: 'flag' };
-};
-
-export default function SeatsCard({ event, children }) {
+export default function AttendanceCard({ event, children }) {
   const styles = useStyles();
   return (
     <Card>
       <Row wrap justify="space-between">
         <Text variant="subheading">{`${event.goingCount} of ${event.capacity} going`}</Text>
-        <Tag {...getStatusTag(event)} />
+        <SpotsTag event={event} />
       </Row>
       <View aria-hidden style={styles.track}>
         <View style={[styles.fill, { width: `${(100 * event.goingCount) / event.capacity}%` }]} />

@@ -19,9 +19,12 @@ export default function PhotoPager({
 
   const renderPhoto = ({ item, index }) => {
     const label = `Photo ${index + 1} of ${urls.length}`;
-    const photoStyle = [{ width, height }, resizeMode === 'contain' && styles.transparent];
+    // The cached thumbnail is visible until the full photo loads over it.
     const photo = (
-      <Photo full url={item} label={label} resizeMode={resizeMode} style={photoStyle} />
+      <View style={{ width, height }}>
+        <Photo url={item} resizeMode={resizeMode} style={styles.layer} />
+        <Photo full url={item} label={label} resizeMode={resizeMode} style={styles.layer} />
+      </View>
     );
     return onPress
       ? <Pressable role="button" aria-label={label} onPress={() => onPress(index)}>{photo}</Pressable>
@@ -55,7 +58,9 @@ export default function PhotoPager({
 }
 
 const styles = StyleSheet.create({
-  transparent: { backgroundColor: 'transparent' },
+  layer: {
+    position: 'absolute', width: '100%', height: '100%', backgroundColor: 'transparent',
+  },
   arrow: {
     position: 'absolute', top: '50%', marginTop: -22, borderRadius: radii.round, backgroundColor: palettes.dark.scrim,
   },

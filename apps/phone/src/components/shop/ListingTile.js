@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatPrice } from '@teeward/rules/money/format';
+import {
+  Card, Column, Photo, Row, spacing, Text,
+} from '../../design-system';
+import { joinWithDots } from '../../utils/text';
+import { formatListingPrice, summarizeListing } from './listingText';
+
+function ListingTile({ listing, onOpen }) {
+  const { shippingMinor, currency } = listing;
+  const price = formatListingPrice(listing);
+  const shipping = shippingMinor === 0 ? 'Free shipping' : `+ ${formatPrice(shippingMinor, currency)} ship`;
+  const summary = joinWithDots(summarizeListing(listing), listing.seller.isShop && 'Pro shop');
+  return (
+    <Card flush label={`${listing.title}, ${price} ${shipping}, ${summary}`} style={styles.card} onPress={() => onOpen(listing.id)}>
+      <Photo url={listing.photos[0]} style={styles.photo} />
+      <Column style={styles.text}>
+        <Row wrap gap="none" align="baseline" justify="space-between">
+          <Text variant="subheading" style={styles.price}>{price}</Text>
+          <Text variant="caption" color="muted">{shipping}</Text>
+        </Row>
+        <Text variant="small" numberOfLines={2}>{listing.title}</Text>
+        <Text variant="caption" color="muted" numberOfLines={2}>{summary}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+export default memo(ListingTile);
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  photo: { width: '100%', aspectRatio: 1.12 },
+  text: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  price: { marginRight: spacing.xs },
+});

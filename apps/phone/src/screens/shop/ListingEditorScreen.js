@@ -1,0 +1,30 @@
+import QueryBoundary from '../../components/layout/QueryBoundary';
+import Screen from '../../components/layout/Screen';
+import ListingForm from '../../components/shop/ListingForm';
+import { useListingQuery } from '../../hooks/useListings';
+import useMe from '../../hooks/useMe';
+
+const toDuplicate = ({
+  id, status, quantity, ...content
+}) => content;
+
+function PrefilledForm({ id, isDuplicate }) {
+  return (
+    <QueryBoundary query={useListingQuery(id)}>
+      {(listing) => <ListingForm listing={isDuplicate ? toDuplicate(listing) : listing} />}
+    </QueryBoundary>
+  );
+}
+
+/** Edits the listing `params.id`, copies the listing `params.sourceId`, or starts a new one. */
+export default function ListingEditorScreen({ route }) {
+  const { id, sourceId } = route.params ?? {};
+  const { homeCountry } = useMe();
+  return (
+    <Screen isModal title={id ? 'Edit listing' : 'New listing'}>
+      {id || sourceId
+        ? <PrefilledForm id={id ?? sourceId} isDuplicate={!id} />
+        : <ListingForm listing={{ shipsTo: homeCountry ? [homeCountry] : [] }} />}
+    </Screen>
+  );
+}

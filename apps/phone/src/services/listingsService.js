@@ -1,0 +1,13 @@
+export const listListings = (api, query) => api.get('/listings', query);
+
+export const listOwnListings = (api, query) => api.get('/listings/mine', query);
+
+export const getListing = async (api, id) => (await api.get(`/listings/${id}`)).listing;
+
+export const createListing = async (api, input) => (await api.post('/listings', input)).listing;
+
+export const updateListing = async (api, { id, ...changes }) => (
+  await api.patch(`/listings/${id}`, changes)
+).listing;
+
+export const removeListing = async (api, id) => (await api.delete(`/listings/${id}`)).listing;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { previewOf } from '@teeward/rules/chat/labels';
+import { formatPreview } from '@teeward/rules/chat/labels';
 import { MAIL_UNREAD_AFTER } from '@teeward/rules/chat/limits';
 import { before } from '@teeward/rules/time';
 import forEachDue from '../../lib/forEachDue.js';
@@ -21,7 +21,7 @@ const mailReader = async (tx, { conversationId, userId }) => {
   await notify(tx, [userId], {
     kind: 'chat',
     title: `${user.displayName} sent you ${unreadCount === 1 ? 'a message' : `${unreadCount} messages`}`,
-    body: previewOf(lastMessage),
+    body: formatPreview(lastMessage),
     subject: { type: 'conversation', id: conversationId },
     actorId: user.id,
   });

@@ -4,6 +4,8 @@ const sharedColors = {
   onFlag: '#14231B',
   onPhoto: '#FFFFFF',
   photoBackdrop: '#000000',
+  farHill: '#245C40',
+  nearHill: '#173F2B',
   scrim: 'rgba(6, 14, 10, 0.6)',
 };
 

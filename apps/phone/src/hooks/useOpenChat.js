@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { openConversation } from '../services/conversationsService';
+import { getConversationKey, openConversation } from '../services/conversationsService';
 import useApiMutation from './useApiMutation';
 
 /**
@@ -12,7 +12,7 @@ export default function useOpenChat() {
   const queryClient = useQueryClient();
   const { mutate, isPending } = useApiMutation((api, { userId }) => openConversation(api, userId), {
     onSuccess: (conversation, { card }) => {
-      queryClient.setQueryData(['conversations', 'detail', conversation.id], conversation);
+      queryClient.setQueryData(getConversationKey(conversation.id), conversation);
       navigation.navigate('Chat', { id: conversation.id, card });
     },
   });

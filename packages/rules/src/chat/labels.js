@@ -5,7 +5,7 @@ export const CARD_TYPES = { event: 'Event', listing: 'Listing' };
 export const DELETED_GOLFER = 'Deleted golfer';
 
 /** A message in one short line, for a list row, a banner or a mail. */
-export const previewOf = ({ text, imageUrl, card }) => {
+export const formatPreview = ({ text, imageUrl, card }) => {
   if (text) {
     const characters = [...text.replace(/\s+/g, ' ')];
     return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');

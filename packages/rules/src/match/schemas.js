@@ -2,20 +2,26 @@ import { z } from 'zod';
 import {
   choice, flag, id, optional, queryNumber,
 } from '../fields.js';
-import { handicap } from '../golfers/handicap.js';
+import { handicap, typedHandicap } from '../golfers/handicap.js';
 import { gender, level, radiusKm } from '../golfers/schemas.js';
 
 export const SWIPE_ACTIONS = { pass: 'Pass', connect: 'Connect' };
 
-export const candidateFiltersSchema = z.object({
-  handicapMin: queryNumber(handicap),
-  handicapMax: queryNumber(handicap),
+const createFiltersSchema = (handicapLimit) => z.object({
+  handicapMin: handicapLimit,
+  handicapMax: handicapLimit,
   gender: optional(gender),
   level: optional(level),
   radiusKm: queryNumber(radiusKm),
-}).refine(({ handicapMin, handicapMax }) => !(handicapMin > handicapMax), {
-  path: ['handicapMax'], error: "The highest handicap can't be below the lowest.",
-});
+}).refine(
+  ({ handicapMin, handicapMax }) => (handicapMin ?? -Infinity) <= (handicapMax ?? Infinity),
+  { path: ['handicapMax'], error: "The highest handicap can't be below the lowest." },
+);
+
+export const candidateFiltersSchema = createFiltersSchema(queryNumber(handicap));
+
+/** The same filters with handicaps as typed: "+2.4" is -2.4 and blank is null. */
+export const candidateFiltersFormSchema = createFiltersSchema(typedHandicap);
 
 export const swipeSchema = z.object({
   toUserId: id,

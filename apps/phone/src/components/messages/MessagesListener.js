@@ -1,0 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useSocketEvent } from '../../context/SocketContext';
+import { CONVERSATIONS_KEY, getCardKey } from '../../services/conversationsService';
+import { cacheMessage, refreshConversationList, restartQueries } from './threadCache';
+import useOutboxSender from './useOutboxSender';
+
+/** Sends the outbox and applies socket events to the cached conversations, on every screen. */
+export default function MessagesListener() {
+  const queryClient = useQueryClient();
+  const refreshCard = (card) => queryClient.invalidateQueries({ queryKey: getCardKey(card) });
+  useOutboxSender();
+
+  // The first connection counts too: a message can arrive between a request and the handshake.
+  useSocketEvent('connect', () => restartQueries(queryClient, CONVERSATIONS_KEY));
+  useSocketEvent('message:new', ({ message }) => {
+    cacheMessage(queryClient, message);
+    refreshConversationList(queryClient);
+    if (message.card) refreshCard(message.card);
+  });
+  useSocketEvent('event:updated', ({ event }) => refreshCard({ type: 'event', id: event.id }));
+  return null;
+}

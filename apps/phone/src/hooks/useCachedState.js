@@ -1,0 +1,22 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+/**
+ * Like `useState`, but stored in the account's query cache: every caller with the same `name`
+ * shares the value, and sign-out clears it. `persist` is the cache's `meta.persist`.
+ */
+export default function useCachedState(name, initialValue, { persist }) {
+  const queryClient = useQueryClient();
+  const { data } = useQuery({
+    queryKey: ['state', name],
+    queryFn: () => initialValue,
+    initialData: initialValue,
+    // A static query is not refetched after an invalidation, which would reset the value.
+    staleTime: 'static',
+    meta: { persist },
+  });
+  const setValue = useCallback((update) => {
+    queryClient.setQueryData(['state', name], update);
+  }, [name, queryClient]);
+  return [data, setValue];
+}

@@ -35,10 +35,12 @@ describe('ProfileEditorScreen', () => {
     return endpoints.getRequests('PATCH /profile')[0].body;
   }
 
-  it('should keep an unedited plus handicap negative', async () => {
+  it('should send only the edited fields', async () => {
     const app = await renderEditor({ handicap: -2.4 });
 
-    expect(await saveProfile(app)).toMatchObject({ handicap: -2.4 });
+    await typeText('Display name', 'Robin K.');
+
+    expect(await saveProfile(app)).toEqual({ displayName: 'Robin K.' });
   });
 
   it('should send a null photoUrl after the photo is removed', async () => {
@@ -47,7 +49,7 @@ describe('ProfileEditorScreen', () => {
     await pressButton('Change photo');
     await pressButton('Remove photo');
 
-    expect(await saveProfile(app)).toMatchObject({ photoUrl: null });
+    expect(await saveProfile(app)).toEqual({ photoUrl: null });
   });
 
   it('should disable saving while a photo uploads', async () => {

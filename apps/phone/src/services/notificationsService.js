@@ -1,3 +1,9 @@
+export const NOTIFICATION_KEYS = {
+  list: ['notifications', 'list'],
+  unreadCount: ['notifications', 'unread'],
+  switches: ['notifications', 'switches'],
+};
+
 export const countUnreadNotifications = async (api) => (await api.get('/notifications/unread')).count;
 
 export const listNotifications = (api, cursor) => api.get('/notifications', { cursor });

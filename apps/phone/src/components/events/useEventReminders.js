@@ -3,7 +3,7 @@ import { before } from '@teeward/rules/time';
 import { useEffect } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import useApiQuery from '../../hooks/useApiQuery';
-import { getNotificationSwitches } from '../../services/notificationsService';
+import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
 import { formatTimeAndVenue } from './eventText';
 import useUpcomingEvents from './useUpcomingEvents';
 
@@ -24,7 +24,7 @@ const buildReminders = (events) => events
 export default function useEventReminders() {
   const { notifications } = useDevice();
   const events = useUpcomingEvents();
-  const isEnabled = useApiQuery(['notifications', 'switches'], getNotificationSwitches).data?.reminder;
+  const isEnabled = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches).data?.reminder;
 
   useEffect(() => {
     if (!events || isEnabled === undefined) return undefined;

@@ -4,6 +4,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useSocketEvent } from '../../context/SocketContext';
 import { PROFILE_KEY } from '../../hooks/useMe';
 import useOpenSubject from '../../navigation/useOpenSubject';
+import { NOTIFICATION_KEYS } from '../../services/notificationsService';
 
 export default function NotificationListener() {
   const { notifications } = useDevice();
@@ -11,7 +12,8 @@ export default function NotificationListener() {
   const openSubject = useOpenSubject();
 
   useSocketEvent('notification:new', async ({ notification, muted }) => {
-    queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.unreadCount });
+    queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.list });
     // An admin's decision changes `isInstructor` or `isShop`.
     if (notification.kind === 'account') queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
     if (!muted && await notifications.requestPermission()) await notifications.show(notification);

@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { NOTIFICATION_KINDS } from '@teeward/rules/notifications/kinds';
 import { Toggle } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
-import { updateNotificationSwitches } from '../../services/notificationsService';
-
-export const SWITCHES_KEY = ['notifications', 'switches'];
+import { NOTIFICATION_KEYS, updateNotificationSwitches } from '../../services/notificationsService';
 
 /** Saves on every change. It shows the requested value meanwhile, and reverts on an error. */
 export default function NotificationSwitch({ kind, savedValue }) {
   const queryClient = useQueryClient();
   const [requestedValue, setRequestedValue] = useState(savedValue);
   const update = useApiMutation(updateNotificationSwitches, {
-    invalidates: [SWITCHES_KEY],
-    onSuccess: (_response, changes) => (
-      queryClient.setQueryData(SWITCHES_KEY, (switches) => ({ ...switches, ...changes }))
+    invalidates: [NOTIFICATION_KEYS.switches],
+    onSuccess: (_response, changes) => queryClient.setQueryData(
+      NOTIFICATION_KEYS.switches,
+      (switches) => ({ ...switches, ...changes }),
     ),
   });
 

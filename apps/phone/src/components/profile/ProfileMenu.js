@@ -6,6 +6,7 @@ export default function ProfileMenu({ me }) {
       <MenuSection
         title="Playing and teaching"
         items={[
+          { icon: 'people-outline', title: 'Connections', screen: 'Connections' },
           { icon: 'calendar-outline', title: 'My bookings', screen: 'Bookings' },
           me.isInstructor && { icon: 'easel-outline', title: 'Instructor Studio', screen: 'Studio' },
           !me.isInstructor && {
@@ -16,6 +17,10 @@ export default function ProfileMenu({ me }) {
       <MenuSection
         title="Buying and selling"
         items={[
+          { icon: 'cube-outline', title: 'Orders', screen: 'Orders' },
+          { icon: 'home-outline', title: 'Saved addresses', screen: 'Addresses' },
+          { icon: 'pricetag-outline', title: 'My listings', screen: 'MyListings' },
+          { icon: 'cash-outline', title: 'Earnings', screen: 'Earnings' },
           {
             icon: 'wallet-outline', title: 'Payout account', subtitle: me.payoutAccountId ? 'Set up' : 'Not set up yet', screen: 'PayoutSetup',
           },

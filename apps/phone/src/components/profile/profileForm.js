@@ -67,7 +67,13 @@ export const toFormValues = (profile) => ({
   availability: profile.availability,
 });
 
-/** Converts parsed form values to the request body of `PUT` or `PATCH /profile`. */
+/** Converts parsed form values to the request body of `PUT /profile`. */
 export const toProfileInput = ({ home, ...values }) => ({
   ...values, homeLabel: home.label, homeLat: home.lat, homeLng: home.lng, homeCountry: home.country,
 });
+
+/** Returns the inputs that differ from `profile`, so a stale cache cannot revert other fields. */
+export const toProfileChanges = (values, profile) => Object.fromEntries(
+  Object.entries(toProfileInput(values))
+    .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(profile[name])),
+);

@@ -1,4 +1,4 @@
-import { REFUND_NOTICE as LESSON_REFUND_NOTICE } from '@teeward/rules/academy/limits';
+import { FREE_CANCEL_AFTER_CHANGE, REFUND_NOTICE as LESSON_REFUND_NOTICE } from '@teeward/rules/academy/limits';
 import { FREE_LEAVE_AFTER_CHANGE, REFUND_NOTICE as EVENT_REFUND_NOTICE } from '@teeward/rules/events/limits';
 import { MIN_AGE } from '@teeward/rules/golfers/limits';
 import { EARNINGS_HELD_AFTER_END, ORDER_FEE_PERCENT } from '@teeward/rules/money/limits';
@@ -31,7 +31,8 @@ const getSections = ({ operatorName, supportEmail }) => [
   {
     heading: 'Lessons',
     paragraphs: [
-      `Cancel more than ${LESSON_REFUND_NOTICE / HOUR} hours before a lesson and you get a full refund. A later cancellation is not refunded. You are always refunded if the instructor cancels.`,
+      `Cancel more than ${LESSON_REFUND_NOTICE / HOUR} hours before a lesson and you get a full refund. A later cancellation is not refunded.`,
+      `You are always refunded if the instructor cancels. If the time or venue changes, you have ${FREE_CANCEL_AFTER_CHANGE / HOUR} hours, up to the start, to cancel with a full refund.`,
     ],
   },
   {

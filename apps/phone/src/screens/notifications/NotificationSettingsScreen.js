@@ -2,14 +2,14 @@ import { NOTIFICATION_KINDS } from '@teeward/rules/notifications/kinds';
 import Body from '../../components/layout/Body';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
-import NotificationSwitch, { SWITCHES_KEY } from '../../components/notifications/NotificationSwitch';
+import NotificationSwitch from '../../components/notifications/NotificationSwitch';
 import PermissionCard from '../../components/notifications/PermissionCard';
 import { Card, Text } from '../../design-system';
 import useApiQuery from '../../hooks/useApiQuery';
-import { getNotificationSwitches } from '../../services/notificationsService';
+import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
 
 export default function NotificationSettingsScreen() {
-  const query = useApiQuery(SWITCHES_KEY, getNotificationSwitches);
+  const query = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches);
   return (
     <Screen title="Notifications">
       <QueryBoundary query={query}>

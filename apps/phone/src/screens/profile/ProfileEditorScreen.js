@@ -1,10 +1,10 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import DiscardGuard from '../../components/form/DiscardGuard';
 import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import GameFields from '../../components/profile/GameFields';
 import IdentityFields from '../../components/profile/IdentityFields';
-import { profileEditorSchema, toFormValues, toProfileInput } from '../../components/profile/profileForm';
+import { profileEditorSchema, toFormValues, toProfileChanges } from '../../components/profile/profileForm';
 import ProfileSubmitBar from '../../components/profile/ProfileSubmitBar';
 import ScheduleFields from '../../components/profile/ScheduleFields';
 import { useToast } from '../../context/ToastContext';
@@ -18,7 +18,8 @@ import { updateProfile } from '../../services/profileService';
 export default function ProfileEditorScreen({ navigation }) {
   const showToast = useToast();
   const isSavedRef = useRef(false);
-  const form = useSchemaForm(profileEditorSchema, toFormValues(useMe()));
+  const [initialProfile] = useState(useMe());
+  const form = useSchemaForm(profileEditorSchema, toFormValues(initialProfile));
   const update = useProfileMutation(updateProfile, {
     form,
     // Candidates, distances and event eligibility all depend on the profile.
@@ -29,6 +30,7 @@ export default function ProfileEditorScreen({ navigation }) {
       navigation.goBack();
     },
   });
+  const saveChanges = (values) => update.mutate(toProfileChanges(values, initialProfile));
 
   return (
     <Screen title="Edit profile" isModal>
@@ -41,7 +43,7 @@ export default function ProfileEditorScreen({ navigation }) {
         <Text variant="heading" role="heading">Where and when</Text>
         <ScheduleFields form={form} />
       </Body>
-      <ProfileSubmitBar form={form} title="Save profile" onSubmit={(values) => update.mutate(toProfileInput(values))} />
+      <ProfileSubmitBar form={form} title="Save profile" onSubmit={saveChanges} />
       <DiscardGuard isDirty={form.formState.isDirty} isSavedRef={isSavedRef} />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { v4 as uuid } from 'uuid';
 import { messageSchema } from '@teeward/rules/chat/schemas';
 import {
@@ -7,6 +6,7 @@ import {
 } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import Field from '../form/Field';
+import useBottomInset from '../layout/useBottomInset';
 import PhotoSourceSheet from '../photos/PhotoSourceSheet';
 import { CardAttachment, PhotoAttachment } from './ComposerAttachments';
 import useDraft from './useDraft';
@@ -15,7 +15,7 @@ import useOutbox from './useOutbox';
 /** `card` (`{ type, id }`) is attached to the next message, until `onRemoveCard` clears it. */
 export default function Composer({ conversationId, card, onRemoveCard }) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const paddingBottom = Math.max(useBottomInset(), spacing.sm);
   const senderId = useMe().id;
   const { addEntry } = useOutbox();
   const [draft, setDraft] = useDraft(conversationId);

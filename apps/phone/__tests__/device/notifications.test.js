@@ -9,6 +9,23 @@ const CONTENT = {
 const FUTURE_DATE = new Date('2100-01-01T00:00:00Z');
 
 describe('notifications', () => {
+  beforeEach(() => {
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
+  });
+
+  it('should not request a permission that is already granted', async () => {
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1 });
+    expect(await notifications.requestPermission()).toBe(true);
+    expect(notifee.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('should share one prompt between concurrent permission requests', async () => {
+    notifee.requestPermission.mockResolvedValue({ authorizationStatus: 1 });
+    const requests = [notifications.requestPermission(), notifications.requestPermission()];
+    expect(await Promise.all(requests)).toEqual([true, true]);
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it.each([['AUTHORIZED', true, 1], ['DENIED', false, 0]])('should map the prompt result %s to %s', async (_name, expected, authorizationStatus) => {
     notifee.requestPermission.mockResolvedValue({ authorizationStatus });
     expect(await notifications.requestPermission()).toBe(expected);

@@ -18,6 +18,19 @@ const escapeText = (text) => (
 
 const isAuthorized = (settings) => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
+const isAllowed = async () => isAuthorized(await notifee.getNotificationSettings());
+
+let pendingPermissionRequest = null;
+
+// On Android, notifee requests the permission even if it is granted, and keeps only the newest
+// caller's callback, so the earlier of two concurrent requests would never resolve.
+async function requestPermission() {
+  if (await isAllowed()) return true;
+  pendingPermissionRequest ??= notifee.requestPermission()
+    .finally(() => { pendingPermissionRequest = null; });
+  return isAuthorized(await pendingPermissionRequest);
+}
+
 async function buildNotification({
   id, title, body, subject,
 }, channel) {
@@ -51,8 +64,8 @@ async function schedule({ at, ...content }) {
 }
 
 export default {
-  requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-  isAllowed: async () => isAuthorized(await notifee.getNotificationSettings()),
+  requestPermission,
+  isAllowed,
   show,
   schedule,
   getScheduledIds: () => notifee.getTriggerNotificationIds(),

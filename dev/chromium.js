@@ -2,6 +2,14 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// The omnibox popups start an extra renderer per browser context. Chromium reads only the last
+// --disable-features flag, so the list also repeats Playwright's defaults that matter here.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'AimEnabled', 'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying',
+  'OptimizationHints', 'PaintHolding', 'PreconnectToSearch',
+];
+
 const findChromium = () => {
   const executablePath = process.env.CHROMIUM_PATH
     || EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -15,6 +23,11 @@ const findChromium = () => {
 export default function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--disable-quic', '--disable-gpu', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
   };
 }

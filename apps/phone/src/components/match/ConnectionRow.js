@@ -5,7 +5,7 @@ import {
 import { describeSkill } from '../../utils/golfers';
 import SafetyMenu from '../safety/SafetyMenu';
 
-export default function ConnectionRow({ connection: { user, conversationId } }) {
+export default function ConnectionRow({ connection: { user, conversationId }, onInvite }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -29,6 +29,15 @@ export default function ConnectionRow({ connection: { user, conversationId } }) 
           title="Message"
           label={`Message ${user.displayName}`}
           onPress={() => navigation.navigate('Chat', { id: conversationId })}
+        />
+        <Button
+          small
+          grow
+          requiresNetwork
+          variant="secondary"
+          title="Invite to event"
+          label={`Invite ${user.displayName} to an event`}
+          onPress={() => onInvite(user)}
         />
       </Row>
     </Card>

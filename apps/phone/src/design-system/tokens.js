@@ -46,11 +46,11 @@ export const palettes = {
     warningSoft: '#3A2E10',
     danger: '#FFB4AB',
     dangerSoft: '#3F1D1A',
-    mapWater: '#10283A',
-    mapLand: '#16231C',
-    mapUrban: '#222D27',
-    mapRoad: '#35423A',
-    mapHighway: '#4A4528',
+    mapWater: '#0A1924',
+    mapLand: '#1F3026',
+    mapUrban: '#2C3931',
+    mapRoad: '#435248',
+    mapHighway: '#5C5531',
   },
 };
 

@@ -1,7 +1,8 @@
 import { describeLimits } from '@teeward/rules/events/handicapLimits';
 import { Card, ListRow, Text } from '../../design-system';
 import { getCityName } from '../../utils/places';
-import { describeEligibility, formatTimeRange, getForeignTimeZoneName } from './eventText';
+import { describeEligibility } from './eventText';
+import EventTimeRow from './EventTimeRow';
 
 function HandicapRow({ event }) {
   const limits = describeLimits(event);
@@ -19,14 +20,14 @@ function HandicapRow({ event }) {
 export default function EventFacts({ event, onOpenMap }) {
   return (
     <Card>
-      <ListRow icon="calendar-outline" title={formatTimeRange(event)} subtitle={getForeignTimeZoneName(event)} />
+      <EventTimeRow event={event} />
       <ListRow
         icon="location-outline"
         title={event.venueName}
         subtitle={(
           <>
             {`${getCityName(event.cityLabel)} · `}
-            <Text variant="label" color="primary">Map and directions</Text>
+            <Text variant="label" color="primary">Map&nbsp;and&nbsp;directions</Text>
           </>
         )}
         chevron={false}

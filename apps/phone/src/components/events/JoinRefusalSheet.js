@@ -4,7 +4,7 @@ import useEventMutation from './useEventMutation';
 
 export const REFUSAL_TITLES = {
   full: 'No seat for now',
-  handicap_limit: 'Outside the handicap limit',
+  handicap_limit: 'Outside the limit',
   price_changed: 'New price',
 };
 

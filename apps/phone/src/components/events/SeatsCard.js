@@ -72,5 +72,5 @@ export default function SeatsCard({ event, onInvite }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md, marginHorizontal: -spacing.sm },
+  grid: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
 });

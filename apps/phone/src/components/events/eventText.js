@@ -1,8 +1,6 @@
 import { formatHandicap } from '@teeward/rules/golfers/handicap';
 import { NO_HANDICAP_COUNTS_AS } from '@teeward/rules/golfers/limits';
-import {
-  formatDayAndTime, formatTime, hasDeviceOffset, parseWallClock,
-} from '../../utils/dates';
+import { formatDayAndTime, hasDeviceOffset, parseWallClock } from '../../utils/dates';
 
 /** Returns the 'YYYY-MM-DD' part of a venue time from the API. */
 export const getVenueDate = (venueTime) => venueTime.slice(0, 10);
@@ -11,12 +9,6 @@ export const getVenueDate = (venueTime) => venueTime.slice(0, 10);
 export const getForeignTimeZoneName = (event) => (
   hasDeviceOffset(event.startsAt) ? null : event.timeZoneName
 );
-
-/** Returns text such as "Sat, May 8 · 7:40 AM – 12:00 PM", in venue time. */
-export const formatTimeRange = ({ startsAt, endsAt }) => {
-  const formatEnd = getVenueDate(startsAt) === getVenueDate(endsAt) ? formatTime : formatDayAndTime;
-  return `${formatDayAndTime(parseWallClock(startsAt))} – ${formatEnd(parseWallClock(endsAt))}`;
-};
 
 export const formatTimeAndVenue = (event) => (
   `${formatDayAndTime(parseWallClock(event.startsAt))} at ${event.venueName}`

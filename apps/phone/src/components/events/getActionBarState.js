@@ -1,10 +1,12 @@
 import { describeLimits } from '@teeward/rules/events/handicapLimits';
 import { formatMoney, formatPrice } from '@teeward/rules/money/format';
 import { countOf } from '@teeward/rules/text';
-import { formatDayAndTime } from '../../utils/dates';
+import dayjs from 'dayjs';
+import { formatDayAndTime, formatTime } from '../../utils/dates';
+import { joinWithDots } from '../../utils/text';
 import { describeEligibility } from './eventText';
 
-const FINAL_STATUS_TITLES = { cancelled: 'Cancelled', completed: 'This event has ended' };
+const FINAL_STATUS_TITLES = { cancelled: 'Cancelled', completed: 'Event over' };
 
 const getHostState = (event) => ({
   title: FINAL_STATUS_TITLES[event.status] ?? "You're hosting",
@@ -18,6 +20,12 @@ const getPlayerState = ({ payment, actions }) => ({
     ? `Paid ${formatMoney(payment.amountMinor, payment.currency)}`
     : actions?.invite.reason,
   action: actions?.invite.allowed ? 'invite' : null,
+});
+
+const getHoldState = ({ hold: { expiresAt }, priceMinor }) => ({
+  title: 'Seat held',
+  note: `Until ${dayjs().isSame(expiresAt, 'day') ? formatTime(expiresAt) : formatDayAndTime(expiresAt)}`,
+  action: priceMinor > 0 ? 'pay' : 'join',
 });
 
 const describeJoinTerms = (event) => {
@@ -36,7 +44,8 @@ const getJoinState = (event) => {
     secondary: event.actions?.declineInvite.allowed ? 'decline' : null,
   };
   if (code === 'handicap_limit') {
-    return { title: `Limit: ${describeLimits(event)}`, note: describeEligibility(event.fit), ...buttons };
+    const note = joinWithDots(describeLimits(event), describeEligibility(event.fit));
+    return { title: 'Handicap limit', note, ...buttons };
   }
   if (event.spotsLeft === 0) {
     const note = event.waitlistCount > 0 ? `${event.waitlistCount} on the waitlist` : 'No seats left';
@@ -70,13 +79,7 @@ export default function getActionBarState(event) {
   if (event.status in FINAL_STATUS_TITLES) return { title: FINAL_STATUS_TITLES[event.status], action: 'discover' };
   if (event.myState === 'going') return getPlayerState(event);
   if (event.payment?.pending) return { title: 'Payment pending', note: "We'll tell you either way", action: 'viewPayment' };
-  if (event.myState === 'held') {
-    return {
-      title: 'Seat held for you',
-      note: `Until ${formatDayAndTime(event.hold.expiresAt)}`,
-      action: event.priceMinor > 0 ? 'pay' : 'join',
-    };
-  }
+  if (event.myState === 'held') return getHoldState(event);
   if (event.myState === 'waitlisted') return getWaitlistState(event);
   if (event.myState === 'requested') return getRequestState(event);
   return getJoinState(event);

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import Checkout from '../../components/checkout/Checkout';
-import { formatTimeAndVenue, formatTimeRange, getForeignTimeZoneName } from '../../components/events/eventText';
+import { formatTimeAndVenue } from '../../components/events/eventText';
+import EventTimeRow from '../../components/events/EventTimeRow';
 import { Card, ListRow, Text } from '../../design-system';
 import useEvent from '../../hooks/useEvent';
 import { EVENTS_KEY } from '../../services/eventsService';
@@ -35,7 +36,7 @@ export default function EventCheckoutScreen({ navigation, route }) {
     >
       <Card>
         <Text variant="subheading">{event.title}</Text>
-        <ListRow icon="calendar-outline" title={formatTimeRange(event)} subtitle={getForeignTimeZoneName(event)} />
+        <EventTimeRow event={event} />
         <ListRow icon="location-outline" title={event.venueName} subtitle={getCityName(event.cityLabel)} />
       </Card>
     </Checkout>

@@ -15,7 +15,11 @@ const createProject = (platform) => ({
   resolver: path.join(__dirname, '__tests__/support/resolver.js'),
   setupFilesAfterEnv: [path.join(__dirname, '__tests__/support/setup.js')],
   transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', {
+      configFile: path.join(__dirname, 'babel.config.js'),
+      // Metro implements `import()` itself, so the app's Babel config leaves it untransformed.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    }],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 });

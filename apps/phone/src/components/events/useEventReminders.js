@@ -1,8 +1,9 @@
 import { REMINDERS_BEFORE_START } from '@teeward/rules/events/limits';
 import { before } from '@teeward/rules/time';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import useApiQuery from '../../hooks/useApiQuery';
+import useNotificationPermission from '../../hooks/useNotificationPermission';
 import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
 import { formatTimeAndVenue } from './eventText';
 import useUpcomingEvents from './useUpcomingEvents';
@@ -25,24 +26,30 @@ export default function useEventReminders() {
   const { notifications } = useDevice();
   const events = useUpcomingEvents();
   const isEnabled = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches).data?.reminder;
+  const { data: isAllowed, refetch: refetchPermission } = useNotificationPermission();
+
+  const reminders = useMemo(() => {
+    if (!events || isEnabled === undefined) return null;
+    return isEnabled ? buildReminders(events) : [];
+  }, [events, isEnabled]);
+
+  const needsPermission = reminders?.length > 0 && isAllowed === false;
+  useEffect(() => {
+    if (needsPermission) notifications.requestPermission().then(() => refetchPermission());
+  }, [needsPermission, notifications, refetchPermission]);
 
   useEffect(() => {
-    if (!events || isEnabled === undefined) return undefined;
-    const reminders = isEnabled ? buildReminders(events) : [];
+    if (!reminders) return undefined;
     let isSuperseded = false;
-
-    const syncReminders = async () => {
-      const isAllowed = reminders.length > 0 && await notifications.requestPermission();
-      const obsoleteIds = (await notifications.getScheduledIds())
-        .filter((id) => id.startsWith(ID_PREFIX))
-        .filter((id) => !reminders.some((reminder) => reminder.id === id));
+    notifications.getScheduledIds().then((scheduledIds) => {
       if (isSuperseded) return;
-      obsoleteIds.forEach((id) => notifications.cancel(id));
+      const expectedIds = reminders.map(({ id }) => id);
+      scheduledIds
+        .filter((id) => id.startsWith(ID_PREFIX) && !expectedIds.includes(id))
+        .forEach((id) => notifications.cancel(id));
       // Scheduling an existing `id` replaces its time and text.
       if (isAllowed) reminders.forEach((reminder) => notifications.schedule(reminder));
-    };
-
-    syncReminders();
+    });
     return () => { isSuperseded = true; };
-  }, [events, isEnabled, notifications]);
+  }, [isAllowed, notifications, reminders]);
 }

@@ -16,6 +16,8 @@ export default function NotificationListener() {
     queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.list });
     // An admin's decision changes `isInstructor` or `isShop`.
     if (notification.kind === 'account') queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+    // `useEventReminders` has scheduled the same reminder on the device.
+    if (notification.kind === 'reminder' && notification.subject?.type === 'event') return;
     if (!muted && await notifications.requestPermission()) await notifications.show(notification);
   });
 

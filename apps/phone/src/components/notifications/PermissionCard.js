@@ -1,20 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { Button, Card, ListRow } from '../../design-system';
+import useNotificationPermission from '../../hooks/useNotificationPermission';
 
 /** Shown while the notification permission is missing. After a denial it links to the settings. */
 export default function PermissionCard() {
   const { links, notifications } = useDevice();
   const [isDenied, setIsDenied] = useState(false);
-  // A query refetches when the app returns to the foreground from the system settings.
-  const { data: isAllowed = true, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.isAllowed(),
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { persist: 'never' },
-  });
+  const { data: isAllowed = true, refetch } = useNotificationPermission();
   if (isAllowed) return null;
 
   const requestPermission = async () => {

@@ -80,6 +80,7 @@ describe('Event Detail', () => {
     const app = await renderEvent({ myState: 'invited', invite: { from: null }, allowedActions: ['join', 'declineInvite'] });
     app.endpoints.setResponse('POST /events/event-1/invites/decline', { event: buildEventDetail() });
     await pressButton('Decline');
+    await pressButton('Decline invitation');
 
     expect(await screen.findByText('Invitation declined')).toBeOnTheScreen();
   });

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPrice } from '@teeward/rules/money/format';
 import { useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
-import { useToast } from '../../context/ToastContext';
-import { declineInvite, joinEvent } from '../../services/eventsService';
+import { joinEvent } from '../../services/eventsService';
 import { joinWithDots } from '../../utils/text';
 import ActionBar from '../layout/ActionBar';
 import getActionBarState from './getActionBarState';
@@ -11,10 +10,11 @@ import JoinRefusalSheet, { REFUSAL_TITLES } from './JoinRefusalSheet';
 import { LEAVE_TEXT } from './LeaveSheet';
 import useEventMutation from './useEventMutation';
 
-export default function EventActionBar({ event, onInvite, onLeave }) {
+export default function EventActionBar({
+  event, onInvite, onLeave, onDecline,
+}) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const showToast = useToast();
   const [refusal, setRefusal] = useState(null);
 
   const openCheckout = () => navigation.navigate('EventCheckout', { id: event.id });
@@ -26,16 +26,15 @@ export default function EventActionBar({ event, onInvite, onLeave }) {
       return true;
     },
   });
-  const decline = useEventMutation(declineInvite, { onSuccess: () => showToast('Invitation declined') });
 
-  const toRequestProps = (mutation) => (
-    { requiresNetwork: true, busy: mutation.isPending, onPress: () => mutation.mutate(event) }
-  );
+  const joinProps = {
+    requiresNetwork: true, busy: join.isPending, onPress: () => join.mutate(event),
+  };
   const buttons = {
-    join: { title: 'Join', ...toRequestProps(join) },
-    request: { title: 'Request to join', ...toRequestProps(join) },
-    pay: { title: `Join for ${formatPrice(event.priceMinor, event.currency)}`, ...toRequestProps(join) },
-    decline: { title: 'Decline', ...toRequestProps(decline) },
+    join: { title: 'Join', ...joinProps },
+    request: { title: 'Request to join', ...joinProps },
+    pay: { title: `Join for ${formatPrice(event.priceMinor, event.currency)}`, ...joinProps },
+    decline: { title: 'Decline', requiresNetwork: true, onPress: onDecline },
     viewPayment: { title: 'View payment', onPress: openCheckout },
     invite: { title: 'Invite friends', requiresNetwork: true, onPress: onInvite },
     leave: {

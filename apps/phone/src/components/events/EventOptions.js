@@ -21,7 +21,7 @@ export default function EventOptions({ event, onInvite, onLeave }) {
   if (!event.actions.addToCalendar.allowed) return null;
 
   // The action bar has Invite for a player, and Leave for a request or a waitlist entry.
-  const hasSeat = event.myState === 'going' || event.myState === 'held';
+  const hasSeat = event.myState === 'going' || (event.myState === 'held' && !event.payment?.pending);
   return (
     <Card>
       {event.myState === 'hosting' && event.actions.invite.allowed && (

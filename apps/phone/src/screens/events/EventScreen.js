@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import Announcements from '../../components/events/Announcements';
+import DeclineInviteSheet from '../../components/events/DeclineInviteSheet';
 import EventActionBar from '../../components/events/EventActionBar';
 import EventFacts from '../../components/events/EventFacts';
 import EventHeaderActions from '../../components/events/EventHeaderActions';
@@ -43,9 +44,15 @@ function EventDetail({ event, query }) {
           </>
         )}
       </Body>
-      <EventActionBar event={event} onInvite={openInviteSheet} onLeave={openLeaveSheet} />
+      <EventActionBar
+        event={event}
+        onInvite={openInviteSheet}
+        onLeave={openLeaveSheet}
+        onDecline={() => setOpenSheet('decline')}
+      />
       <VenueSheet event={event} visible={openSheet === 'venue'} onClose={closeSheet} />
       <InviteSheet event={event} visible={openSheet === 'invite'} onClose={closeSheet} />
+      {openSheet === 'decline' && <DeclineInviteSheet event={event} onClose={closeSheet} />}
       {openSheet === 'leave' && <LeaveSheet event={event} onClose={closeSheet} />}
     </>
   );

@@ -4,19 +4,18 @@ import {
   clickButton, createMarket, expectHeading, expectText, listIntentStatuses, payTotal,
 } from './support/orders.js';
 
-const BUY_BUTTON = /^Buy/;
 const CONFIRM_ROUTE = '**/payments/*/confirm';
 
 const openListing = async ({ api, openApp }, marketOptions) => {
   const market = await createMarket(api, marketOptions);
   const page = await openApp({ golfer: market.buyer, path: `/listings/${market.listing.id}` });
-  await expect(page.getByRole('button', { name: BUY_BUTTON })).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Buy', exact: true })).toBeEnabled();
   return { ...market, page };
 };
 
 const openCheckout = async (fixtures, marketOptions) => {
   const market = await openListing(fixtures, marketOptions);
-  await clickButton(market.page, BUY_BUTTON);
+  await clickButton(market.page, 'Buy');
   await expectHeading(market.page, 'Checkout');
   return market;
 };
@@ -43,11 +42,11 @@ test('should find and buy a used left-handed stiff driver for 112.50', async ({ 
 
   await page.getByRole('textbox').fill('used left-handed stiff drivr');
   await clickButton(page, /Ping G425 Max/);
-  await clickButton(page, BUY_BUTTON);
+  await clickButton(page, 'Buy');
   await fillStreet(page, 'Tempe');
   await selectOption(page, /^State/, 'ariz', 'Arizona');
   await page.getByLabel('ZIP code').fill('85281');
-  await clickButton(page, 'Use this address');
+  await clickButton(page, 'Use address');
   await expectText(page, /Held for you for 9:\d\d/);
   await payTotal(page);
 
@@ -62,7 +61,7 @@ test('should find and buy a used left-handed stiff driver for 112.50', async ({ 
 test('should take a returning buyer from listing to paid in three taps', async ({ api, openApp }) => {
   const { page } = await openListing({ api, openApp });
 
-  for (const name of [BUY_BUTTON, 'Pay $112.50', 'Confirm and pay $112.50']) await clickButton(page, name);
+  for (const name of ['Buy', 'Pay $112.50', 'Confirm and pay $112.50']) await clickButton(page, name);
 
   await expectHeading(page, "It's yours");
 });
@@ -94,10 +93,10 @@ test('should fit a new address to its country', async ({ api, openApp }) => {
   await clickButton(page, 'New address');
   await selectOption(page, /^Country/, 'kingdom', 'United Kingdom');
   await fillStreet(page, 'St Andrews');
-  await clickButton(page, 'Use this address');
+  await clickButton(page, 'Use address');
   await expect(page.getByRole('alert')).toHaveText('Postcode is required.');
   await page.getByLabel('Postcode').fill('ky169sf');
-  await clickButton(page, 'Use this address');
+  await clickButton(page, 'Use address');
 
   await expectText(page, 'St Andrews KY16 9SF');
 });
@@ -158,7 +157,7 @@ test('should say that a sold item is no longer available', async ({ api, openApp
   const { page, listing } = await openListing({ api, openApp });
   await buyListing(await api.createGolfer(), listing);
 
-  await clickButton(page, BUY_BUTTON);
+  await clickButton(page, 'Buy');
 
   await expectHeading(page, 'No longer available');
 });
@@ -167,7 +166,7 @@ test('should show a changed price before charging it', async ({ api, openApp }) 
   const { page, seller, listing } = await openListing({ api, openApp });
   await seller.patch(`/listings/${listing.id}`, { priceMinor: 12000 });
 
-  await clickButton(page, BUY_BUTTON);
+  await clickButton(page, 'Buy');
   await expectText(page, 'The total is now $132.50.');
   await clickButton(page, 'See new total');
   await payTotal(page, '$132.50');
@@ -209,7 +208,7 @@ test('should keep one order when its response is lost and the buyer retries', as
     await route.abort();
   }, { times: 1 });
 
-  await clickButton(page, BUY_BUTTON);
+  await clickButton(page, 'Buy');
   await clickButton(page, 'Retry');
 
   await expectText(page, /Held for you/);

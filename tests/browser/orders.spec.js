@@ -31,6 +31,7 @@ test('should show the buyer the tracking number as soon as the seller ships', as
 });
 
 test("should work through a pro shop's 20 orders, oldest first, with one entry and one tap each", async ({ api, openApp }) => {
+  test.slow();
   const { seller, buyer, listing } = await createMarket(api, { quantity: 20 });
   const orderNumbers = [];
   while (orderNumbers.length < 20) orderNumbers.push((await buyListing(buyer, listing)).number);

@@ -1,5 +1,5 @@
 import {
-  act, fireEvent, screen, waitFor,
+  act, fireEventAsync, screen, waitFor,
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { ADDRESS, buildOrder, PAYMENT } from '../support/orders';
@@ -9,7 +9,7 @@ const SALE = {
   role: 'seller', payment: null, needsAction: true, actions: ['ship', 'cancel'],
 };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 const renderOrder = async (overrides, path = 'orders/order-1') => {
   const app = createTestApp();
@@ -81,9 +81,9 @@ describe('ShipOrder', () => {
     endpoints.setResponse('POST /orders/order-1/ship', { order: buildOrder(SALE) });
 
     await pressButton('Ship order');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Other' }));
-    fireEvent.changeText(screen.getByLabelText('Carrier name'), 'Evri');
-    fireEvent.changeText(screen.getByLabelText('Tracking number'), '3318810025');
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Other' }));
+    await fireEventAsync.changeText(screen.getByLabelText('Carrier name'), 'Evri');
+    await fireEventAsync.changeText(screen.getByLabelText('Tracking number'), '3318810025');
     await pressButton('Mark shipped');
 
     await waitFor(() => expect(endpoints.getRequests('POST /orders/order-1/ship'))
@@ -128,8 +128,8 @@ describe('ReportProblem', () => {
     endpoints.setTimeoutError('POST /orders/order-1/dispute');
 
     await pressButton('Report a problem');
-    fireEvent.press(await screen.findByRole('radio', { name: 'It arrived damaged' }));
-    fireEvent.changeText(screen.getByLabelText('Tell us what happened'), 'The shaft is bent.');
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'It arrived damaged' }));
+    await fireEventAsync.changeText(screen.getByLabelText('Tell us what happened'), 'The shaft is bent.');
     await pressButton('Send report');
 
     await screen.findByRole('button', { name: 'Retry' });
@@ -165,8 +165,8 @@ describe('Addresses', () => {
     expect(await screen.findAllByLabelText(/^State|code$/)).toHaveLength(2);
 
     await pressButton(/^Country/);
-    fireEvent.changeText(await screen.findByLabelText('Search'), 'hong');
-    fireEvent.press(screen.getByRole('radio', { name: 'Hong Kong' }));
+    await fireEventAsync.changeText(await screen.findByLabelText('Search'), 'hong');
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Hong Kong' }));
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^State|code$/)).toHaveLength(0));
   });

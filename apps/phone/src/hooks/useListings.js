@@ -37,6 +37,7 @@ export function useOwnListingsQuery(status) {
 export function useListingQuery(id, { allowsPlaceholder = false } = {}) {
   const queryClient = useQueryClient();
   return useApiQuery([...DETAIL_KEY, id], (api) => getListing(api, id), {
+    enabled: Boolean(id),
     placeholderData: allowsPlaceholder ? () => findListingRow(queryClient, id) : undefined,
   });
 }

@@ -1,22 +1,10 @@
-import {
-  CONDITIONS, FLEXES, HANDS, ORDER_STATUSES,
-} from '@teeward/rules/shop/labels';
-import { joinWithDots } from './text';
+import { ORDER_STATUSES } from '@teeward/rules/shop/labels';
 
 const STATUS_TONES = {
   pending_payment: 'flag', paid: 'primary', shipped: 'primary', disputed: 'warning',
 };
 
-export const getTraderName = (golfer) => (golfer.isShop && golfer.shopName) || golfer.displayName;
-
-export const describeItem = (item) => (
-  joinWithDots(HANDS[item.hand], FLEXES[item.flex], item.size, CONDITIONS[item.condition])
-);
-
-/** Returns "Sold by …" or "Bought by …", or null when the other golfer is hidden. */
-export const describeCounterparty = ({ role, buyer, seller }) => (
-  role === 'seller' ? buyer && `Bought by ${buyer.displayName}` : seller && `Sold by ${getTraderName(seller)}`
-);
+export const formatOrderTitle = ({ qty, title }) => (qty > 1 ? `${qty} × ${title}` : title);
 
 /** Returns the Tag props for the order's status, from the viewer's side. */
 export const getStatusTag = (order) => {

@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
-import { describe, expect, it } from 'vitest';
+import {
+  describe, expect, it, vi,
+} from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
 import {
   confirmPayment, createListing, createSale, getListing, getMailSubjects, getOrder, ORDER_REQUESTS,
@@ -47,6 +49,26 @@ describe('paying for an order', () => {
 
     expect(await listCharges()).toEqual(['succeeded']);
     expect((await getListing(buyer, listing)).quantity).toBe(4);
+  });
+
+  it('should leave no attempt when the gateway cannot create an intent', async () => {
+    const sale = await createSale(api, 'pending_payment');
+    vi.spyOn(api.gateway, 'createIntent').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+    expect((await confirmPayment(sale.buyer, sale.order)).body.code).toBe('payments_unavailable');
+    expect(await getPayment(sale)).toMatchObject({ pending: false, payable: true });
+  });
+
+  it('should commit the attempt and release its locks before it charges', async () => {
+    const { buyer, order } = await createSale(api, 'pending_payment');
+    let committedPayment;
+    vi.spyOn(api.gateway, 'confirm').mockImplementationOnce(async (intentId) => {
+      committedPayment = api.db.row(sql`SELECT id FROM payments WHERE provider_intent_id = ${intentId} FOR UPDATE NOWAIT`);
+      return { status: 'pending' };
+    });
+    await confirmPayment(buyer, order).expect(202);
+
+    expect(await committedPayment).toEqual({ id: order.paymentId });
   });
 
   it.each(['pending', 'hang', 'lose_reply'])('should settle a "%s" attempt in the sweep', async (behaviour) => {

@@ -4,6 +4,7 @@ const UNAVAILABLE_HEADING = { icon: 'close-circle-outline', title: 'No longer av
 const HEADINGS_BY_CODE = {
   price_changed: { icon: 'pricetag-outline', title: 'New price' },
   full: { icon: 'people-outline', title: "It's full" },
+  cancelled: { icon: 'close-circle-outline', title: 'Order cancelled' },
   unavailable: UNAVAILABLE_HEADING,
   not_found: UNAVAILABLE_HEADING,
 };

@@ -8,9 +8,10 @@ export default function Header({
   title, actions, isModal = false, onBack,
 }) {
   const navigation = useNavigation();
+  const sideStyle = { flexGrow: 1, flexBasis: actions ? 2 * MIN_TARGET : MIN_TARGET };
   return (
     <Row gap="none" style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
@@ -18,12 +19,11 @@ export default function Header({
         />
       </Row>
       {title ? <Text variant="subheading" role="heading" numberOfLines={1}>{title}</Text> : null}
-      <Row gap="none" justify="flex-end" style={styles.side}>{actions}</Row>
+      <Row gap="none" justify="flex-end" style={sideStyle}>{actions}</Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
-  side: { flexGrow: 1, flexBasis: 2 * MIN_TARGET },
 });

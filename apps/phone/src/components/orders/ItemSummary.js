@@ -2,7 +2,13 @@ import { StyleSheet } from 'react-native';
 import {
   Column, Photo, radii, Row, Text,
 } from '../../design-system';
-import { describeCounterparty, describeItem } from '../../utils/orders';
+import { formatOrderTitle } from '../../utils/orders';
+import { getSellerName, summarizeListing } from '../shop/listingText';
+
+/** Returns null when the other golfer is hidden from the viewer. */
+const describeCounterparty = ({ role, buyer, seller }) => (
+  role === 'seller' ? buyer && `Bought by ${buyer.displayName}` : seller && `Sold by ${getSellerName(seller)}`
+);
 
 /** The photo, title, details and other party of an order. */
 export default function ItemSummary({ order }) {
@@ -11,8 +17,8 @@ export default function ItemSummary({ order }) {
     <Row gap="md">
       <Photo url={order.photos[0]} style={styles.photo} />
       <Column grow>
-        <Text variant="strong">{order.qty > 1 ? `${order.qty} × ${order.title}` : order.title}</Text>
-        <Text variant="small" color="muted">{describeItem(order.item)}</Text>
+        <Text variant="strong">{formatOrderTitle(order)}</Text>
+        <Text variant="small" color="muted">{summarizeListing(order.item)}</Text>
         {counterparty ? <Text variant="small" color="muted">{counterparty}</Text> : null}
       </Column>
     </Row>

@@ -6,7 +6,7 @@ import {
   Card, Divider, Row, Stepper, Text,
 } from '../../design-system';
 import useOrderCheckout from '../../hooks/useOrderCheckout';
-import { getChargeLines } from '../../utils/orders';
+import { formatOrderTitle, getChargeLines } from '../../utils/orders';
 import Checkout from '../checkout/Checkout';
 import DiscardGuard from '../form/DiscardGuard';
 import { useAddressForm } from './AddressFields';
@@ -38,7 +38,7 @@ export default function OrderCheckout({ listing, orderId, savedAddresses }) {
 
   const formBarProps = {
     action: {
-      title: 'Use this address', requiresNetwork: true, busy: isSaving, onPress: form.handleSubmit(checkout.submitAddress),
+      title: 'Use address', requiresNetwork: true, busy: isSaving, onPress: form.handleSubmit(checkout.submitAddress),
     },
     secondary: order && { title: 'Cancel', onPress: () => checkout.setIsFormOpen(false) },
   };
@@ -53,7 +53,7 @@ export default function OrderCheckout({ listing, orderId, savedAddresses }) {
   return (
     <Checkout
       bill={{
-        title: qty > 1 ? `${qty} × ${summary.title}` : summary.title,
+        title: formatOrderTitle(summary),
         lines: getChargeLines({ ...amounts, qty }),
         totalMinor: amounts.totalMinor,
         currency: summary.currency,

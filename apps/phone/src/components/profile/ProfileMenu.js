@@ -1,6 +1,9 @@
+import { CountBadge } from '../../design-system';
+import { useOrdersBadge } from '../../hooks/useOrders';
 import MenuSection from './MenuSection';
 
 export default function ProfileMenu({ me }) {
+  const ordersBadge = <CountBadge count={useOrdersBadge()} />;
   return (
     <>
       <MenuSection
@@ -17,7 +20,9 @@ export default function ProfileMenu({ me }) {
       <MenuSection
         title="Buying and selling"
         items={[
-          { icon: 'cube-outline', title: 'Orders', screen: 'Orders' },
+          {
+            icon: 'cube-outline', title: 'Orders', screen: 'Orders', trailing: ordersBadge,
+          },
           { icon: 'home-outline', title: 'Saved addresses', screen: 'Addresses' },
           { icon: 'pricetag-outline', title: 'My listings', screen: 'MyListings' },
           { icon: 'cash-outline', title: 'Earnings', screen: 'Earnings' },

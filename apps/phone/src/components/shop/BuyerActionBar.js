@@ -10,7 +10,7 @@ export default function BuyerActionBar({ listing }) {
     title: listing.unpaidOrderId ? 'Finish buying' : 'Buy',
     requiresNetwork: true,
     disabled: !actions.includes('buy'),
-    onPress: () => navigation.navigate('OrderCheckout', { listingId: listing.id }),
+    onPress: () => navigation.navigate('OrderCheckout', { listingId: listing.id, orderId: listing.unpaidOrderId }),
   };
   if (whyNot.buy) return <ActionBar note={whyNot.buy} action={action} />;
 

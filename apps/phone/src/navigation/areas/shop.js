@@ -1,3 +1,4 @@
+import { useOrdersBadge } from '../../hooks/useOrders';
 import ListingEditorScreen from '../../screens/shop/ListingEditorScreen';
 import ListingScreen from '../../screens/shop/ListingScreen';
 import MyListingsScreen from '../../screens/shop/MyListingsScreen';
@@ -6,7 +7,7 @@ import ShopScreen from '../../screens/shop/ShopScreen';
 
 export default {
   tab: {
-    name: 'Shop', icon: 'bag', path: 'shop', component: ShopScreen,
+    name: 'Shop', icon: 'bag', path: 'shop', component: ShopScreen, useBadge: useOrdersBadge,
   },
   screens: [
     { name: 'Listing', path: 'listings/:id', component: ListingScreen },

@@ -3,19 +3,14 @@ import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';
 import OrderCheckout from '../../components/orders/OrderCheckout';
 import useAddresses from '../../hooks/useAddresses';
-import useApiQuery from '../../hooks/useApiQuery';
+import { useListingQuery } from '../../hooks/useListings';
 import { useOrder } from '../../hooks/useOrders';
 
 /** Takes `listingId` to buy a listing, or `orderId` to resume an unpaid order. */
 export default function OrderCheckoutScreen({ route: { params: { listingId, orderId } } }) {
   const addresses = useAddresses();
   const order = useOrder(orderId);
-  const id = listingId ?? order.data?.listingId;
-  const listing = useApiQuery(
-    ['listings', 'detail', id],
-    async (api) => (await api.get(`/listings/${id}`)).listing,
-    { enabled: Boolean(id) },
-  );
+  const listing = useListingQuery(listingId ?? order.data?.listingId);
 
   const requiredQueries = [orderId ? order : listing, addresses];
   const unloadedQuery = requiredQueries.find(({ data }) => data === undefined);

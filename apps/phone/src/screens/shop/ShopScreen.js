@@ -6,11 +6,13 @@ import ListingGrid from '../../components/shop/ListingGrid';
 import ListingSearchBar from '../../components/shop/ListingSearchBar';
 import { FloatingButton, IconButton } from '../../design-system';
 import { useListingsQuery } from '../../hooks/useListings';
+import { useOrdersBadge } from '../../hooks/useOrders';
 
 export default function ShopScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = useListingsQuery({ ...filters, q: searchText || null });
+  const waitingCount = useOrdersBadge();
   const openEditor = () => navigation.navigate('ListingEditor');
 
   const getEmptyState = () => {
@@ -33,7 +35,12 @@ export default function ShopScreen({ navigation }) {
   const headerActions = (
     <>
       <IconButton icon="pricetags-outline" label="My listings" onPress={() => navigation.navigate('MyListings')} />
-      <IconButton icon="receipt-outline" label="Orders" onPress={() => navigation.navigate('Orders')} />
+      <IconButton
+        icon="receipt-outline"
+        label={waitingCount ? `Orders, ${waitingCount} waiting` : 'Orders'}
+        count={waitingCount}
+        onPress={() => navigation.navigate('Orders')}
+      />
     </>
   );
   return (

@@ -25,6 +25,7 @@ CREATE TABLE events (
   handicap_max numeric(3, 1),
   gender_limit text,
   price_minor bigint NOT NULL,
+  price_changed_at timestamptz,
   currency text NOT NULL,
   description text,
   search_text text NOT NULL,
@@ -62,6 +63,7 @@ COMMENT ON COLUMN events.removed_at IS 'Set by the admin. A removed event is hid
 COMMENT ON COLUMN events.venue_date IS 'The date at the venue when the event starts.';
 COMMENT ON COLUMN events.promised_start IS 'The start that paid players had fair notice of. Short-notice moves are measured from it, so that small ones cannot add up.';
 COMMENT ON COLUMN events.going_count IS 'Going attendees plus guests, recounted under the row lock.';
+COMMENT ON COLUMN events.price_changed_at IS 'Lets the audit tell a seat taken while the event was free from an unpaid one.';
 COMMENT ON COLUMN events.guests IS 'Names of the host''s guests, who have no account.';
 COMMENT ON COLUMN events.search_text IS 'Title and venue name, in lower case and without accents.';
 COMMENT ON COLUMN events.revision IS 'Rises with every change to the event or its seats. Also the calendar file''s sequence.';

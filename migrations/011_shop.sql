@@ -6,6 +6,7 @@ CREATE TABLE listings (
   shipping_minor integer,
   quantity integer NOT NULL,
   highest_quantity integer NOT NULL,
+  sold_quantity integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   status text NOT NULL,
   search_terms tsvector NOT NULL,
@@ -41,6 +42,7 @@ CREATE INDEX listings_seller_idx ON listings (seller_id, position);
 CREATE INDEX listings_seller_active_idx ON listings (seller_id, position) WHERE status = 'active';
 COMMENT ON COLUMN listings.position IS 'Orders listings by newest. Drawn again when a draft is published.';
 COMMENT ON COLUMN listings.highest_quantity IS 'The most in stock since the seller last set the quantity. An edit that sends a figure up to this may predate a sale.';
+COMMENT ON COLUMN listings.sold_quantity IS 'Units that orders took from quantity and did not return. The audit compares it with the paid orders.';
 COMMENT ON COLUMN listings.search_terms IS 'Folded words, and a term such as hand=left for each filter.';
 COMMENT ON COLUMN listings.ships_to IS 'ISO country codes. Empty means anywhere.';
 

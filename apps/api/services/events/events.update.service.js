@@ -46,6 +46,7 @@ const applyNewPrice = async (tx, host, plan, { hasPaid, isPaying }) => {
   }
   if (plan.priceMinor > 0) requireCanCharge(tx, host);
   await closePayments(tx, { purpose: 'event', subjectId: plan.id });
+  await tx.db.run(sql`UPDATE events SET price_changed_at = ${tx.clock.now()} WHERE id = ${plan.id}`);
 };
 
 const applyNewStart = async (tx, { id, startsAt, promisedStart }, { hasPaid }) => {

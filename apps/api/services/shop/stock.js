@@ -38,7 +38,7 @@ export const releaseStockHold = (tx, order) => (
 
 /** Adds `delta` to the quantity of a listing that is not removed, and updates its status. */
 export const adjustStock = (tx, listingId, delta) => tx.db.run(sql`
-  UPDATE listings SET quantity = quantity + ${delta},
+  UPDATE listings SET quantity = quantity + ${delta}, sold_quantity = sold_quantity - ${delta},
     highest_quantity = greatest(highest_quantity, quantity + ${delta}),
     status = CASE WHEN status = 'draft' THEN status WHEN quantity + ${delta} = 0 THEN 'sold_out' ELSE 'active' END
   WHERE id = ${listingId} AND status <> 'removed'`);

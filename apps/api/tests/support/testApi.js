@@ -18,6 +18,7 @@ import {
   blockGolfer, connectGolfers, createGolfer, createSignedInAccount,
 } from './golfers.js';
 import createHttpClient from './httpClient.js';
+import { REQUIRED_SETTINGS } from './settings.js';
 
 /** Stands still until moved, so that a test can sit a millisecond either side of a deadline. */
 const createStillClock = () => {
@@ -70,12 +71,7 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
     await createDatabase(databaseUrl, { templateUrl: inject('templateUrl') });
     const settings = readConfig({
       DATABASE_URL: databaseUrl,
-      JWT_SECRET: 'a secret that only the tests ever use',
-      SMTP_URL: 'smtp://127.0.0.1',
-      MAIL_FROM: 'Teeward <hello@teeward.example>',
-      PUBLIC_URL: 'http://teeward.example',
-      HOST: '127.0.0.1',
-      PORT: '0',
+      ...REQUIRED_SETTINGS,
       RATE_LIMIT_FACTOR: '1000',
       PHOTO_DIR: await mkdtemp(path.join(tmpdir(), 'teeward-photos-')),
     });

@@ -94,6 +94,12 @@ describe.each([
     api.clock.advance(elapsed);
     expect((await fetchBooking(lesson)).booking.cancelTerms.refundMinor).toBe(expected);
   });
+
+  it('should state the full refund in place of the 24-hour rule', async () => {
+    const lesson = await createPaidLesson(api, { startsIn: HOUR });
+    await changePlan(lesson).expect(200);
+    expect((await fetchBooking(lesson)).booking.refundTerms).toMatch(/refunds you in full/);
+  });
 });
 
 describe("a session's bookings", () => {

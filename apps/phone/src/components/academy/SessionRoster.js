@@ -53,7 +53,7 @@ export default function SessionRoster({ offering, session }) {
       />
       <ActionBar
         note={!canEdit && 'This lesson has started'}
-        secondary={{ title: 'Cancel this time', requiresNetwork: true, onPress: () => setIsSheetOpen(true) }}
+        secondary={{ title: 'Cancel time', requiresNetwork: true, onPress: () => setIsSheetOpen(true) }}
         action={{ title: 'Edit time', disabled: !canEdit, onPress: () => navigation.navigate('SessionEditor', { offering, session }) }}
       />
       <ConfirmSheet
@@ -62,7 +62,7 @@ export default function SessionRoster({ offering, session }) {
         body="Everyone who booked is told, and anyone who paid gets a full refund. This can't be undone."
         cancelTitle="Keep it"
         action={{
-          title: 'Cancel this time', variant: 'danger', busy: cancellation.isPending, onPress: () => cancellation.mutate(session),
+          title: 'Cancel time', variant: 'danger', busy: cancellation.isPending, onPress: () => cancellation.mutate(session),
         }}
         onClose={() => setIsSheetOpen(false)}
       />

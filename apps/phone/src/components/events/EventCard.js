@@ -1,35 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeLimits } from '@teeward/rules/events/handicapLimits';
-import { GENDER_LIMITS, MY_EVENT_LISTS, ROSTER_STATES } from '@teeward/rules/events/labels';
+import { GENDER_LIMITS } from '@teeward/rules/events/labels';
 import { formatDistanceBand } from '@teeward/rules/golfers/distance';
 import { formatPrice } from '@teeward/rules/money/format';
-import { countOf } from '@teeward/rules/text';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Card, Column, Row, Tag, Text,
+  Card, Column, Row, Text,
 } from '../../design-system';
 import { parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
 import { getForeignTimeZoneName } from './eventText';
 import PlayerStack from './PlayerStack';
-import SpotsTag from './SpotsTag';
-
-const TAGS_BY_STATE = {
-  hosting: { title: MY_EVENT_LISTS.hosting, icon: 'flag' },
-  going: { title: MY_EVENT_LISTS.going, icon: 'checkmark' },
-  held: { title: ROSTER_STATES.held, icon: 'timer-outline', tone: 'warning' },
-  invited: { title: MY_EVENT_LISTS.invited, icon: 'mail', tone: 'flag' },
-  requested: { title: MY_EVENT_LISTS.requested, tone: 'warning' },
-  waitlisted: { title: MY_EVENT_LISTS.waitlisted, tone: 'warning' },
-};
-
-function StatusTag({ event }) {
-  const isOver = event.status === 'cancelled' || event.status === 'completed';
-  if (isOver || !TAGS_BY_STATE[event.myState]) return <SpotsTag event={event} />;
-  if (event.requestCount > 0) return <Tag title={countOf(event.requestCount, 'request')} tone="flag" />;
-  return <Tag {...TAGS_BY_STATE[event.myState]} />;
-}
+import StatusTag from './StatusTag';
 
 function EventCard({ event }) {
   const navigation = useNavigation();

@@ -3,13 +3,14 @@ import seedAcademy from './academy.js';
 import seedAdmin from './admin.js';
 import seedEvents from './events.js';
 import seedShop from './shop.js';
-import seedSocial from './social.js';
+import { seedChats, seedConnections } from './social.js';
 import createWorld from './world.js';
 
 const AREAS = {
-  'connections and chats': seedSocial,
+  connections: seedConnections,
   events: seedEvents,
   'the shop': seedShop,
+  chats: seedChats,
   'the academy': seedAcademy,
   'the admin console': seedAdmin,
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { messageSchema } from '@teeward/rules/chat/schemas';
 import { DAY, HOUR, MINUTE } from '@teeward/rules/time';
 import { parse } from '../../apps/api/lib/parse.js';
@@ -18,7 +19,7 @@ const CONNECTIONS = {
 };
 
 // These have already chosen Connect in their own stack, so a Connect on any of them is a match.
-const ADMIRERS = {
+const INCOMING_CONNECTS = {
   morgan: 'jordan sam vik bea wren',
   alex: 'dana wren elena',
   priya: 'maya lucia theo',
@@ -26,9 +27,9 @@ const ADMIRERS = {
 
 const REQUESTS = [['omar', 'morgan']];
 
-const BETWEEN_MESSAGES = 3 * MINUTE;
+const MESSAGE_INTERVAL = 3 * MINUTE;
 
-// A chat is read to its end unless it is marked `unread`.
+// A line is [sender, text, kind of gear photo?]. A chat is marked read unless it has `unread`.
 const CHATS = [
   {
     ago: 9 * DAY,
@@ -38,10 +39,10 @@ const CHATS = [
     ],
   },
   {
-    ago: 4 * DAY,
+    ago: 53 * HOUR,
     lines: [
       ['morgan', 'Did I leave a 56° wedge in your cart?'],
-      ['diego', "It's in my trunk. I'll bring it next time, or hold it hostage for a breakfast burrito."],
+      ['diego', "It's in my trunk. I'll bring it next time, or hold it hostage for a breakfast burrito.", 'wedge'],
       ['morgan', 'Deal.'],
     ],
   },
@@ -83,32 +84,53 @@ const CHATS = [
   },
 ];
 
-const pairsOf = (table) => Object.entries(table)
+const listPairs = (table) => Object.entries(table)
   .flatMap(([key, others]) => others.split(' ').map((other) => [key, other]));
 
-const seedChat = async (world, { ago, unread, lines }) => {
+const seedChat = async (world, {
+  ago, unread, card, lines,
+}) => {
   const pair = [...new Set(lines.map(([key]) => world.golfers[key]))];
   const chat = await openConversationWith(world.ago(ago), pair[0], { userId: pair[1].id });
-  for (const [index, [key, text]] of lines.entries()) {
-    const input = parse(messageSchema, { id: randomUUID(), conversationId: chat.id, text });
-    await sendMessage(world.ago(ago - index * BETWEEN_MESSAGES), world.golfers[key], input);
+  for (const [index, [key, text, gearKind]] of lines.entries()) {
+    const [imageUrl] = gearKind ? await world.gearPhotos(world.golfers[key], gearKind) : [];
+    const input = parse(messageSchema, {
+      id: randomUUID(), conversationId: chat.id, text, imageUrl, card: index === 0 ? card : null,
+    });
+    await sendMessage(world.ago(ago - index * MESSAGE_INTERVAL), world.golfers[key], input);
   }
   if (unread) return;
   for (const reader of pair) await markRead(world.ctx, reader, chat.id, { seq: lines.length });
 };
 
+/** Runs after the events and shop seeds: invitations are older messages in the same chats. */
+export async function seedChats(world) {
+  for (const chat of CHATS) await seedChat(world, chat);
+
+  const { id } = await world.ctx.db.row(sql`
+    SELECT id FROM listings WHERE seller_id = ${world.golfers.walt.id} AND status = 'active'
+    ORDER BY price_minor DESC LIMIT 1`);
+  await seedChat(world, {
+    ago: 3 * HOUR,
+    card: { type: 'listing', id },
+    lines: [
+      ['morgan', 'Hi Walt. If I order this today, when would it ship?'],
+      ['walt', 'Anything paid by three goes out the same afternoon.'],
+    ],
+  });
+}
+
 /** @param {import('./world.js').World} world */
-export default async function seedSocial(world) {
+export async function seedConnections(world) {
   const connect = (ago, from, to, fromProfile) => createSwipe(world.ago(ago), world.golfers[from], {
     toUserId: world.golfers[to].id, action: 'connect', fromProfile,
   });
 
-  for (const [one, other] of pairsOf(CONNECTIONS)) {
+  for (const [one, other] of listPairs(CONNECTIONS)) {
     const ago = world.chance.integer({ min: 60, max: 110 }) * DAY;
     await connect(ago + DAY, other, one);
     await connect(ago, one, other);
   }
-  for (const [chosen, admirer] of pairsOf(ADMIRERS)) await connect(2 * DAY, admirer, chosen);
+  for (const [to, from] of listPairs(INCOMING_CONNECTS)) await connect(2 * DAY, from, to);
   for (const [from, to] of REQUESTS) await connect(7 * HOUR, from, to, true);
-  for (const chat of CHATS) await seedChat(world, chat);
 }

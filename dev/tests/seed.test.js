@@ -36,6 +36,15 @@ describe('the seed', () => {
     expect(new Set(body.orders.map(({ status }) => status)).size).toBe(7);
   });
 
+  it('should date the messages of each chat in sequence', async () => {
+    const misdatedMessages = await api.ctx.db.rows(sql`
+      SELECT earlier.text, later.card_type FROM messages earlier
+      JOIN messages later ON later.conversation_id = earlier.conversation_id AND later.seq = earlier.seq + 1
+      WHERE later.created_at < earlier.created_at`);
+
+    expect(misdatedMessages).toEqual([]);
+  });
+
   it('should report its cities', async () => {
     const { body } = await api.get('/dev/logins');
 

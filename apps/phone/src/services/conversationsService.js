@@ -1,4 +1,5 @@
 import { MESSAGE_PAGE_SIZE, SEND_TIMEOUT } from '@teeward/rules/chat/limits';
+import { EVENTS_KEY } from './eventsService';
 import RequestError from './RequestError';
 
 const SERVER_ERROR_CODES = ['internal', 'service_unavailable'];
@@ -8,7 +9,8 @@ export const CONVERSATION_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
 export const UNREAD_COUNT_KEY = [...CONVERSATIONS_KEY, 'unread'];
 export const getConversationKey = (id) => [...CONVERSATIONS_KEY, 'detail', id];
 export const getThreadKey = (id) => [...CONVERSATIONS_KEY, 'thread', id];
-export const getCardKey = ({ type, id }) => [...CONVERSATIONS_KEY, 'card', type, id];
+// An event card is under EVENTS_KEY, so that whatever refetches events also refetches it.
+export const getCardKey = ({ type, id }) => [...(type === 'event' ? EVENTS_KEY : CONVERSATIONS_KEY), 'card', id];
 
 export const listConversations = (api, cursor) => api.get('/conversations', { cursor });
 
@@ -38,7 +40,3 @@ export const sendMessage = async (socket, message) => {
   const status = SERVER_ERROR_CODES.includes(acknowledgement.code) ? 500 : 400;
   throw new RequestError({ response: { status, data: acknowledgement } });
 };
-
-export const acceptFreeInvite = (api, eventId) => api.post(`/events/${eventId}/join`, { expectedTotalMinor: 0 });
-
-export const declineInvite = (api, eventId) => api.post(`/events/${eventId}/invites/decline`);

@@ -23,6 +23,7 @@ export default function CandidateStack({ query, candidates, onSwipe }) {
   const styles = useStyles();
   const { haptics } = useDevice();
   const online = useOnline();
+  const scrollRef = useRef(null);
   const frontCardRef = useRef(null);
   // Part of each card's key: a card restored after a failed swipe remounts at the centre.
   const [swipeCounts, setSwipeCounts] = useState({});
@@ -31,6 +32,7 @@ export default function CandidateStack({ query, candidates, onSwipe }) {
 
   const completeSwipe = (candidate, action) => {
     haptics.playTap();
+    scrollRef.current?.scrollTo({ y: 0 });
     setSwipeCounts((counts) => ({ ...counts, [candidate.id]: (counts[candidate.id] ?? 0) + 1 }));
     onSwipe(candidate, action);
   };
@@ -50,7 +52,7 @@ export default function CandidateStack({ query, candidates, onSwipe }) {
 
   return (
     <>
-      <Body query={query} contentContainerStyle={styles.content}>
+      <Body ref={scrollRef} query={query} contentContainerStyle={styles.content}>
         <View style={styles.cards}>{[next, front].filter(Boolean).map(renderCard)}</View>
       </Body>
       <Row gap="md" style={styles.buttons}>

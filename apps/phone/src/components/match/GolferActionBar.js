@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import useApiMutation from '../../hooks/useApiMutation';
 import { CANDIDATES_KEY, createSwipe, GOLFERS_KEY } from '../../services/matchService';
 import { getFirstName } from '../../utils/golfers';
+import InviteToEventSheet from '../hosting/InviteToEventSheet';
 import ActionBar from '../layout/ActionBar';
 import useMatchQueue from './useMatchQueue';
 
@@ -11,6 +13,7 @@ export default function GolferActionBar({ golfer }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { addMatch } = useMatchQueue();
+  const [isInviting, setIsInviting] = useState(false);
   const swipe = useApiMutation(createSwipe, {
     invalidates: [GOLFERS_KEY, CANDIDATES_KEY],
     onSuccess: (connection) => {
@@ -30,6 +33,7 @@ export default function GolferActionBar({ golfer }) {
   const messageButton = golfer.conversationId && {
     title: 'Message', onPress: () => navigation.navigate('Chat', { id: golfer.conversationId }),
   };
+  const inviteButton = { title: 'Invite to event', requiresNetwork: true, onPress: () => setIsInviting(true) };
 
   const propsByRelation = {
     self: { note: 'This is how other golfers see you.' },
@@ -38,8 +42,17 @@ export default function GolferActionBar({ golfer }) {
     request_received: {
       note: `${firstName} wants to connect`, action: { ...connectButton, title: 'Connect back' }, secondary: messageButton,
     },
-    connected: { action: messageButton },
+    connected: { action: messageButton, secondary: inviteButton },
   };
 
-  return <ActionBar {...propsByRelation[golfer.relation]} />;
+  return (
+    <>
+      <ActionBar {...propsByRelation[golfer.relation]} />
+      <InviteToEventSheet
+        golfer={golfer}
+        visible={isInviting}
+        onClose={() => setIsInviting(false)}
+      />
+    </>
+  );
 }

@@ -3,10 +3,9 @@ import Svg, { Path } from 'react-native-svg';
 import { formatDistanceBand } from '@teeward/rules/golfers/distance';
 import { useTheme } from '../../context/ThemeContext';
 import {
-  avatarColors, Column, makeStyles, Photo, spacing, Tag, Text,
+  avatarColors, Column, Icon, makeStyles, Photo, Row, spacing, Tag, Text,
 } from '../../design-system';
 import { describeSkill, getInitials, selectByHash } from '../../utils/golfers';
-import { joinWithDots } from '../../utils/text';
 
 const FAR_HILL_PATH = 'M0 22C60 0 120 4 190 14S310 20 360 4V48H0Z';
 const NEAR_HILL_PATH = 'M0 44C70 32 130 46 200 38S310 24 360 34V48H0Z';
@@ -31,9 +30,15 @@ export default function GolferHero({ golfer }) {
       </Column>
       <View style={styles.caption}>
         <Text variant="title" color="onPhoto" role="heading">{displayName}</Text>
-        <Text variant="small" color="onPhoto">
-          {joinWithDots(describeSkill(golfer), distanceBand && formatDistanceBand(distanceBand))}
-        </Text>
+        <Row wrap gap="none" style={styles.facts}>
+          <Text variant="small" color="onPhoto">{describeSkill(golfer)}</Text>
+          {distanceBand && (
+            <Row gap="xs">
+              <Icon name="location" size={14} color="flag" />
+              <Text variant="small" color="onPhoto">{formatDistanceBand(distanceBand)}</Text>
+            </Row>
+          )}
+        </Row>
       </View>
       {score !== undefined && <Tag tone="flag" title={`${score}% match`} style={styles.score} />}
     </View>
@@ -49,5 +54,6 @@ const useStyles = makeStyles((colors) => ({
   caption: {
     paddingHorizontal: spacing.lg, paddingBottom: spacing.md, backgroundColor: colors.nearHill,
   },
+  facts: { columnGap: spacing.md },
   score: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

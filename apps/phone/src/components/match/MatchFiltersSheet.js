@@ -7,6 +7,7 @@ import { Button, Row, Sheet } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import useProfileMutation from '../../hooks/useProfileMutation';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import { EVENTS_KEY } from '../../services/eventsService';
 import { CANDIDATES_KEY } from '../../services/matchService';
 import { updateProfile } from '../../services/profileService';
 import ChoiceField from '../form/ChoiceField';
@@ -43,7 +44,7 @@ export default function MatchFiltersSheet({ filters, onApply, onClose }) {
     onClose();
   };
   const widenRadius = useProfileMutation(updateProfile, {
-    invalidates: [CANDIDATES_KEY, ['events']],
+    invalidates: [CANDIDATES_KEY, EVENTS_KEY],
     onSuccess: () => form.handleSubmit(applyFilters)(),
   });
   const submitForm = form.handleSubmit((values) => (

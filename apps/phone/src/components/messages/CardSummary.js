@@ -1,22 +1,23 @@
 import { StyleSheet } from 'react-native';
 import { CARD_TYPES } from '@teeward/rules/chat/labels';
 import { formatPrice } from '@teeward/rules/money/format';
-import { CONDITIONS } from '@teeward/rules/shop/labels';
 import { ListRow, Photo, radii } from '../../design-system';
-import { formatDayAndTime, hasDeviceOffset, parseWallClock } from '../../utils/dates';
+import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
+import { getForeignTimeZoneName } from '../events/eventText';
+import { summarizeListing } from '../shop/listingText';
 
 const ICONS = { event: 'golf-outline', listing: 'pricetag-outline' };
 
 const describeEvent = (event) => [
   formatDayAndTime(parseWallClock(event.startsAt)),
-  !hasDeviceOffset(event.startsAt) && event.timeZoneName,
+  getForeignTimeZoneName(event),
   joinWithDots(event.venueName, formatPrice(event.priceMinor, event.currency)),
 ].filter(Boolean).join('\n');
 
 const describeListing = (listing) => joinWithDots(
   formatPrice(listing.priceMinor, listing.currency),
-  CONDITIONS[listing.condition],
+  summarizeListing(listing),
 );
 
 /** The title and key facts of a card's event or listing. */

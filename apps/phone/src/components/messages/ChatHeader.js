@@ -16,7 +16,7 @@ export default function ChatHeader({ golfer }) {
   return (
     <Row gap="none" style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      <Touchable label={`${golfer.displayName}'s profile`} style={styles.golfer} onPress={() => navigation.navigate('Golfer', { id: golfer.id })}>
+      <Touchable accessibilityHint="Opens their profile" style={styles.golfer} onPress={() => navigation.navigate('Golfer', { id: golfer.id })}>
         <Avatar golfer={golfer} />
         <Column grow>
           <Text variant="subheading" numberOfLines={1}>{golfer.displayName}</Text>

@@ -47,7 +47,7 @@ export default function Composer({ conversationId, card, onRemoveCard }) {
             invalid={Boolean(error)}
             onChangeText={setDraft}
             style={styles.inputFrame}
-            inputStyle={styles.input}
+            inputStyle={[styles.input, !draft && styles.emptyInput]}
           />
           <IconButton
             requiresNetwork
@@ -78,5 +78,6 @@ const useStyles = makeStyles((colors) => ({
   },
   inputFrame: { flex: 1, marginRight: spacing.xs },
   input: { minHeight: 42, maxHeight: 132, paddingVertical: 10 },
+  emptyInput: { height: 42 },
   sendButton: { borderRadius: radii.round, backgroundColor: colors.primary },
 }));

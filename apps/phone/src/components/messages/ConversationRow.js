@@ -18,24 +18,21 @@ export default function ConversationRow({ conversation }) {
   } = conversation;
   const name = user?.displayName ?? DELETED_GOLFER;
   const preview = getPreview(lastMessage, useMe().id);
-  const time = formatRecent(activeAt);
   const isUnread = unreadCount > 0;
   return (
-    <Card
-      label={[name, isUnread && `${unreadCount} unread`, preview, time].filter(Boolean).join(', ')}
-      style={{ padding: spacing.md }}
-      onPress={() => navigation.navigate('Chat', { id })}
-    >
+    <Card style={{ padding: spacing.md }} onPress={() => navigation.navigate('Chat', { id })}>
       <Row gap="md">
         {user ? <Avatar golfer={user} size={48} /> : <IconTile icon="person" tone="neutral" size={48} />}
         <Column grow gap="xs">
           <Row>
             <Column grow><Text variant="strong" numberOfLines={1}>{name}</Text></Column>
-            <Text variant="caption" color="muted">{time}</Text>
+            <Text variant="caption" color="muted">{formatRecent(activeAt)}</Text>
           </Row>
           <Row justify="space-between">
             <Text variant={isUnread ? 'label' : 'small'} color={isUnread ? 'text' : 'muted'} numberOfLines={1}>{preview}</Text>
-            <CountBadge count={unreadCount} />
+            {isUnread && (
+              <Column role="img" aria-label={`${unreadCount} unread`}><CountBadge count={unreadCount} /></Column>
+            )}
           </Row>
         </Column>
       </Row>

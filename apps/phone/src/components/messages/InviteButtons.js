@@ -2,9 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useToast } from '../../context/ToastContext';
 import { Button, Row } from '../../design-system';
-import useApiMutation from '../../hooks/useApiMutation';
 import useOpenSubject from '../../navigation/useOpenSubject';
-import { acceptFreeInvite, declineInvite, getCardKey } from '../../services/conversationsService';
+import { getCardKey } from '../../services/conversationsService';
+import { declineInvite, joinEvent } from '../../services/eventsService';
+import useEventMutation from '../events/useEventMutation';
 import ConfirmSheet from '../layout/ConfirmSheet';
 
 const RESULT_MESSAGES = { going: "You're going", requested: 'Request sent to the host' };
@@ -17,16 +18,15 @@ export default function InviteButtons({ card }) {
   const [isDeclining, setIsDeclining] = useState(false);
 
   const mutationOptions = {
-    invalidates: [getCardKey(card), ['events']],
     onSuccess: ({ event }) => {
       queryClient.setQueryData(getCardKey(card), { ...card, event });
       showToast(RESULT_MESSAGES[event.myState] ?? 'Invitation declined');
     },
   };
-  const accept = useApiMutation(acceptFreeInvite, mutationOptions);
-  const decline = useApiMutation(declineInvite, mutationOptions);
+  const accept = useEventMutation(joinEvent, mutationOptions);
+  const decline = useEventMutation(declineInvite, mutationOptions);
   const acceptInvite = () => (
-    card.event.priceMinor > 0 ? openSubject(card) : accept.mutate(card.id)
+    card.event.priceMinor > 0 ? openSubject(card) : accept.mutate(card.event)
   );
 
   return (
@@ -38,7 +38,7 @@ export default function InviteButtons({ card }) {
         title="Decline this invitation?"
         body={`You can't be invited to ${card.event.title} again.`}
         action={{
-          title: 'Decline invitation', variant: 'danger', busy: decline.isPending, onPress: () => decline.mutate(card.id),
+          title: 'Decline invitation', variant: 'danger', busy: decline.isPending, onPress: () => decline.mutate(card.event),
         }}
         onClose={() => setIsDeclining(false)}
       />

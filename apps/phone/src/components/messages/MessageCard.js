@@ -1,8 +1,8 @@
-import { LISTING_STATUSES } from '@teeward/rules/shop/labels';
 import {
-  Card, Row, spacing, Tag, Touchable,
+  Card, Row, spacing, Touchable,
 } from '../../design-system';
 import useOpenSubject from '../../navigation/useOpenSubject';
+import ListingStatusTag from '../shop/ListingStatusTag';
 import CardSummary from './CardSummary';
 import EventCardFooter from './EventCardFooter';
 import useCard from './useCard';
@@ -18,7 +18,7 @@ export default function MessageCard({ card: messageCard }) {
         ? <Touchable onPress={() => openSubject(card)}>{summary}</Touchable>
         : summary}
       {card.event && <EventCardFooter card={card} />}
-      {card.listing?.status === 'sold_out' && <Row><Tag tone="neutral" title={LISTING_STATUSES.sold_out} /></Row>}
+      {card.listing?.status === 'sold_out' && <Row><ListingStatusTag status="sold_out" /></Row>}
     </Card>
   );
 }

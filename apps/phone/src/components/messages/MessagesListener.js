@@ -7,7 +7,6 @@ import useOutboxSender from './useOutboxSender';
 /** Sends the outbox and applies socket events to the cached conversations, on every screen. */
 export default function MessagesListener() {
   const queryClient = useQueryClient();
-  const refreshCard = (card) => queryClient.invalidateQueries({ queryKey: getCardKey(card) });
   useOutboxSender();
 
   // The first connection counts too: a message can arrive between a request and the handshake.
@@ -15,8 +14,7 @@ export default function MessagesListener() {
   useSocketEvent('message:new', ({ message }) => {
     cacheMessage(queryClient, message);
     refreshConversationList(queryClient);
-    if (message.card) refreshCard(message.card);
+    if (message.card) queryClient.invalidateQueries({ queryKey: getCardKey(message.card) });
   });
-  useSocketEvent('event:updated', ({ event }) => refreshCard({ type: 'event', id: event.id }));
   return null;
 }

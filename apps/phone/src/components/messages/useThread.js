@@ -1,17 +1,21 @@
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import useMe from '../../hooks/useMe';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { getThreadKey, listMessages } from '../../services/conversationsService';
+import { trimThread } from './threadCache';
 import useMarkRead from './useMarkRead';
 import useOutbox from './useOutbox';
 
 /** Returns `messages`, newest first: outbox entries, which have no `seq`, then stored messages. */
 export default function useThread(conversationId) {
+  const queryClient = useQueryClient();
   const myId = useMe().id;
   const { entries } = useOutbox();
   const query = usePagedQuery(getThreadKey(conversationId), 'messages', (api, cursor) => (
     listMessages(api, conversationId, cursor)
-  ));
+  ), { staleTime: 0 });
+  useEffect(() => () => trimThread(queryClient, conversationId), [conversationId, queryClient]);
   useMarkRead(conversationId, query.data?.find(({ senderId }) => senderId !== myId)?.seq);
 
   const messages = useMemo(() => {

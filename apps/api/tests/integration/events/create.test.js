@@ -3,6 +3,7 @@ import createEventHelpers from '../../support/events.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
+const apiWithoutGateway = useTestApi({ gateway: null });
 const { buildInput } = createEventHelpers(api);
 
 const postEvent = async (overrides, profile) => (await api.golfer(profile)).post('/events', buildInput(overrides));
@@ -60,6 +61,11 @@ describe('creating an event', () => {
 
   it('should require a payout account for a paid event', async () => {
     expect((await postEvent({ priceMinor: 9500 })).body.code).toBe('payout_account_required');
+  });
+
+  it.each([[0, 201], [9500, 503]])('should answer a price of %s with %s when no gateway is configured', async (priceMinor, status) => {
+    const host = await apiWithoutGateway.golfer({ payout: true });
+    expect((await host.post('/events', buildInput({ priceMinor }))).status).toBe(status);
   });
 
   it('should require a stated gender for a same-gender event', async () => {

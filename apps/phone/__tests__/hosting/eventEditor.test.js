@@ -16,7 +16,7 @@ describe('EventEditor', () => {
 
     await pressButton('Create event');
 
-    for (const message of ['The title needs at least 3 characters.', 'Pick a date.', 'Pick a time.', "Choose the venue's town."]) {
+    for (const message of ['The venue is required.', 'Pick a date.', 'Pick a time.', "Choose the venue's town."]) {
       expect(await screen.findByText(message)).toBeOnTheScreen();
     }
   });
@@ -67,7 +67,7 @@ describe('EventEditor', () => {
     await waitFor(() => expect(app.getBodies(UPDATE_ROUTE)).toMatchObject([{ startsAt: '2030-05-04T22:30', endsAt: '2030-05-05T01:30' }]));
   });
 
-  it('should show a refused start beside the field and in a toast', async () => {
+  it('should show a refused start beside the field and in the action bar', async () => {
     const app = await renderEditor('?id=event-1');
     const message = 'Choose a start that is still ahead.';
     app.endpoints.setError(UPDATE_ROUTE, {

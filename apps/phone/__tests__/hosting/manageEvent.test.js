@@ -58,6 +58,23 @@ describe('ManageEvent', () => {
 
     expect(await screen.findByDisplayValue('Frost delay.')).toBeOnTheScreen();
   });
+
+  it.each([['Frost delay.', 1], ['Frost delay until 9.', 2]])('should resend a timed-out announcement as "%s" using %s ids', async (text, idCount) => {
+    const route = 'POST /events/event-1/announcements';
+    const app = await renderManage();
+    app.endpoints.setTimeoutError(route);
+    await pressButton('Announce');
+    await typeInto('Announcement', 'Frost delay.');
+    await pressButton('Send announcement');
+    await screen.findByRole('button', { name: 'Retry' });
+    await screen.findByRole('button', { name: 'Send announcement', disabled: false });
+
+    await typeInto('Announcement', text);
+    await pressButton('Send announcement');
+
+    await waitFor(() => expect(app.getBodies(route)).toHaveLength(2));
+    expect(new Set(app.getBodies(route).map(({ id }) => id)).size).toBe(idCount);
+  });
 });
 
 describe('InviteSheet', () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { announcementSchema } from '@teeward/rules/events/schemas';
 import { useToast } from '../../context/ToastContext';
@@ -12,7 +12,7 @@ import TextField from '../form/TextField';
 /** Stays mounted while hidden, so that dismissing the sheet preserves the draft. */
 export default function AnnouncementSheet({ event, visible, onClose }) {
   const showToast = useToast();
-  const [id, setId] = useState(() => uuid());
+  const lastAttempt = useRef(null);
   const form = useSchemaForm(announcementSchema, { text: '' });
   const send = useApiMutation(sendAnnouncement, {
     form,
@@ -20,11 +20,15 @@ export default function AnnouncementSheet({ event, visible, onClose }) {
     onSuccess: () => {
       onClose();
       form.reset();
-      setId(uuid());
+      lastAttempt.current = null;
       showToast('Announcement sent.');
     },
   });
-  const submitForm = form.handleSubmit(({ text }) => send.mutate({ eventId: event.id, id, text }));
+  const submitForm = form.handleSubmit(({ text }) => {
+    // The server ignores a repeated id, so edited text needs a new one.
+    if (lastAttempt.current?.text !== text) lastAttempt.current = { id: uuid(), text };
+    send.mutate({ eventId: event.id, ...lastAttempt.current });
+  });
 
   return (
     <Sheet visible={visible} title="Tell everyone going" onClose={onClose}>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { EVENT_TYPES } from '@teeward/rules/events/labels';
 import { listOf } from '@teeward/rules/text';
-import { useToast } from '../../context/ToastContext';
 import { Card, Toggle } from '../../design-system';
 import useAbout from '../../hooks/useAbout';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -27,7 +26,6 @@ const getEditNote = (event) => (event.priceMinor > 0
 /** Edits `event`, or creates one. Host again passes a `draft` and the `previousPlayers`. */
 export default function EventForm({ event, draft, previousPlayers = [] }) {
   const about = useAbout();
-  const showToast = useToast();
   const currency = event?.currency ?? about.currency;
   const [schema] = useState(() => createEventFormSchema(currency));
   const [initialValues] = useState(() => toFormValues(event ?? draft, currency));
@@ -38,10 +36,9 @@ export default function EventForm({ event, draft, previousPlayers = [] }) {
   });
 
   const toUserIds = shouldInvite ? previousPlayers.map(({ id }) => id) : [];
-  const submitForm = form.handleSubmit(
-    (body) => save.mutate({ body, toUserIds }),
-    () => showToast('Check the fields marked in red.', { isError: true }),
-  );
+  const submitForm = form.handleSubmit((body) => save.mutate({ body, toUserIds }));
+  // The invalid field may be scrolled out of view, so the action bar repeats its error.
+  const [firstError] = Object.values(form.formState.errors);
 
   return (
     <>
@@ -57,7 +54,7 @@ export default function EventForm({ event, draft, previousPlayers = [] }) {
           </Card>
         )}
         <TextField form={form} name="title" label="Title" placeholder="Saturday morning foursome" />
-        <ChoiceField scroll form={form} name="type" label="Type" options={EVENT_TYPES} />
+        <ChoiceField form={form} name="type" label="Type" options={EVENT_TYPES} />
         <FormSection title="When">
           <ScheduleFields form={form} />
         </FormSection>
@@ -78,7 +75,7 @@ export default function EventForm({ event, draft, previousPlayers = [] }) {
         </FormSection>
       </Body>
       <ActionBar
-        note={event && getEditNote(event)}
+        note={firstError?.message ?? (event && getEditNote(event))}
         action={{
           title: event ? 'Save changes' : 'Create event', requiresNetwork: true, busy: save.isPending, onPress: submitForm,
         }}

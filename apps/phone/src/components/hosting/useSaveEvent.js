@@ -42,10 +42,13 @@ export default function useSaveEvent({ form, eventId, getInitialBody }) {
       if (eventId) navigation.goBack();
       else navigation.replace('Event', { id: event.id });
     },
-    // The default toast is shown as well, because the field may be scrolled out of view.
-    onError: ({ fields }) => Object.entries(fields).forEach(([field, message]) => {
-      form.setError(FORM_FIELD_BY_API_FIELD[field] ?? field, { message }, { shouldFocus: true });
-    }),
+    onError: ({ fields }) => {
+      const fieldErrors = Object.entries(fields);
+      fieldErrors.forEach(([field, message]) => {
+        form.setError(FORM_FIELD_BY_API_FIELD[field] ?? field, { message }, { shouldFocus: true });
+      });
+      return fieldErrors.length > 0;
+    },
   });
   return { ...mutation, isSavedRef };
 }

@@ -90,12 +90,14 @@ export default async function startDevApi({
 
     const secret = await store.update('secret', (stored = freshSecret) => stored);
     const config = { ...createConfig(secret, inbox.smtpUrl), passwordCost: PASSWORD_COST };
+    const mailer = createSmtpMailer(config);
+    stopCallbacks.push(mailer.close);
     const seeding = new EventEmitter();
     const api = await startApi({
       config,
       clock,
       log,
-      mailer: createSmtpMailer(config),
+      mailer,
       gateway: createGateway(store),
       createHandler: createHandlerFactory({ inbox, store }, once(seeding, 'finished')),
     });

@@ -13,13 +13,11 @@ const UNTIL_DONE = {
   retentionMinutes: 10 * 365 * 24 * 60,
 };
 
-const executorOf = (connection) => ({
-  executeSql: (text, values) => connection.query(text, values),
-});
-
 export default async function startQueue(pool, names, log) {
   const boss = new PgBoss({
-    db: executorOf(pool), schedule: false, maintenanceIntervalSeconds: 30,
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    schedule: false,
+    maintenanceIntervalSeconds: 30,
   });
   boss.on('error', (err) => log.warn({ err }, 'job queue maintenance failed'));
   await boss.start();
@@ -34,7 +32,8 @@ export default async function startQueue(pool, names, log) {
       if (!names.includes(name)) throw new Error(`There is no "${name}" queue.`);
       if (items.length === 0) return;
       const jobs = items.map((data) => ({ name, data }));
-      await boss.insert(jobs, { db: executorOf(ctx.db.connection) });
+      const executeSql = async (text, values) => ({ rows: await ctx.db.rows({ text, values }) });
+      await boss.insert(jobs, { db: { executeSql } });
       afterCommit(ctx, () => arrivals.emit(name));
     },
 
@@ -44,14 +43,18 @@ export default async function startQueue(pool, names, log) {
      */
     async workBatch(name, handle) {
       const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE });
-      await Promise.all(jobs.map((job) => handle(job.data).then(
-        // Deleted rather than archived: a mail can hold a sign-in code.
-        () => boss.deleteJob(name, job.id),
-        (err) => {
+      const completedIds = [];
+      await Promise.all(jobs.map(async (job) => {
+        try {
+          await handle(job.data);
+          completedIds.push(job.id);
+        } catch (err) {
           log.warn({ err, queue: name }, 'job failed and will be tried again');
-          return boss.fail(name, job.id, { message: err.message });
-        },
-      )));
+          await boss.fail(name, job.id, { message: err.message });
+        }
+      }));
+      // Deleted rather than archived: a mail can hold a sign-in code.
+      if (completedIds.length > 0) await boss.deleteJob(name, completedIds);
       return jobs.length;
     },
 

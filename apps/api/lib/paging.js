@@ -1,10 +1,16 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { z } from 'zod';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@teeward/rules/fields';
 import { invalidField } from './errors.js';
 
 const CURSOR_PARTS = {
   timestamptz: z.iso.datetime().regex(/^[1-9]/), uuid: z.guid(), bigint: z.int(),
 };
+
+// The planner needs a literal LIMIT. Using only two values bounds the prepared statement count.
+const getFetchLimit = (limit) => (
+  (limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE) + 1
+);
 
 /**
  * Keyset paging over columns that together are unique.
@@ -35,7 +41,7 @@ export default function keyset(direction, columns) {
       return sql`${tuple} ${beyond} (${join(values)})`;
     },
     orderBy: sql`ORDER BY ${order}`,
-    orderAndLimit: ({ limit }) => sql`ORDER BY ${order} LIMIT ${limit + 1}`,
+    orderAndLimit: ({ limit }) => sql`ORDER BY ${order} LIMIT ${raw(String(getFetchLimit(limit)))}`,
     page: (fetched, { limit }) => {
       const rows = fetched.slice(0, limit);
       const hasMore = fetched.length > limit;

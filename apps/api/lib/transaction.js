@@ -3,14 +3,25 @@ import { createDb, flagOutage } from './database.js';
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
 
+// A flush can add to another batch, and Map iteration includes entries added along the way.
+const flushBatches = async (tx) => {
+  for (const [flush, items] of tx.batches) {
+    tx.batches.delete(flush);
+    await flush(tx, items);
+  }
+};
+
 const runOnce = async (ctx, work) => {
   const client = await ctx.db.connection.connect().catch(flagOutage);
-  const tx = { ...ctx, db: createDb(client), onCommit: [] };
+  const tx = {
+    ...ctx, db: createDb(client), batches: new Map(), onCommit: [],
+  };
   let result;
   let broken;
   try {
     await client.query('BEGIN').catch(flagOutage);
     result = await work(tx);
+    await flushBatches(tx);
     await client.query('COMMIT').catch(flagOutage);
   } catch (error) {
     await client.query('ROLLBACK').catch((failure) => { broken = failure; });
@@ -44,4 +55,10 @@ export const inTransaction = async (ctx, work, triesLeft = MAX_TRIES) => {
 export const afterCommit = (ctx, effect) => {
   if (isInTransaction(ctx)) ctx.onCommit.push(effect);
   else effect();
+};
+
+/** Collects the items for `flush`, which is called once as `flush(tx, items)` before COMMIT. */
+export const addToBatch = (tx, flush, item) => {
+  if (!tx.batches.has(flush)) tx.batches.set(flush, []);
+  tx.batches.get(flush).push(item);
 };

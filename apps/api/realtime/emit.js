@@ -1,12 +1,27 @@
-import { afterCommit } from '../lib/transaction.js';
+import { addToBatch, afterCommit, isInTransaction } from '../lib/transaction.js';
 
 export const userRoom = (userId) => `user:${userId}`;
 export const signInRoom = (signInId) => `sign-in:${signInId}`;
 
-/** Sends after commit, at most once. Whatever a phone misses, it fetches over REST. */
+export const BROADCASTS_EVENT = 'broadcasts';
+
+export const emitToLocalSockets = (io, broadcasts) => {
+  for (const { rooms, event, payload } of broadcasts) io.local.to(rooms).emit(event, payload);
+};
+
+// One NOTIFY carries all of a transaction's events to the other nodes, in order.
+const publishBroadcasts = (ctx, broadcasts) => afterCommit(ctx, () => {
+  emitToLocalSockets(ctx.io, broadcasts);
+  ctx.io.serverSideEmit(BROADCASTS_EVENT, broadcasts);
+});
+
+/** Emits after commit, at most once. Clients fetch missed events over REST. */
 export const emitToRooms = (ctx, rooms, event, payload) => {
   // socket.io reads an empty list of rooms as "everyone".
-  if (rooms.length > 0) afterCommit(ctx, () => ctx.io.to(rooms).emit(event, payload));
+  if (rooms.length === 0) return;
+  const broadcast = { rooms, event, payload };
+  if (isInTransaction(ctx)) addToBatch(ctx, publishBroadcasts, broadcast);
+  else publishBroadcasts(ctx, [broadcast]);
 };
 
 export const emitToUsers = (ctx, userIds, event, payload) => (

@@ -21,7 +21,7 @@ const selectAvatar = (alias) => raw(`json_build_object(
   'handicap', ${alias}.handicap, 'level', ${alias}.level)`);
 
 /** Selects the summaries that `viewerId` may see. Ends in a WHERE clause to extend with AND. */
-export const selectSummaries = (viewerId, now, extraColumns = empty) => sql`
+export const selectSummaries = (viewerId, now, { source = raw('events'), extraColumns = empty } = {}) => sql`
   SELECT e.id, e.title, e.type, e.visibility, e.status, e.venue_name, e.venue_address, e.city_label,
     e.lat, e.lng, e.starts_at, e.ends_at, e.venue_starts_at, e.venue_ends_at, e.time_zone,
     e.time_zone_name, e.capacity, e.going_count, e.revision, e.handicap_min, e.handicap_max,
@@ -33,7 +33,7 @@ export const selectSummaries = (viewerId, now, extraColumns = empty) => sql`
       WHERE player.event_id = e.id AND player.state = 'going' AND ${visibleTo(viewerId, 'u')}
       ORDER BY player.position LIMIT ${raw(String(PLAYERS_PER_ROW))}
     )) AS players ${extraColumns}
-  FROM events e ${joinGolfer(viewerId, now)}
+  FROM ${source} e ${joinGolfer(viewerId, now)}
   WHERE ${isEventVisible(viewerId)}`;
 
 export const getHomePoint = (viewer) => ({ lat: viewer.homeLat, lng: viewer.homeLng });

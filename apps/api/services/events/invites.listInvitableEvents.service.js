@@ -17,7 +17,7 @@ export default async function listInvitableEvents(ctx, viewer, query) {
   const statusColumn = sql`,
     (SELECT ${INVITE_STATUS} FROM users invitee WHERE invitee.id = ${query.userId}) AS invite_status`;
   const { rows, pagination } = SOONEST_FIRST.page(await ctx.db.rows(sql`
-    ${selectSummaries(viewer.id, now, statusColumn)} AND e.id = ANY(${selectRelatedEventIds(viewer.id)})
+    ${selectSummaries(viewer.id, now, { extraColumns: statusColumn })} AND e.id = ANY(${selectRelatedEventIds(viewer.id)})
       AND ${IS_HOST_OR_GOING} AND e.cancelled_at IS NULL AND e.starts_at > ${now}
       AND ${SOONEST_FIRST.after(query)}
     ${SOONEST_FIRST.orderAndLimit(query)}`), query);

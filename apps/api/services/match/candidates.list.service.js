@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { distanceBand, distanceKm } from '@teeward/rules/golfers/distance';
 import { HANDICAP } from '@teeward/rules/golfers/limits';
 import { MAX_CANDIDATES, PASS_LASTS } from '@teeward/rules/match/limits';
@@ -46,7 +46,7 @@ export default async function listCandidates(ctx, viewer, filters) {
         OFFSET 0
       ) nearby
       WHERE nearby.id NOT IN (${settledWith(viewer.id, ctx.clock.now())})
-      ORDER BY nearby.score DESC, nearby.id LIMIT ${MAX_CANDIDATES}
+      ORDER BY nearby.score DESC, nearby.id LIMIT ${raw(String(MAX_CANDIDATES))}
     ) best
     JOIN users u ON u.id = best.id
     ORDER BY best.score DESC, best.id`);

@@ -30,12 +30,24 @@ export const closePayments = (tx, { purpose, subjectId, payerId = null }) => tx.
   WHERE subject_id = ${subjectId} AND purpose = ${purpose} AND payer_id = coalesce(${payerId}, payer_id)
     AND succeeded_at IS NULL AND closed_at IS NULL`);
 
-/** Gives the payer's one unsettled payment for a subject, whose row the caller has locked. */
-export const openPayment = async (tx, {
-  purpose, subjectId, payerId, payeeId, description, amountMinor, feeMinor = 0, currency,
-}) => {
+/**
+ * Inserts the first payment of a new subject.
+ * @param {{
+ *   purpose, subjectId, payerId, payeeId, description, amountMinor, feeMinor?, currency
+ * }} fields
+ */
+export const createPayment = (tx, fields) => {
   requireGateway(tx);
-  const owner = { purpose, subjectId, payerId };
+  const payment = { feeMinor: 0, ...fields, createdAt: tx.clock.now() };
+  return tx.db.row(sql`INSERT INTO payments ${insertValues(payment)} RETURNING *`);
+};
+
+/** Returns or creates the payer's one unsettled payment. Requires the subject's row lock. */
+export const openPayment = async (tx, fields) => {
+  requireGateway(tx);
+  const {
+    purpose, subjectId, payerId, amountMinor,
+  } = fields;
   // One that was given up with its attempt under way is taken up again: a second could charge too.
   const unsettled = await tx.db.row(sql`
     UPDATE payments SET closed_at = NULL
@@ -43,10 +55,6 @@ export const openPayment = async (tx, {
       AND succeeded_at IS NULL AND (closed_at IS NULL OR pending_since IS NOT NULL)
     RETURNING *`);
   if (unsettled?.pendingSince || unsettled?.amountMinor === amountMinor) return unsettled;
-  if (unsettled) await closePayments(tx, owner);
-
-  const payment = {
-    ...owner, payeeId, description, amountMinor, feeMinor, currency, createdAt: tx.clock.now(),
-  };
-  return tx.db.row(sql`INSERT INTO payments ${insertValues(payment)} RETURNING *`);
+  if (unsettled) await closePayments(tx, fields);
+  return createPayment(tx, fields);
 };

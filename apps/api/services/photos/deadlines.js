@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { UNUSED_PHOTO_LIFETIME } from '@teeward/rules/photos';
 import { before } from '@teeward/rules/time';
 import { inTransaction } from '../../lib/transaction.js';
@@ -17,7 +17,7 @@ const removeUnused = (ctx) => inTransaction(ctx, async (tx) => {
   const due = await tx.db.rows(sql`
     SELECT id FROM photos
     WHERE maybe_unused AND idle_since <= ${before(tx.clock.now(), UNUSED_PHOTO_LIFETIME)}
-    ORDER BY idle_since LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED`);
+    ORDER BY idle_since LIMIT ${raw(String(BATCH_SIZE))} FOR UPDATE SKIP LOCKED`);
   if (due.length === 0) return;
 
   const ids = due.map(({ id }) => id);

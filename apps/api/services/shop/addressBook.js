@@ -4,7 +4,7 @@ import { addressOf, COUNTRIES, shipsToCountry } from '@teeward/rules/shop/addres
 import { addressSchema } from '@teeward/rules/shop/addressSchemas';
 import { MAX_SAVED_ADDRESSES } from '@teeward/rules/shop/limits';
 import { foldText } from '@teeward/rules/text';
-import { assignments, insertValues } from '../../lib/columns.js';
+import { assignments, insertSelect } from '../../lib/columns.js';
 import { invalidField } from '../../lib/errors.js';
 import { parse } from '../../lib/parse.js';
 
@@ -25,16 +25,15 @@ export const toAddressColumns = (source) => {
  * Saves `source` as the most recently used address, updating an equivalent one if there is one.
  * Returns the row, or null when MAX_SAVED_ADDRESSES is reached. Requires `lockBuyer`.
  */
-export const saveAddress = async (tx, userId, source, id = randomUUID()) => {
+export const saveAddress = (tx, userId, source, id = randomUUID()) => {
   const columns = toAddressColumns(source);
-  const existing = await tx.db.row(sql`
-    UPDATE addresses SET position = DEFAULT, ${assignments(columns)}
-    WHERE user_id = ${userId} AND fingerprint = ${columns.fingerprint} RETURNING *`);
-  if (existing) return existing;
-
-  const { count } = await tx.db.row(sql`SELECT count(*) FROM addresses WHERE user_id = ${userId}`);
-  if (count >= MAX_SAVED_ADDRESSES) return null;
-  return tx.db.row(sql`INSERT INTO addresses ${insertValues({ ...columns, id, userId })} RETURNING *`);
+  return tx.db.row(sql`
+    INSERT INTO addresses ${insertSelect({ ...columns, id, userId })}
+    WHERE (
+      SELECT count(*) FROM addresses WHERE user_id = ${userId} AND fingerprint <> ${columns.fingerprint}
+    ) < ${MAX_SAVED_ADDRESSES}
+    ON CONFLICT (user_id, fingerprint) DO UPDATE SET position = DEFAULT, ${assignments(columns)}
+    RETURNING *`);
 };
 
 export const requireShippingCountry = (listing, { shipCountry }) => {

@@ -1,10 +1,10 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { MAX_AMOUNT_MINOR } from '@teeward/rules/money/limits';
 import keyset from '../../lib/paging.js';
 import { joinVisibleSeller, LISTING_SUMMARY, toListingSummary } from './listingQueries.js';
 import { buildSearchQuery } from './searchTerms.js';
 
-const SCANNED_ROW_COUNT = 1500;
+const SCANNED_ROW_COUNT = raw('1500');
 
 const POSITION = ['l.position', 'position', 'bigint'];
 const PRICE = ['l.price_minor', 'priceMinor', 'bigint'];
@@ -37,7 +37,7 @@ export default async function listListings(ctx, viewer, query) {
   const searchRows = async () => {
     const scanned = await fetchRows(sql`
       SELECT * FROM (
-        SELECT * FROM listings l WHERE ${conditions} ${paging.orderAndLimit({ limit: SCANNED_ROW_COUNT })}
+        SELECT * FROM listings l WHERE ${conditions} ${paging.orderBy} LIMIT ${SCANNED_ROW_COUNT}
       ) l WHERE ${matchesSearch}`);
     if (scanned.length > query.limit) return scanned;
     return fetchRows(sql`

@@ -9,7 +9,7 @@ import { insertValues } from '../../lib/columns.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { findLiveHold } from '../holds/holds.js';
-import { openPayment, requireExpectedTotal } from '../payments/payments.js';
+import { createPayment, requireExpectedTotal } from '../payments/payments.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import attachPhotos from '../photos/photos.attach.service.js';
 import { requireShippingCountry, saveAddress } from './addressBook.js';
@@ -43,7 +43,7 @@ const insertOrder = async (tx, buyerId, listing, { id = randomUUID(), qty, ...in
   const now = tx.clock.now();
   const status = 'pending_payment';
   const { netMinor, ...amounts } = orderAmounts(listing, qty);
-  const payment = await openPayment(tx, {
+  const payment = await createPayment(tx, {
     purpose: 'order',
     subjectId: id,
     payerId: buyerId,

@@ -79,6 +79,24 @@ describe('Bookings', () => {
     expect(await screen.findByText('Refund on its way')).toBeOnTheScreen();
   });
 
+  it("should name a time zone that is not the device's", async () => {
+    const app = createTestApp();
+    const booking = buildBooking({ startsAt: '2030-06-01T09:00:00+08:45', cityLabel: 'Eucla, Western Australia, Australia' });
+    app.endpoints.setResponse('GET /bookings', createPage('bookings', [booking]));
+    await app.render('bookings');
+
+    expect(await screen.findByText(/9:00 AM · Eucla time/)).toBeOnTheScreen();
+  });
+
+  it('should open the venue in the maps app', async () => {
+    const app = createTestApp();
+    app.endpoints.setResponse('GET /bookings/booking-1', { booking: buildBooking() });
+    await app.render('bookings/booking-1');
+    fireEvent.press(await screen.findByRole('button', { name: /^Directions/ }));
+
+    expect(app.device.links.openMaps).toHaveBeenCalledWith('Saguaro Links, Scottsdale, Arizona, United States');
+  });
+
   it('should send the stated refund with a cancellation', async () => {
     const app = createTestApp();
     const route = 'POST /bookings/booking-1/cancel';
@@ -87,7 +105,7 @@ describe('Bookings', () => {
     await app.render('bookings/booking-1');
     fireEvent.press(await screen.findByRole('button', { name: 'Cancel booking' }));
     await screen.findByText("You'll get $95.00 back.");
-    const getConfirmButton = () => screen.getAllByRole('button', { name: 'Cancel booking' })[1];
+    const getConfirmButton = () => screen.getByRole('button', { name: 'Cancel booking' });
     await waitFor(() => expect(getConfirmButton()).toBeEnabled());
     fireEvent.press(getConfirmButton());
 

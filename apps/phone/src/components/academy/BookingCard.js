@@ -3,7 +3,7 @@ import { formatPrice } from '@teeward/rules/money/format';
 import {
   Card, Column, Row, Text,
 } from '../../design-system';
-import { formatLessonStart } from '../../utils/lessons';
+import { formatLessonStart, getForeignZoneName } from '../../utils/lessons';
 import { joinWithDots } from '../../utils/text';
 import BookingTag from './BookingTag';
 
@@ -12,7 +12,9 @@ export default function BookingCard({ booking }) {
   return (
     <Card onPress={() => navigation.push('Bookings', { id: booking.id })}>
       <Column>
-        <Text variant="label" color="primary">{formatLessonStart(booking.startsAt)}</Text>
+        <Text variant="label" color="primary">
+          {joinWithDots(formatLessonStart(booking.startsAt), getForeignZoneName(booking))}
+        </Text>
         <Text variant="subheading">{booking.title}</Text>
         <Text variant="small" color="muted">{joinWithDots(booking.instructor?.displayName, booking.venueName)}</Text>
       </Column>

@@ -3,9 +3,10 @@ import {
   Card, Column, Row, Skeleton, Tag, Text,
 } from '../../design-system';
 import { hasDeviceOffset } from '../../utils/dates';
+import { formatZoneName } from '../../utils/lessons';
 import { joinWithDots } from '../../utils/text';
 import InstructorRow from './InstructorRow';
-import { formatZoneName, VenueRow } from './LessonFacts';
+import { VenueRow } from './LessonFacts';
 
 /** The offering's details, then `renderSession` for each session, or `emptyText` without any. */
 export default function OfferingSummary({

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { z } from 'zod';
 import { sessionFields } from '@teeward/rules/academy/schemas';
 import { fromText } from '@teeward/rules/fields';
-import { formatZoneName } from '../../components/academy/LessonFacts';
 import DateTimeField from '../../components/form/DateTimeField';
 import DiscardGuard from '../../components/form/DiscardGuard';
 import TextField from '../../components/form/TextField';
@@ -14,6 +13,7 @@ import useApiMutation from '../../hooks/useApiMutation';
 import useClientId from '../../hooks/useClientId';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createSession, updateSession } from '../../services/academyService';
+import { formatZoneName } from '../../utils/lessons';
 
 const DEFAULT_DURATION_MINUTES = 60;
 

@@ -5,10 +5,10 @@ import { afterCommit } from '../lib/transaction.js';
 const BATCH_SIZE = 20;
 
 // Mail and refunds are never given up. A job whose node died is taken up again once it expires.
+// The delay is fixed because pg-boss's backoff cannot be capped below 18 hours.
 const UNTIL_DONE = {
-  retryLimit: 100_000,
-  retryDelay: 1,
-  retryBackoff: true,
+  retryLimit: 2 ** 31 - 1,
+  retryDelay: 15,
   expireInSeconds: 60,
   retentionMinutes: 10 * 365 * 24 * 60,
 };

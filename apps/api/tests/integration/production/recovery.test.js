@@ -1,0 +1,71 @@
+import { createServer } from 'node:http';
+import sql from 'sql-template-tag';
+import {
+  describe, expect, it, onTestFinished, vi,
+} from 'vitest';
+import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../../../dev/databases.js';
+import handlers from '../../../jobs/handlers.js';
+import startQueue from '../../../jobs/queue.js';
+import { drainQueues } from '../../../jobs/workers.js';
+import { createPool } from '../../../lib/database.js';
+import failureReply from '../../../lib/failureReply.js';
+import createLogger from '../../../lib/logger.js';
+import createSmtpMailer from '../../../lib/mailer.js';
+import { inTransaction } from '../../../lib/transaction.js';
+import createIo from '../../../realtime/io.js';
+import { createSale } from '../../support/shop.js';
+import startSmtpServer from '../../support/smtpServer.js';
+import useTestApi from '../../support/testApi.js';
+
+const api = useTestApi({ log: createLogger('silent') });
+
+const MAIL = { to: 'sam@example.com', subject: 'Saturday', text: 'See you there.' };
+
+const listJobs = (name) => api.db.rows(sql`
+  SELECT retry_count, extract(epoch FROM start_after - now()) AS delay_seconds
+  FROM pgboss.job WHERE name = ${name} AND state = 'retry'`);
+
+const deleteJobs = () => api.db.run(sql`DELETE FROM pgboss.job`);
+
+describe('a failing job', () => {
+  it('should be retried within 15 seconds, however long it has been failing', async () => {
+    onTestFinished(deleteJobs);
+    await api.gateway.behave({ refund: 'fail' });
+    await createSale(api, 'refunded');
+    await api.db.run(sql`UPDATE pgboss.job SET retry_count = 500000 WHERE name = 'refund'`);
+
+    await drainQueues(api.ctx);
+
+    const [job] = await listJobs('refund');
+    expect(job.delaySeconds).toBeLessThanOrEqual(15);
+  });
+
+  it.each([
+    [550, '5.1.1 No such mailbox', 0],
+    [550, '5.7.1 Relaying denied', 1],
+    [451, '4.3.0 Try again later', 1],
+  ])('should, after the SMTP response %i %s, leave %i mails queued', async (responseCode, message, expected) => {
+    onTestFinished(deleteJobs);
+    const smtp = await startSmtpServer({
+      onRcptTo: (_address, _session, respond) => {
+        respond(Object.assign(new Error(message), { responseCode }));
+      },
+    });
+    onTestFinished(smtp.stop);
+    const mailer = createSmtpMailer({ ...api.ctx.config, smtpUrl: smtp.url });
+    await api.ctx.jobs.enqueue(api.ctx, 'mail', [MAIL]);
+
+    await drainQueues({ ...api.ctx, mailer });
+
+    expect(await listJobs('mail')).toHaveLength(expected);
+  });
+});
+
+describe('a lost database connection', () => {
+  const terminateBackend = (pid) => api.db.run(sql`SELECT pg_terminate_backend(${pid}, 10000)`);
+
+  const waitForListener = () => vi.waitUntil(() => api.db.row(sql`
+    SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = 'fan-out' AND query LIKE 'LISTEN%'`), 20_000);
+
+});

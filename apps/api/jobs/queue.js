@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 import PgBoss from 'pg-boss';
-import { afterCommit } from '../lib/transaction.js';
+import sql from 'sql-template-tag';
+import { createDb } from '../lib/database.js';
+import { afterCommit, inTransaction } from '../lib/transaction.js';
 
 const BATCH_SIZE = 20;
 
@@ -20,8 +22,12 @@ export default async function startQueue(pool, names, log) {
     maintenanceIntervalSeconds: 30,
   });
   boss.on('error', (err) => log.warn({ err }, 'job queue maintenance failed'));
-  await boss.start();
-  for (const name of names) await boss.createQueue(name, UNTIL_DONE);
+  await inTransaction({ db: createDb(pool), log }, async (tx) => {
+    // Concurrent `createQueue` calls deadlock, so nodes that start together are serialised.
+    await tx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended('queue-setup', 0))`);
+    await boss.start();
+    for (const name of names) await boss.createQueue(name, UNTIL_DONE);
+  });
   const arrivals = new EventEmitter();
 
   return {

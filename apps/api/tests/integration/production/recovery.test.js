@@ -69,3 +69,20 @@ describe('a lost database connection', () => {
     WHERE datname = current_database() AND application_name = 'fan-out' AND query LIKE 'LISTEN%'`), 20_000);
 
 });
+
+describe('nodes that start together on an empty database', () => {
+  it('should all create the job queues', async () => {
+    const url = scratchDatabaseUrl('test');
+    await createDatabase(url);
+    onTestFinished(() => dropDatabase(url));
+    const startAndStopQueue = async () => {
+      const pool = createPool(url, 2, api.ctx.log);
+      onTestFinished(() => pool.end());
+      await (await startQueue(pool, Object.keys(handlers), api.ctx.log)).stop();
+    };
+
+    const results = await Promise.allSettled(Array.from({ length: 4 }, startAndStopQueue));
+
+    expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
+  });
+});

@@ -68,6 +68,18 @@ describe('a lost database connection', () => {
     SELECT pid FROM pg_stat_activity
     WHERE datname = current_database() AND application_name = 'fan-out' AND query LIKE 'LISTEN%'`), 20_000);
 
+  it("should not cost the socket adapter's pool a connection", async () => {
+    const url = new URL(api.ctx.config.databaseUrl);
+    url.searchParams.set('application_name', 'fan-out');
+    const pool = createPool(url.href, 1, api.ctx.log);
+    const io = createIo(pool, api.ctx.log).attach(createServer());
+    onTestFinished(() => io.close().then(() => { pool.end(); }));
+    const first = await waitForListener();
+
+    await terminateBackend(first.pid);
+
+    expect((await waitForListener()).pid).not.toBe(first.pid);
+  });
 });
 
 describe('nodes that start together on an empty database', () => {

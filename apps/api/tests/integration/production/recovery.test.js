@@ -80,6 +80,15 @@ describe('a lost database connection', () => {
 
     expect((await waitForListener()).pid).not.toBe(first.pid);
   });
+
+  it('should be a 503 when it interrupts the queueing of a job', async () => {
+    const error = await inTransaction(api.ctx, async (tx) => {
+      await terminateBackend((await tx.db.row(sql`SELECT pg_backend_pid() AS pid`)).pid);
+      await tx.jobs.enqueue(tx, 'mail', [MAIL]);
+    }).catch((failure) => failure);
+
+    expect(failureReply(error, api.ctx.log).status).toBe(503);
+  });
 });
 
 describe('nodes that start together on an empty database', () => {

@@ -89,6 +89,12 @@ describe('a lost database connection', () => {
 
     expect(failureReply(error, api.ctx.log).status).toBe(503);
   });
+
+  it("should release a frozen node's locks after 30 seconds", async () => {
+    const { timeout } = await api.db.row(sql`SELECT current_setting('idle_in_transaction_session_timeout') AS timeout`);
+
+    expect(timeout).toBe('30s');
+  });
 });
 
 describe('nodes that start together on an empty database', () => {

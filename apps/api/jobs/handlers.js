@@ -1,7 +1,7 @@
 import sendRefund from '../services/payments/payments.sendRefund.service.js';
 import { removePhotoFiles } from '../services/photos/photoFiles.js';
 
-// Enhanced status codes 5.1.1 to 5.1.3 (RFC 3463). Any other refusal can be a fault in the settings.
+// Enhanced status codes 5.1.1 to 5.1.3 (RFC 3463). Other refusals can be misconfiguration.
 const INVALID_RECIPIENT = /^5\d\d[ -]5\.1\.[1-3]\b/;
 
 const sendMail = async (ctx, mail) => {

@@ -19,7 +19,7 @@ const hashCode = (ctx, email, code) => createHmac('sha256', ctx.config.secretKey
 const wrongCode = () => invalidField('code', 'That code is wrong or has expired. Check it, or ask for a new one.');
 
 export const countCodeRequest = (ctx, email) => countAttempt(ctx, `code:${email}`, {
-  ...CODE_REQUESTS, max: CODE_REQUESTS.max * ctx.config.rateLimitFactor,
+  ...CODE_REQUESTS, max: Math.ceil(CODE_REQUESTS.max * ctx.config.rateLimitFactor),
 });
 
 export const mailCode = (ctx, email, purpose) => inTransaction(ctx, async (tx) => {

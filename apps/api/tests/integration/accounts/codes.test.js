@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
 import createHttpClient from '../../support/httpClient.js';
@@ -28,6 +29,13 @@ describe('signing up', () => {
     const code = await requestCode('/auth/sign-up', email);
     api.clock.advance(age);
     await verify(email, code).expect(status);
+  });
+
+  it.each([[10 * MINUTE - 1, 1], [10 * MINUTE, 0]])('should, %i ms after mailing a code, leave %i stored', async (age, expected) => {
+    const email = newEmail();
+    await requestCode('/auth/sign-up', email);
+    await api.advance(age);
+    expect(await api.db.rows(sql`SELECT 1 FROM email_codes WHERE email = ${email}`)).toHaveLength(expected);
   });
 
   it.each([[4, 200], [5, 400]])('should answer the right code after %i wrong ones with %i', async (length, status) => {

@@ -51,6 +51,14 @@ describe('Order', () => {
     expect(device.links.open).toHaveBeenCalledWith('https://carrier.example/1Z9');
   });
 
+  it('should lead the seller on from a shipped order to the queue', async () => {
+    await renderOrder({ ...SALE, status: 'shipped', actions: [] });
+
+    await pressButton('Ship 2 orders');
+
+    expect(await screen.findByRole('heading', { name: 'To ship' })).toBeOnTheScreen();
+  });
+
   it('should disable its action while offline', async () => {
     const { device } = await renderOrder({ status: 'shipped', actions: ['receive'] });
     const button = await screen.findByRole('button', { name: 'Mark received' });

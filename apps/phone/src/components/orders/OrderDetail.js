@@ -16,6 +16,7 @@ import ORDER_ACTIONS from './orderActions';
 import OrderActionSheet from './OrderActionSheet';
 import OrderAmounts from './OrderAmounts';
 import OrderTimeline from './OrderTimeline';
+import ShippingQueueBar from './ShippingQueueBar';
 import TrackingCard from './TrackingCard';
 
 export default function OrderDetail({ order, query }) {
@@ -71,6 +72,7 @@ export default function OrderDetail({ order, query }) {
         ) : null}
       </Body>
       {primaryAction ? <ActionBar action={getButtonProps(primaryAction)} /> : null}
+      {order.role === 'seller' && order.status === 'shipped' && <ShippingQueueBar />}
       {actions.includes(actionToConfirm) && (
         <OrderActionSheet
           order={order}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ORDER_ROLES } from '@teeward/rules/shop/labels';
-import { countOf } from '@teeward/rules/text';
-import ActionBar from '../../components/layout/ActionBar';
 import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import OrderCard from '../../components/orders/OrderCard';
+import ShippingQueueBar from '../../components/orders/ShippingQueueBar';
 import {
   Column, IconButton, SegmentedControl, spacing,
 } from '../../design-system';
@@ -45,9 +44,7 @@ export default function OrdersScreen({ navigation, route }) {
         empty={{ ...EMPTY_STATES[role], action: shopAction }}
         renderItem={({ item }) => <OrderCard order={item} onPress={() => navigation.navigate('Order', { id: item.id })} />}
       />
-      {role === 'seller' && counts.toShip > 0 && (
-        <ActionBar action={{ title: `Ship ${countOf(counts.toShip, 'order')}`, icon: 'cube-outline', onPress: () => navigation.navigate('ShippingQueue') }} />
-      )}
+      {role === 'seller' && <ShippingQueueBar />}
     </Screen>
   );
 }

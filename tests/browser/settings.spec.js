@@ -14,6 +14,7 @@ async function signOut(page) {
 async function requestDeletion(page, password = PASSWORD) {
   await getButton(page, 'Delete account').click();
   await getTextbox(page, 'Password').fill(password);
+  await page.getByText('What you earned is still paid').scrollIntoViewIfNeeded();
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete for good').click();
 }
@@ -112,10 +113,10 @@ test('should link to the open sale that prevents deletion', async ({ api, openAp
   const seller = await api.createGolfer({ payout: true });
   const listing = await createListing(seller, { title: 'Tour driver' });
   const order = await buyListing(await api.createGolfer(), listing);
-  const page = await openApp({ golfer: seller, path: '/settings' });
+  const page = await openApp({ golfer: seller, path: '/settings', viewport: { width: 320, height: 568 } });
 
   await requestDeletion(page);
-  await expect(getAlert(page, 'Finish or refund your 1 open sale')).toBeVisible();
+  await expect(getAlert(page, 'Finish or refund your 1 open sale')).toBeInViewport();
   await page.getByRole('button', { name: /^Tour driver/ }).click();
 
   await expect(page).toHaveURL(new RegExp(order.id));

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { signInSchema } from '@teeward/rules/accounts/schemas';
 import EmailField from '../../components/auth/EmailField';
 import PasswordField from '../../components/auth/PasswordField';
@@ -12,8 +13,13 @@ import { signIn } from '../../services/authService';
 
 export default function SignInScreen({ navigation }) {
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
-  // `error` is rendered in a Notice, so `onError` suppresses the toast.
-  const { mutate, isPending, error } = useSignInMutation(signIn, { onError: () => true });
+  const { mutate, isPending, error } = useSignInMutation(signIn, {
+    // A Notice replaces the toast. An open keyboard can scroll that Notice out of view.
+    onError: () => {
+      Keyboard.dismiss();
+      return true;
+    },
+  });
   const submitForm = form.handleSubmit(mutate);
 
   return (

@@ -39,7 +39,7 @@ const getSections = ({ operatorName, supportEmail }) => [
     heading: 'Your choices',
     paragraphs: [
       'You can edit your profile, appear in Match only to golfers of your gender, block anyone and switch off each kind of notification.',
-      'Deleting your account erases your profile, photos and saved addresses. Your messages stay in their chats without your name, and we keep the records of payments.',
+      'Deleting your account erases your profile, photos and saved addresses. Your messages stay in their chats without your name. We keep the records of payments, orders and disputes, with their photos, and your payout account if you are still owed money.',
       `For a copy of your data, or any question about it, write to ${supportEmail}.`,
     ],
   },

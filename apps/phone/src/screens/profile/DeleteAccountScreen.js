@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { deleteAccountSchema } from '@teeward/rules/accounts/schemas';
 import PasswordField from '../../components/auth/PasswordField';
 import ActionBar from '../../components/layout/ActionBar';
@@ -15,6 +15,7 @@ import { deleteAccount } from '../../services/authService';
 
 export default function DeleteAccountScreen() {
   const { session } = useAuth();
+  const scrollRef = useRef(null);
   const form = useSchemaForm(deleteAccountSchema, { password: '' });
   const [pendingInput, setPendingInput] = useState(null);
   const { mutate, isPending, error } = useApiMutation(deleteAccount, {
@@ -22,6 +23,8 @@ export default function DeleteAccountScreen() {
     onSuccess: session.clearCredentials,
     onError: ({ code }) => {
       setPendingInput(null);
+      // Both `OpenSales` and the password error render at the top.
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
       return code === 'open_orders';
     },
   });
@@ -29,7 +32,7 @@ export default function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <Body gap="lg">
+      <Body ref={scrollRef} gap="lg">
         <PageHeading title="Delete account" description="This can't be undone. Type your password to go on." />
         {error?.code === 'open_orders' && <OpenSales message={error.message} orders={error.body.orders} />}
         <PasswordField form={form} returnKeyType="done" onSubmitEditing={submitForm} />
@@ -37,7 +40,7 @@ export default function DeleteAccountScreen() {
           <ListRow icon="person-outline" tone="neutral" title="Your profile is erased" subtitle="So are your photos, listings and saved addresses." />
           <ListRow icon="calendar-outline" tone="neutral" title="Your plans are cancelled" subtitle="Events and lessons you run are refunded. You leave the others on the usual terms." />
           <ListRow icon="chatbubbles-outline" tone="neutral" title="Your messages lose your name" subtitle="The golfers you wrote to keep the text." />
-          <ListRow icon="wallet-outline" tone="neutral" title="What you earned is still paid" subtitle="We keep the records of payments." />
+          <ListRow icon="wallet-outline" tone="neutral" title="What you earned is still paid" subtitle="We keep the records of payments and orders." />
         </Card>
       </Body>
       <ActionBar

@@ -2,6 +2,7 @@ import { USUAL_BEHAVIOUR } from '../stand-ins/gateway.js';
 import seedAcademy from './academy.js';
 import seedAdmin from './admin.js';
 import seedEvents from './events.js';
+import ageNotifications from './notifications.js';
 import seedShop from './shop.js';
 import { seedChats, seedConnections } from './social.js';
 import createWorld from './world.js';
@@ -23,6 +24,7 @@ export default async function seed(ctx, onProgress) {
     onProgress(`Seeding ${name}`);
     await seedArea(world);
   }
-  // Deadlines that the history has left behind are met here, where they send no mail.
+  // Processes past deadlines with the seed's context, which sends no mail.
   await world.sweep();
+  await ageNotifications(world);
 }

@@ -45,6 +45,16 @@ describe('the seed', () => {
     expect(misdatedMessages).toEqual([]);
   });
 
+  it('should list notifications newest first', async () => {
+    const { accessToken } = await signIn(LOGINS[0]);
+
+    const { body } = await createHttpClient(api.url, accessToken).get('/notifications');
+
+    const dates = body.notifications.map(({ createdAt }) => createdAt);
+    expect(dates.length).toBeGreaterThan(10);
+    expect(dates).toEqual(dates.toSorted().reverse());
+  });
+
   it('should report its cities', async () => {
     const { body } = await api.get('/dev/logins');
 

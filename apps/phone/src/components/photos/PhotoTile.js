@@ -14,7 +14,7 @@ export default function PhotoTile({
   const styles = useStyles();
   if (!upload) {
     return (
-      <Touchable label={label} style={styles.tile} onPress={onPress}>
+      <Touchable label={isCover ? `${label}, cover` : label} style={styles.tile} onPress={onPress}>
         <Photo url={url} style={styles.image} />
         {isCover && (
           <Text variant="tag" color="onFlag" center maxFontSizeMultiplier={1.2} style={styles.cover}>Cover</Text>

@@ -9,7 +9,10 @@ import PhotoSourceSheet from './PhotoSourceSheet';
 import PhotoTile from './PhotoTile';
 import usePhotoUploads from './usePhotoUploads';
 
+const isFileRejected = ({ code }) => code === 'invalid' || code === 'too_large';
+
 const getErrorMessage = (uploadError, validationError) => {
+  if (uploadError && isFileRejected(uploadError)) return `Tap the marked photo to remove it. ${uploadError.message}`;
   if (uploadError) return `A photo didn't upload. ${uploadError.message}`;
   // An error on one entry, which has no top-level message, means that its upload is in progress.
   return validationError && (validationError.message ?? 'Wait for the photos to finish uploading.');
@@ -29,6 +32,7 @@ export default function PhotosField({
   const [isPicking, setIsPicking] = useState(false);
   const [menuIndex, setMenuIndex] = useState(null);
   const failedKeys = entries.filter((entry) => uploads[entry]?.error);
+  const retryableKeys = failedKeys.filter((key) => !isFileRejected(uploads[key].error));
   const isEmpty = entries.length === 0;
 
   const getMenuItems = (index) => [
@@ -43,7 +47,7 @@ export default function PhotosField({
   return (
     <Field
       label={label}
-      hint={isEmpty ? null : `${entries.length} of ${limit}. Tap a photo to move or remove it.`}
+      hint={isEmpty ? `Up to ${limit}, from your camera or library.` : `${entries.length} of ${limit}. Tap a photo to move or remove it.`}
       error={getErrorMessage(uploads[failedKeys[0]]?.error, validationError)}
     >
       <Row gap="none" wrap style={styles.grid}>
@@ -67,13 +71,13 @@ export default function PhotosField({
               onPress={() => setIsPicking(true)}
             >
               <Icon name={isEmpty ? 'camera-outline' : 'add'} size={28} color="primary" />
-              {isEmpty && <Text variant="label" color="primary">{`Add photos, up to ${limit}`}</Text>}
+              {isEmpty && <Text variant="label" color="primary">Add photos</Text>}
             </Touchable>
           </View>
         )}
       </Row>
-      {failedKeys.length > 0 && (
-        <Button small requiresNetwork variant="soft" icon="refresh" title="Retry upload" style={styles.retry} onPress={() => failedKeys.forEach(retryUpload)} />
+      {retryableKeys.length > 0 && (
+        <Button small requiresNetwork variant="soft" icon="refresh" title="Retry upload" style={styles.retry} onPress={() => retryableKeys.forEach(retryUpload)} />
       )}
       <PhotoSourceSheet
         visible={isPicking}

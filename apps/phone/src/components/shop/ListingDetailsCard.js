@@ -40,5 +40,5 @@ export default function ListingDetailsCard({ listing }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '30%', minWidth: 96 },
+  cell: { minWidth: 94, maxWidth: '100%' },
 });

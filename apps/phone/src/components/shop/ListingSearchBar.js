@@ -31,7 +31,7 @@ export default function ListingSearchBar({ filters, onChangeFilters, onSearch })
         <IconButton
           boxed
           icon="options-outline"
-          label="Filter and sort"
+          label={activeFilters.length > 0 ? `Filter and sort, ${activeFilters.length} active` : 'Filter and sort'}
           count={activeFilters.length}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -9,15 +9,14 @@ import { formatListingPrice, summarizeListing } from './listingText';
 
 function ListingTile({ listing, onOpen }) {
   const { shippingMinor, currency } = listing;
-  const price = formatListingPrice(listing);
   const shipping = shippingMinor === 0 ? 'Free shipping' : `+ ${formatPrice(shippingMinor, currency)} ship`;
   const summary = joinWithDots(summarizeListing(listing), listing.seller.isShop && 'Pro shop');
   return (
-    <Card flush label={`${listing.title}, ${price} ${shipping}, ${summary}`} style={styles.card} onPress={() => onOpen(listing.id)}>
+    <Card flush style={styles.card} onPress={() => onOpen(listing.id)}>
       <Photo url={listing.photos[0]} style={styles.photo} />
       <Column style={styles.text}>
         <Row wrap gap="none" align="baseline" justify="space-between">
-          <Text variant="subheading" style={styles.price}>{price}</Text>
+          <Text variant="subheading" style={styles.price}>{formatListingPrice(listing)}</Text>
           <Text variant="caption" color="muted">{shipping}</Text>
         </Row>
         <Text variant="small" numberOfLines={2}>{listing.title}</Text>

@@ -1,6 +1,9 @@
+import { useState } from 'react';
+import Body from '../../components/layout/Body';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import ListingForm from '../../components/shop/ListingForm';
+import { Skeleton } from '../../design-system';
 import { useListingQuery } from '../../hooks/useListings';
 import useMe from '../../hooks/useMe';
 
@@ -9,8 +12,14 @@ const toDuplicate = ({
 }) => content;
 
 function PrefilledForm({ id, isDuplicate }) {
+  const query = useListingQuery(id);
+  // The form reads its values once, so it mounts only after a stale cached listing is refetched.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && !query.isFetching) setIsReady(true);
+  if (!isReady) return <Body><Skeleton /></Body>;
+
   return (
-    <QueryBoundary query={useListingQuery(id)}>
+    <QueryBoundary query={query}>
       {(listing) => <ListingForm listing={isDuplicate ? toDuplicate(listing) : listing} />}
     </QueryBoundary>
   );

@@ -1,3 +1,6 @@
+CREATE FUNCTION to_grid_cell(lat double precision, lng double precision) RETURNS integer LANGUAGE sql IMMUTABLE
+  RETURN floor(lat / 2) * 100 + floor(lng / 4);
+
 CREATE TABLE events (
   id uuid PRIMARY KEY,
   host_id uuid NOT NULL REFERENCES users ON DELETE RESTRICT,
@@ -9,6 +12,7 @@ CREATE TABLE events (
   city_label text,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
+  grid_cell integer GENERATED ALWAYS AS (to_grid_cell(lat, lng)) STORED,
   time_zone text NOT NULL,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
@@ -52,7 +56,8 @@ CREATE TABLE events (
   CONSTRAINT events_handicap_check CHECK (handicap_min <= handicap_max),
   CONSTRAINT events_price_check CHECK (price_minor >= 0)
 );
-CREATE INDEX events_discover_idx ON events (starts_at, id, lat, lng)
+CREATE INDEX events_discover_idx ON events (grid_cell, starts_at, id)
+  INCLUDE (lat, lng, price_minor, venue_date, type, search_text)
   WHERE visibility = 'public' AND cancelled_at IS NULL;
 CREATE INDEX events_host_idx ON events (host_id, ends_at);
 CREATE INDEX events_remind_idx ON events (remind_at) WHERE remind_at IS NOT NULL;

@@ -36,7 +36,7 @@ CREATE TABLE listings (
 ALTER TABLE listings ALTER search_terms SET STORAGE MAIN;
 CREATE INDEX listings_newest_idx ON listings (position) WHERE status = 'active';
 CREATE INDEX listings_price_idx ON listings (price_minor, position) WHERE status = 'active';
-CREATE INDEX listings_search_idx ON listings USING gin (search_terms)
+CREATE INDEX listings_search_idx ON listings USING gin (search_terms, (ARRAY[position / 8192]))
   WITH (gin_pending_list_limit = 64) WHERE status = 'active';
 CREATE INDEX listings_seller_idx ON listings (seller_id, position);
 CREATE INDEX listings_seller_active_idx ON listings (seller_id, position) WHERE status = 'active';

@@ -37,7 +37,7 @@ CREATE TABLE sessions (
   CONSTRAINT sessions_seats_taken_check CHECK (seats_taken BETWEEN 0 AND seats)
 );
 CREATE INDEX sessions_offering_idx ON sessions (offering_id, ends_at) WHERE cancelled_at IS NULL;
-CREATE INDEX sessions_earnings_due_idx ON sessions (earnings_due_at) WHERE earnings_due_at IS NOT NULL;
+CREATE INDEX sessions_earnings_due_idx ON sessions (earnings_due_at, id) WHERE earnings_due_at IS NOT NULL;
 COMMENT ON TABLE sessions IS 'The lesson times of an offering.';
 COMMENT ON COLUMN sessions.seats_taken IS 'The number of confirmed bookings. Holds are counted separately.';
 COMMENT ON COLUMN sessions.earnings_due_at IS 'When held earnings become available. Null once released or cancelled.';

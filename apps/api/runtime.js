@@ -8,6 +8,7 @@ import { createDb, createPool } from './lib/database.js';
 import migrate from './lib/migrate.js';
 import createIo from './realtime/io.js';
 import { acceptSockets } from './realtime/sockets.js';
+import { createViewerLoader } from './services/auth/viewer.js';
 
 // The socket adapter keeps one of these to listen on. They are apart from the requests' pool, so
 // that fan-out and jobs never wait behind a queue of transactions.
@@ -37,8 +38,9 @@ export default async function startApi({
   });
 
   const io = createIo(backgroundPool, log);
+  const db = createDb(pool);
   const ctx = {
-    config, clock, mailer, gateway, log, jobs, io, db: createDb(pool),
+    config, clock, mailer, gateway, log, jobs, io, db, viewerLoader: createViewerLoader(db),
   };
   server.on('request', createHandler(ctx));
   io.attach(server);

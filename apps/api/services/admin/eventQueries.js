@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import fetchPage from './fetchPage.js';
-import buildSearchFilter from './searchFilter.js';
+import selectMatchingIds from './selectMatchingIds.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
@@ -12,5 +12,8 @@ export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id
 
 export const listEvents = (ctx, query) => fetchPage(ctx, paging, query, {
   select,
-  filters: [query.userId && sql`e.host_id = ${query.userId}`, query.q && buildSearchFilter('e', query.q)],
+  filters: [
+    query.userId && sql`e.host_id = ${query.userId}`,
+    query.q && sql`e.id = ANY(${selectMatchingIds('events', query.q)})`,
+  ],
 });

@@ -15,11 +15,13 @@ export const findListing = (ctx, id) => ctx.db.row(sql`${select} WHERE l.id = ${
 /** Lists active listings, or every published listing of the seller in `query.userId`. */
 export const listListings = async (ctx, query) => {
   const searchQuery = await buildSearchQuery(ctx, query);
+  const scope = query.userId ? sql`l.seller_id = ${query.userId} AND l.status <> 'draft'` : sql`l.status = 'active'`;
   return fetchPage(ctx, paging, query, {
     select,
     filters: [
-      query.userId ? sql`l.seller_id = ${query.userId} AND l.status <> 'draft'` : sql`l.status = 'active'`,
-      searchQuery && sql`l.search_terms @@ ${searchQuery}::tsquery`,
+      scope,
+      searchQuery && sql`l.id = ANY(ARRAY(
+        SELECT id FROM listings l WHERE ${scope} AND search_terms @@ ${searchQuery}::tsquery))`,
     ],
   });
 };

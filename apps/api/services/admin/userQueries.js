@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import fetchPage from './fetchPage.js';
-import buildSearchFilter from './searchFilter.js';
+import selectMatchingIds from './selectMatchingIds.js';
 
 const paging = keyset('DESC', [['u.created_at', 'createdAt', 'timestamptz'], ['u.id', 'id', 'uuid']]);
 
@@ -13,7 +13,7 @@ const select = sql`
   FROM users u JOIN accounts a ON a.id = u.id`;
 
 const buildUserFilter = (text) => (
-  text.includes('@') ? sql`a.email = ${text.toLowerCase()}` : buildSearchFilter('u', text)
+  text.includes('@') ? sql`a.email = ${text.toLowerCase()}` : sql`u.id = ANY(${selectMatchingIds('users', text)})`
 );
 
 export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}`);

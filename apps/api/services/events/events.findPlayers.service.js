@@ -11,7 +11,7 @@ import { countOf } from '@teeward/rules/text';
 import { before, DAY } from '@teeward/rules/time';
 import { inTransaction } from '../../lib/transaction.js';
 import { scoreSql } from '../match/scoreSql.js';
-import searchArea from '../match/searchArea.js';
+import getSearchArea from '../places/searchArea.js';
 import { visibleTo } from '../people/visibility.js';
 import getEvent from './events.get.service.js';
 import { isEligible } from './eventSql.js';
@@ -29,7 +29,7 @@ const getAvailabilityBit = (event) => {
 };
 
 const selectRankedGolfers = (event, host) => {
-  const area = searchArea(event, RADIUS_KM.max);
+  const area = getSearchArea(event, RADIUS_KM.max);
   const pluckStrips = (key) => area.strips.map((strip) => strip[key]);
   return sql`
     SELECT u.id, u.status, ${scoreSql(host)} AS score FROM events e

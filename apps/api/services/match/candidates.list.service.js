@@ -7,7 +7,7 @@ import { publicGolfer } from '../people/golfers.js';
 import { blockedEitherWay } from '../people/visibility.js';
 import fitWith from './fit.js';
 import { countedTenths, scoreSql, tenthsOf } from './scoreSql.js';
-import searchArea from './searchArea.js';
+import getSearchArea from '../places/searchArea.js';
 
 const insideFilters = ({
   handicapMin = HANDICAP.min, handicapMax = HANDICAP.max, gender, level,
@@ -25,7 +25,7 @@ const settledWith = (viewerId, now) => sql`
 /** The best matches within both golfers' radii. Equal scores go by id, never by distance. */
 export default async function listCandidates(ctx, viewer, filters) {
   const home = { lat: viewer.homeLat, lng: viewer.homeLng };
-  const area = searchArea(home, Math.min(viewer.radiusKm, filters.radiusKm ?? Infinity));
+  const area = getSearchArea(home, Math.min(viewer.radiusKm, filters.radiusKm ?? Infinity));
   const ofStrips = (key) => area.strips.map((strip) => strip[key]);
 
   // OFFSET 0 keeps each strip a range scan of the index, whatever the planner guesses of its size.

@@ -1,10 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import {
   CATEGORIES, CLUB_TYPES, FLEXES, HANDS,
 } from '@teeward/rules/shop/labels';
 import { MAX_SEARCH_WORD_LENGTH, MIN_CORRECTED_WORD_LENGTH } from '@teeward/rules/shop/limits';
 import { foldText } from '@teeward/rules/text';
 
+const MAX_COMPLETIONS = 12;
 const FILTER_FIELDS = ['category', 'condition', 'clubType', 'hand', 'flex'];
 const HAND_ALIASES = { left: 'lh lefty', right: 'rh' };
 
@@ -38,21 +39,37 @@ export const buildSearchVector = (listing) => {
 /** Adds the listing's words to the vocabulary, sorted so that concurrent inserts can't deadlock. */
 export const indexListingWords = (tx, listing) => tx.db.run(sql`
   INSERT INTO listing_words
-  SELECT DISTINCT word FROM unnest(${getListingWords(listing).filter(isAlphabetic)}::text[]) word
+  SELECT DISTINCT word FROM unnest(${getListingWords(listing)}::text[]) word
   ORDER BY word ON CONFLICT DO NOTHING`);
 
-/** Maps each word that is no prefix of a vocabulary word to the vocabulary words one edit away. */
-const findCorrections = async (ctx, words) => {
-  const candidates = words
-    .filter((word) => word.length >= MIN_CORRECTED_WORD_LENGTH && isAlphabetic(word));
-  if (candidates.length === 0) return new Map();
-  const rows = await ctx.db.rows(sql`
-    SELECT typed, ARRAY(
-      SELECT word FROM listing_words WHERE near_spellings(word) && near_spellings(typed COLLATE "C")
-    ) AS corrections
-    FROM unnest(${candidates}::text[], ${candidates.map(removePlural)}::text[]) input (typed, stem)
-    WHERE NOT starts_with(coalesce((SELECT min(word) FROM listing_words WHERE word >= stem), ''), stem)`);
-  return new Map(rows.map(({ typed, corrections }) => [typed, corrections]));
+const quoteTerm = (term) => `'${term}'`;
+const isNumber = (word) => /^\d+$/.test(word);
+const isCorrectable = (word) => word.length >= MIN_CORRECTED_WORD_LENGTH && isAlphabetic(word);
+
+/**
+ * Returns a row per word: the vocabulary words that it is a prefix of (`completions`) or, if there
+ * are none, those that are one edit away (`corrections`).
+ */
+const lookUpWords = (ctx, words) => ctx.db.rows(sql`
+  SELECT completions, ARRAY(
+    SELECT word FROM listing_words WHERE is_correctable AND completions = '{}'
+      AND near_spellings(word) && near_spellings(typed COLLATE "C")
+  ) AS corrections
+  FROM unnest(${words}::text[], ${words.map(removePlural)}::text[], ${words.map(isCorrectable)}::boolean[])
+    WITH ORDINALITY AS input (typed, stem, is_correctable, word_index)
+  CROSS JOIN LATERAL (
+    SELECT coalesce(array_agg(word), '{}') AS completions
+    FROM (SELECT word FROM listing_words WHERE word >= stem ORDER BY word LIMIT ${raw(String(MAX_COMPLETIONS))}) following
+    WHERE starts_with(word, stem)
+  ) vocabulary
+  ORDER BY word_index`);
+
+const getPrimaryTerms = (word, completions) => {
+  // A number matches exactly: "5 wood" must not find a 56 degree wedge.
+  if (isNumber(word)) return [quoteTerm(word)];
+  // GIN reads every entry of a prefix term but can skip through exact ones, so those are preferred.
+  const hasAllCompletions = completions.length > 0 && completions.length < MAX_COMPLETIONS;
+  return hasAllCompletions ? [word, ...completions].map(quoteTerm) : [`${quoteTerm(removePlural(word))}:*`];
 };
 
 /**
@@ -61,15 +78,14 @@ const findCorrections = async (ctx, words) => {
  */
 export const buildSearchQuery = async (ctx, query) => {
   const words = splitWords(query.q);
-  const corrections = await findCorrections(ctx, words);
+  const lookups = words.length > 0 ? await lookUpWords(ctx, words) : [];
   const compounds = joinAdjacentWords(words);
 
   const wordClauses = words.map((word, index) => {
-    // A number matches exactly: "5 wood" must not find a 56 degree wedge.
-    const primary = /^\d+$/.test(word) ? `'${word}'` : `'${removePlural(word)}':*`;
-    const alternatives = [compounds[index - 1], compounds[index], ...corrections.get(word) ?? []]
-      .filter(Boolean).map((term) => `'${term}'`);
-    return `(${[primary, ...alternatives].join(' | ')})`;
+    const { completions, corrections } = lookups[index];
+    const alternatives = [compounds[index - 1], compounds[index], ...corrections].filter(Boolean);
+    const terms = new Set([...getPrimaryTerms(word, completions), ...alternatives.map(quoteTerm)]);
+    return `(${[...terms].join(' | ')})`;
   });
   return [...wordClauses, ...getFilterTerms(query).map((term) => `'${term}'`)].join(' & ');
 };

@@ -4,7 +4,8 @@ const DEGREE = Math.PI / 180;
 // As in the users.home_band column.
 const BANDS_PER_DEGREE = 4;
 
-const longitudeRanges = ({ lat, lng }, angle) => {
+/** Returns the `[west, east]` ranges that cover a circle whose radius is `angle` radians. */
+export const getLongitudeRanges = ({ lat, lng }, angle) => {
   const coversPole = Math.abs(lat) + angle / DEGREE >= 90;
   if (coversPole) return [[-180, 180]];
   const reach = Math.asin(Math.sin(angle) / Math.cos(lat * DEGREE)) / DEGREE;
@@ -18,11 +19,11 @@ const longitudeRanges = ({ lat, lng }, angle) => {
  * A circle on the globe as the match index reads it: `strips` of `{ band, west, east }` that cover
  * it, its centre as a unit vector, and the least dot product with that vector of a point inside.
  */
-export default function searchArea({ lat, lng }, radiusKm) {
+export default function getSearchArea({ lat, lng }, radiusKm) {
   const angle = radiusKm / EARTH_RADIUS_KM;
   const south = Math.floor((lat - angle / DEGREE) * BANDS_PER_DEGREE);
   const north = Math.floor((lat + angle / DEGREE) * BANDS_PER_DEGREE);
-  const strips = longitudeRanges({ lat, lng }, angle).flatMap(([west, east]) => (
+  const strips = getLongitudeRanges({ lat, lng }, angle).flatMap(([west, east]) => (
     Array.from({ length: north - south + 1 }, (_, index) => ({ band: south + index, west, east }))
   ));
   return {

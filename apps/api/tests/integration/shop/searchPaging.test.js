@@ -1,0 +1,51 @@
+import sql from 'sql-template-tag';
+import {
+  beforeAll, describe, expect, it,
+} from 'vitest';
+import { createListing } from '../../support/shop.js';
+import useTestApi from '../../support/testApi.js';
+
+const api = useTestApi();
+const ROW_COUNT = 30_000;
+let viewer;
+
+// Listing n is titled n, costs n, and has the word "every<k>" for each k that divides n.
+beforeAll(async () => {
+  viewer = await api.golfer();
+  const template = await createListing(await api.golfer({ payout: true }), { priceMinor: 99_999 });
+  await api.db.run(sql`
+    INSERT INTO listings (id, seller_id, price_minor, shipping_minor, quantity, highest_quantity, created_at, status,
+      title, category, condition, currency, photos, ships_to, search_terms)
+    SELECT gen_random_uuid(), seller_id, n, 0, 1, 1, created_at, status, n, category, condition, currency, photos, ships_to,
+      array_to_tsvector(ARRAY(SELECT 'every' || k FROM unnest(ARRAY[10, 250, 5000]) k WHERE n % k = 0))
+    FROM listings, generate_series(1, ${ROW_COUNT}) n WHERE id = ${template.id} ORDER BY n`);
+});
+
+const fetchPrices = async (query, pageCount) => {
+  const { body } = await viewer.get('/listings', query).expect(200);
+  const prices = body.listings.map(({ priceMinor }) => priceMinor);
+  const cursor = body.pagination.nextCursor;
+  if (!cursor || pageCount === 1) return prices;
+  return [...prices, ...await fetchPrices({ ...query, cursor }, pageCount - 1)];
+};
+
+describe('paging a search of 30,000 listings', () => {
+  it.each([[10, 140], [250, 120], [5000, 6]])('should return every %ith listing, newest first', async (step, length) => {
+    const expectedPrices = Array.from({ length }, (_, index) => ROW_COUNT - index * step);
+
+    expect(await fetchPrices({ q: `every${step}` }, 7)).toEqual(expectedPrices);
+  });
+
+  it('should find a price range that only the oldest listings are in', async () => {
+    expect(await fetchPrices({ maxPriceMinor: 3 }, 1)).toEqual([3, 2, 1]);
+  });
+
+  it('should combine a search with a price range', async () => {
+    expect(await fetchPrices({ q: 'every10', maxPriceMinor: 30 }, 1)).toEqual([30, 20, 10]);
+  });
+
+  it('should sort a rare search by price', async () => {
+    expect(await fetchPrices({ q: 'every5000', sort: 'price_asc', minPriceMinor: 20_000 }, 1))
+      .toEqual([20_000, 25_000, 30_000]);
+  });
+});

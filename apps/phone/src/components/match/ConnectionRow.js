@@ -36,7 +36,7 @@ export default function ConnectionRow({ connection: { user, conversationId }, on
           requiresNetwork
           variant="secondary"
           title="Invite to event"
-          label={`Invite ${user.displayName} to an event`}
+          label={`Invite to event: ${user.displayName}`}
           onPress={() => onInvite(user)}
         />
       </Row>

@@ -30,8 +30,8 @@ export default function GolferHero({ golfer }) {
       </Column>
       <View style={styles.caption}>
         <Text variant="title" color="onPhoto" role="heading">{displayName}</Text>
-        <Row wrap gap="none" style={styles.facts}>
-          <Text variant="small" color="onPhoto">{describeSkill(golfer)}</Text>
+        <Row wrap gap="none">
+          <Text variant="small" color="onPhoto" style={styles.skill}>{describeSkill(golfer)}</Text>
           {distanceBand && (
             <Row gap="xs">
               <Icon name="location" size={14} color="flag" />
@@ -54,6 +54,6 @@ const useStyles = makeStyles((colors) => ({
   caption: {
     paddingHorizontal: spacing.lg, paddingBottom: spacing.md, backgroundColor: colors.nearHill,
   },
-  facts: { columnGap: spacing.md },
+  skill: { marginRight: spacing.md },
   score: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

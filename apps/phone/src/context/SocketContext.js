@@ -72,10 +72,14 @@ export function SocketProvider({ children }) {
   });
 
   useEffect(() => {
-    // Events emitted during a disconnection are lost, so active queries refetch on reconnect.
+    // Events emitted while the socket is not connected are lost. A reconnection refetches every
+    // active query, and the first connection those that loaded during its handshake.
+    const mountedAt = Date.now();
     let wasDisconnected = false;
     const markDisconnected = () => { wasDisconnected = true; };
-    const refetchQueries = () => wasDisconnected && queryClient.invalidateQueries();
+    const refetchQueries = () => queryClient.invalidateQueries({
+      predicate: ({ state }) => wasDisconnected || state.dataUpdatedAt > mountedAt,
+    });
     socket.on('disconnect', markDisconnected).on('connect_error', markDisconnected).on('connect', refetchQueries);
     return () => { socket.off('disconnect', markDisconnected).off('connect_error', markDisconnected).off('connect', refetchQueries); };
   }, [queryClient, socket]);

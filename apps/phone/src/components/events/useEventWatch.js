@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useSocket } from '../../context/SocketContext';
+import { getEventKey } from '../../services/eventsService';
 
 // The server keeps one subscription per socket and event, so only the last watcher ends it.
 const watcherCounts = new Map();
@@ -12,9 +14,14 @@ const changeWatcherCount = (eventId, delta) => {
 
 /** Subscribes to `event:updated` for `eventId` while the screen is focused. */
 export default function useEventWatch(eventId) {
+  const queryClient = useQueryClient();
   const socket = useSocket();
   useFocusEffect(useCallback(() => {
-    const watchEvent = () => socket.emit('event:watch', { eventId });
+    // Updates emitted before the subscription is acknowledged are not delivered.
+    const refetchEvent = () => (
+      queryClient.invalidateQueries({ queryKey: getEventKey(eventId) }, { cancelRefetch: false })
+    );
+    const watchEvent = () => socket.emit('event:watch', { eventId }, refetchEvent);
     changeWatcherCount(eventId, 1);
     if (socket.connected) watchEvent();
     // A subscription does not survive a reconnection.
@@ -23,5 +30,5 @@ export default function useEventWatch(eventId) {
       socket.off('connect', watchEvent);
       if (changeWatcherCount(eventId, -1) === 0 && socket.connected) socket.emit('event:unwatch', { eventId });
     };
-  }, [eventId, socket]));
+  }, [eventId, queryClient, socket]));
 }

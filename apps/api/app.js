@@ -6,9 +6,9 @@ import { onboarded, signedIn } from './middleware/auth.middleware.js';
 import errorHandler from './middleware/errorHandler.js';
 import perMinute from './middleware/rateLimit.middleware.js';
 import requestLog from './middleware/requestLog.middleware.js';
-import healthRoutes from './routes/health.routes.js';
-import { golferRoutes, publicRoutes, signedInRoutes } from './routes/index.js';
-import photoFileRoutes from './routes/photoFiles.routes.js';
+import {
+  golferRoutes, publicRoutes, signedInRoutes, unloggedRoutes,
+} from './routes/index.js';
 
 /** @param ctx what every service takes: `{ config, db, clock, mailer, gateway, jobs, io, log }` */
 export default function createApp(ctx) {
@@ -20,9 +20,7 @@ export default function createApp(ctx) {
   const upgradeInsecureRequests = ctx.config.publicUrl.startsWith('https:') ? [] : null;
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
 
-  // Ahead of the log: probes are noise, and a photo's address is its only lock.
-  app.use('/health', healthRoutes);
-  app.use('/photos', photoFileRoutes);
+  Object.entries(unloggedRoutes).forEach(([path, router]) => app.use(path, router));
   app.use(requestLog);
 
   const json = express.json({ limit: '64kb' });

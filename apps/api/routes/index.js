@@ -9,11 +9,13 @@ import connections from './connections.routes.js';
 import conversations from './conversations.routes.js';
 import earnings from './earnings.routes.js';
 import events from './events.routes.js';
+import health from './health.routes.js';
 import listings from './listings.routes.js';
 import notifications from './notifications.routes.js';
 import offerings from './offerings.routes.js';
 import orders from './orders.routes.js';
 import payments from './payments.routes.js';
+import photoFiles from './photoFiles.routes.js';
 import photos from './photos.routes.js';
 import places from './places.routes.js';
 import profile from './profile.routes.js';
@@ -21,6 +23,9 @@ import reports from './reports.routes.js';
 import share from './share.routes.js';
 import swipes from './swipes.routes.js';
 import users from './users.routes.js';
+
+/** Public, and not logged: health probes are noise, and a photo's URL is its only credential. */
+export const unloggedRoutes = { '/health': health, '/photos': photoFiles };
 
 export const publicRoutes = { '/auth': auth, '/share': share };
 

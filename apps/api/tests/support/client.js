@@ -1,19 +1,27 @@
 import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 
-/** A connected socket that remembers what it receives, and closes with the test. */
-export const openSocket = async (url, token) => {
+/** Returns a connected socket that records each received event in `eventLog`. */
+export const connectSocket = async (url, token) => {
   const socket = io(url, {
     transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true,
   });
-  onTestFinished(() => socket.close());
-  const log = [];
-  socket.onAny((event, payload) => log.push({ event, payload }));
+  const eventLog = [];
+  socket.onAny((event, payload) => eventLog.push({ event, payload }));
   await new Promise((resolve, reject) => { socket.on('connect', resolve).on('connect_error', reject); });
 
-  const received = (name) => log.filter(({ event }) => event === name).map((item) => item.payload);
+  const received = (name) => (
+    eventLog.filter(({ event }) => event === name).map(({ payload }) => payload)
+  );
   const waitFor = (name, matches = () => true) => (
     vi.waitUntil(() => received(name).find(matches), { timeout: 10_000, interval: 10 })
   );
-  return Object.assign(socket, { received, waitFor });
+  return Object.assign(socket, { eventLog, received, waitFor });
+};
+
+/** `connectSocket`, closed when the current test finishes. */
+export const openSocket = async (url, token) => {
+  const socket = await connectSocket(url, token);
+  onTestFinished(() => socket.close());
+  return socket;
 };

@@ -66,7 +66,7 @@ export const ORDER_REQUESTS = {
   withdrawDispute: (golfer, { id }) => golfer.post(`/orders/${id}/withdraw-dispute`),
 };
 
-const STEPS_TO_STATUS = {
+export const STEPS_TO_STATUS = {
   pending_payment: [],
   cancelled: [['buyer', 'cancel']],
   paid: [['buyer', 'pay']],

@@ -3,16 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import consoleRouter from '../../../console/console.routes.js';
 import { createConsoleClient, createSignedInAdmin } from '../../support/adminConsole.js';
 import { PASSWORD } from '../../support/profiles.js';
+import { CONSOLE_ROUTES } from '../../support/routes.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
 
-const ROUTES = consoleRouter.stack.filter(({ route }) => route).flatMap(({ route }) => (
-  Object.keys(route.methods).map((method) => ({ method, path: route.path }))
-));
+const ROUTES = CONSOLE_ROUTES.map(({ method, routerPath }) => ({ method, path: routerPath }));
 const fillId = (path) => path.replace(':id', randomUUID());
 
 const runAdminCommand = (...args) => promisify(execFile)(process.execPath, ['apps/api/commands/admin.js', ...args], {

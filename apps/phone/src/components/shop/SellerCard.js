@@ -4,7 +4,7 @@ import {
   Avatar, Button, Card, ListRow, Row, Tag, Text,
 } from '../../design-system';
 import useOpenChat from '../../hooks/useOpenChat';
-import { getTraderName } from '../../utils/orders';
+import { getSellerName } from './listingText';
 
 const formatSales = (count) => (count === 0 ? 'No completed sales yet' : countOf(count, 'completed sale'));
 
@@ -19,7 +19,7 @@ export default function SellerCard({ listing: { id, seller, actions = [] } }) {
       </Row>
       <ListRow
         leading={<Avatar golfer={seller} size={44} />}
-        title={getTraderName(seller)}
+        title={getSellerName(seller)}
         subtitle={seller.completedSales !== undefined && formatSales(seller.completedSales)}
         onPress={() => navigation.navigate('Golfer', { id: seller.id })}
       />

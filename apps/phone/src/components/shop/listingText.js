@@ -11,6 +11,8 @@ export const summarizeListing = ({
   hand, flex, size, condition,
 }) => joinWithDots(SHORT_HANDS[hand], FLEXES[flex], size, CONDITIONS[condition]);
 
+export const getSellerName = (seller) => (seller.isShop && seller.shopName) || seller.displayName;
+
 /** A draft's `priceMinor` can be null. */
 export const formatListingPrice = ({ priceMinor, currency }) => (
   priceMinor === null ? 'No price yet' : formatPrice(priceMinor, currency)

@@ -1,13 +1,13 @@
 import Screen from '../../components/layout/Screen';
 import ListingGrid from '../../components/shop/ListingGrid';
+import { getSellerName } from '../../components/shop/listingText';
 import { useListingsQuery } from '../../hooks/useListings';
-import { getTraderName } from '../../utils/orders';
 
 export default function SellerListingsScreen({ navigation, route }) {
   const query = useListingsQuery({ sellerId: route.params.id });
   const seller = query.data?.[0]?.seller;
   return (
-    <Screen title={seller ? getTraderName(seller) : 'For sale'}>
+    <Screen title={seller ? getSellerName(seller) : 'For sale'}>
       <ListingGrid
         query={query}
         empty={{

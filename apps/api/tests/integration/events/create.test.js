@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import createEventHelpers from '../../support/events.js';
+import { sendOverlapping } from '../../support/races.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
@@ -39,7 +40,7 @@ describe('creating an event', () => {
   it('should create one event when the same id is sent twice', async () => {
     const host = await api.golfer();
     const input = buildInput({ id: crypto.randomUUID() });
-    await Promise.all([host.post('/events', input).expect(201), host.post('/events', input).expect(201)]);
+    await sendOverlapping(api, 'events', [1, 2].map(() => host.post('/events', input).expect(201)));
     expect((await host.get('/events/mine')).body.events).toHaveLength(1);
   });
 

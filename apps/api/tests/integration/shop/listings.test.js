@@ -4,6 +4,7 @@ import {
   buildListingInput, buyListing, createListing, createMarket, createSale, getListing, getOrder,
   placeOrder,
 } from '../../support/shop.js';
+import { sendOverlapping } from '../../support/races.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
@@ -55,7 +56,7 @@ describe('creating a listing', () => {
   it('should create one listing when the same id is sent twice', async () => {
     const seller = await api.golfer({ payout: true });
     const input = await buildListingInput(seller, { id: randomUUID() });
-    await Promise.all([1, 2].map(() => seller.post('/listings', input).expect(201)));
+    await sendOverlapping(api, 'listings', [1, 2].map(() => seller.post('/listings', input).expect(201)));
 
     expect((await seller.get('/listings/mine')).body.listings).toHaveLength(1);
   });

@@ -18,10 +18,11 @@ export default function eraseAccount(ctx, userId) {
     // Before the withdrawals, so that their notifications do not name the user.
     await tx.db.run(sql`UPDATE users SET status = 'deleted' WHERE id = ${userId}`);
 
-    await eraseGolferFromShop(tx, userId);
+    // Blocking and suspension lock in this order too: events, sessions, listings.
     await withdrawGolferFromEvents(tx, userId, 'deleted');
     await withdrawFromAcademy(tx, userId, 'deleted');
     await eraseFromAcademy(tx, userId);
+    await eraseGolferFromShop(tx, userId);
     await erasePhotos(tx, userId);
     await eraseProfile(tx, userId);
     await endAllSignIns(tx, userId);

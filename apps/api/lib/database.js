@@ -19,8 +19,12 @@ const getStatementName = memoize((_text, index) => `s${index}`);
 // SQLSTATE classes for a lost connection, exhausted resources and a server that is shutting down.
 const OUTAGE = /^(08|53|57P)/;
 
+// A migration added a column to a statement that this connection has prepared.
+const isStaleStatement = (error) => error.routine === 'RevalidateCachedQuery';
+
 export const flagOutage = (error) => {
-  const databaseUnreachable = !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
+  const databaseUnreachable = !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code)
+    || isStaleStatement(error);
   throw Object.assign(error, { databaseUnreachable });
 };
 

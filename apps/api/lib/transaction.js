@@ -24,6 +24,7 @@ const runOnce = async (ctx, work) => {
     await flushBatches(tx);
     await client.query('COMMIT').catch(flagOutage);
   } catch (error) {
+    broken = error.databaseUnreachable;
     await client.query('ROLLBACK').catch((failure) => { broken = failure; });
     throw error;
   } finally {

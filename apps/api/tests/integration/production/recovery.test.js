@@ -7,7 +7,7 @@ import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../../..
 import handlers from '../../../jobs/handlers.js';
 import startQueue from '../../../jobs/queue.js';
 import { drainQueues } from '../../../jobs/workers.js';
-import { createPool } from '../../../lib/database.js';
+import { createDb, createPool } from '../../../lib/database.js';
 import failureReply from '../../../lib/failureReply.js';
 import createLogger from '../../../lib/logger.js';
 import createSmtpMailer from '../../../lib/mailer.js';
@@ -94,6 +94,21 @@ describe('a lost database connection', () => {
     const { timeout } = await api.db.row(sql`SELECT current_setting('idle_in_transaction_session_timeout') AS timeout`);
 
     expect(timeout).toBe('30s');
+  });
+});
+
+describe("a column added by another node's migration", () => {
+  it('should cost each connection one 503 and then be served', async () => {
+    const pool = createPool(api.ctx.config.databaseUrl, 1, api.ctx.log);
+    onTestFinished(() => pool.end());
+    const selectHolds = (tx) => tx.db.rows(sql`SELECT * FROM holds`);
+    const getStatus = () => inTransaction({ ...api.ctx, db: createDb(pool) }, selectHolds)
+      .then(() => 200, (error) => failureReply(error, api.ctx.log).status);
+    await getStatus();
+
+    await api.db.run(sql`ALTER TABLE holds ADD COLUMN added_later text`);
+
+    expect([await getStatus(), await getStatus()]).toEqual([503, 200]);
   });
 });
 

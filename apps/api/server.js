@@ -16,14 +16,18 @@ try {
   const stopWorkers = startWorkers(api.ctx);
   log.info({ port: api.port, payments: Boolean(gateway) }, 'Teeward is listening');
 
+  // A signal to the process group arrives twice, because npm forwards it as well.
+  let isDraining = false;
   const drain = async (signal) => {
+    if (isDraining) return;
+    isDraining = true;
     log.info({ signal }, 'draining');
     await stopWorkers();
     await api.stop();
     process.exit(0);
   };
-  process.once('SIGTERM', drain);
-  process.once('SIGINT', drain);
+  process.on('SIGTERM', drain);
+  process.on('SIGINT', drain);
 } catch (error) {
   process.stderr.write(`Teeward could not start.\n${error.message || error.code}\n`);
   process.exit(1);

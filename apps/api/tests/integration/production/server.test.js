@@ -32,7 +32,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await server.stop('SIGKILL');
+  await server.kill();
   await Promise.all([smtp.stop(), processor.stop()]);
 });
 
@@ -65,18 +65,19 @@ describe('the production entry point', () => {
     expect([await getStatus('203.0.113.7'), await getStatus('203.0.113.8')]).toEqual([429, 400]);
   });
 
-  it('should finish a payment in progress before it exits on SIGTERM', async () => {
+  it('should finish a payment in progress before it exits on repeated SIGTERM', async () => {
     const logMessages = [];
     const drainingServer = await startServer(({ msg }) => logMessages.push(msg));
-    onTestFinished(() => drainingServer.stop('SIGKILL'));
+    onTestFinished(() => drainingServer.kill());
     const { buyer, order } = await createSale(api, 'pending_payment');
     const charge = processor.interceptNextCharge('server');
     const status = confirmPayment(createHttpClient(drainingServer.url, buyer.accessToken), order)
       .then((response) => response.status);
     const sendProcessorReply = await charge;
 
-    const exitCode = drainingServer.stop('SIGTERM');
+    const exitCode = drainingServer.terminate();
     await vi.waitUntil(() => logMessages.includes('draining'), 20_000);
+    drainingServer.signalGroup('SIGTERM');
     sendProcessorReply();
 
     expect([await status, await exitCode, (await getOrder(buyer, order)).status]).toEqual([200, 0, 'paid']);

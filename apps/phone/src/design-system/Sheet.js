@@ -5,11 +5,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import useOnline from '../hooks/useOnline';
 import useStableCallback from '../hooks/useStableCallback';
 import Column from './Column';
 import IconButton from './IconButton';
 import makeStyles from './makeStyles';
 import Row from './Row';
+import SheetOfflineNotice from './SheetOfflineNotice';
 import Text from './Text';
 import { motion, radii, spacing } from './tokens';
 
@@ -41,6 +43,7 @@ function OpenSheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useOnline();
   const modal = useRef(null);
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
 
@@ -85,6 +88,7 @@ function OpenSheet({
                 <Text variant="heading" role="heading">{title}</Text>
                 <IconButton icon="close" color="muted" label="Close" onPress={() => onClose()} />
               </Row>
+              {!isOnline && <SheetOfflineNotice />}
               {children}
             </Column>
           </IsInSheetContext>

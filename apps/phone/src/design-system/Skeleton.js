@@ -3,14 +3,15 @@ import Animated, {
   useAnimatedStyle, useSharedValue, withRepeat, withTiming,
 } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
+import useOnline from '../hooks/useOnline';
 import Column from './Column';
+import Notice from './Notice';
 import Row from './Row';
 import { radii, spacing } from './tokens';
 
 const createRange = (length) => Array.from({ length }, (_, index) => index);
 
-/** A loading placeholder of `rows` × `columns` blocks. */
-export default function Skeleton({ rows = 4, columns = 1, height = 96 }) {
+function AnimatedBlocks({ rows = 4, columns = 1, height = 96 }) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -28,4 +29,11 @@ export default function Skeleton({ rows = 4, columns = 1, height = 96 }) {
       ))}
     </Animated.View>
   );
+}
+
+/** A loading placeholder of `rows` × `columns` blocks. Offline, a notice replaces them. */
+export default function Skeleton(props) {
+  return useOnline()
+    ? <AnimatedBlocks {...props} />
+    : <Notice tone="neutral" icon="cloud-offline-outline">This will load as soon as you have a connection.</Notice>;
 }

@@ -17,7 +17,7 @@ const getPaymentState = (payment, isResponseLost) => {
 };
 
 /** After a timeout or a 5xx, the charge may or may not have happened. */
-const isAmbiguousError = (error) => error.retryable && error.code !== 'payments_unavailable';
+const isAmbiguousError = (error) => error.retryable && !['offline', 'payments_unavailable'].includes(error.code);
 
 /**
  * Tracks `initialPayment` until it settles. Only `submitPayment` starts a charge: polling and

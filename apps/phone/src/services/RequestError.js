@@ -12,3 +12,8 @@ export default class RequestError extends Error {
     this.retryable = !body.code || response.status >= 500;
   }
 }
+
+/** Returns the error of a request that was never sent, because the device is offline. */
+export const createOfflineError = () => Object.assign(new RequestError(), {
+  code: 'offline', message: "You're offline. Reconnect and try again.",
+});

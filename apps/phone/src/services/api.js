@@ -1,8 +1,11 @@
-import RequestError from './RequestError';
+import { onlineManager } from '@tanstack/react-query';
+import RequestError, { createOfflineError } from './RequestError';
 
 /** The API client. Each method resolves to the response body or throws a RequestError. */
 export default function createApi(http, session) {
   const sendRequest = async (config, credentials) => {
+    // Covers every trigger that `requiresNetwork` cannot disable, such as the keyboard's Go key.
+    if (config.method !== 'get' && !onlineManager.isOnline()) throw createOfflineError();
     const authorization = credentials && { Authorization: `Bearer ${credentials.accessToken}` };
     const response = await http
       .request({ ...config, headers: { ...config.headers, ...authorization } })

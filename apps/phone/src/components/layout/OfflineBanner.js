@@ -1,17 +1,15 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
+import useConnectionCheck from '../../hooks/useConnectionCheck';
 import useOnline from '../../hooks/useOnline';
 import Banner from './Banner';
 
 export default function OfflineBanner() {
-  const { network } = useDevice();
+  const checkConnection = useConnectionCheck();
   const showToast = useToast();
   if (useOnline()) return null;
 
-  const checkConnection = async () => {
-    if (await network.check()) onlineManager.setOnline(true);
-    else showToast('Still no connection.', { isError: true });
+  const retryConnection = async () => {
+    if (!await checkConnection()) showToast('Still no connection.', { isError: true });
   };
-  return <Banner icon="cloud-offline-outline" title="Offline" retryLabel="Retry connection" onRetry={checkConnection} />;
+  return <Banner icon="cloud-offline-outline" title="Offline" retryLabel="Retry connection" onRetry={retryConnection} />;
 }

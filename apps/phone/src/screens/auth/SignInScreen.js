@@ -14,10 +14,11 @@ import { signIn } from '../../services/authService';
 export default function SignInScreen({ navigation }) {
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const { mutate, isPending, error } = useSignInMutation(signIn, {
-    // A Notice replaces the toast. An open keyboard can scroll that Notice out of view.
-    onError: () => {
+    form,
+    // A Notice replaces the toast of a rejection. An open keyboard can scroll it out of view.
+    onError: ({ retryable }) => {
       Keyboard.dismiss();
-      return true;
+      return !retryable;
     },
   });
   const submitForm = form.handleSubmit(mutate);
@@ -26,7 +27,7 @@ export default function SignInScreen({ navigation }) {
     <Screen>
       <Body gap="lg">
         <PageHeading title="Welcome back" description="Sign in to see your rounds, chats and orders." />
-        {error && <Notice tone="danger">{error.message}</Notice>}
+        {error && !error.retryable && <Notice tone="danger">{error.message}</Notice>}
         <EmailField form={form} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
         <PasswordField form={form} returnKeyType="go" onSubmitEditing={submitForm} />
         <Button

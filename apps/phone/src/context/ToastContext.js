@@ -10,12 +10,19 @@ const LONG_DURATION = 8 * SECOND;
 
 const ToastContext = createContext(null);
 
-/** Returns `showToast(message, { isError?, action?: { title, onPress } })`. */
+/**
+ * Returns `showToast(message, { isError?, action?: { title, onPress } })`, which returns a function
+ * that dismisses that toast.
+ */
 export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }) {
   const [toastProps, setToastProps] = useState(null);
-  const showToast = useCallback((message, options) => setToastProps({ message, ...options }), []);
+  const showToast = useCallback((message, options) => {
+    const props = { message, ...options };
+    setToastProps(props);
+    return () => setToastProps((current) => (current === props ? null : current));
+  }, []);
 
   useEffect(() => {
     if (!toastProps) return undefined;

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAuth } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
 import { useToast } from '../context/ToastContext';
@@ -25,6 +25,10 @@ export default function useApiMutation(sendRequest, {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const isInFlight = useRef(false);
+  const dismissErrorToast = useRef(null);
+
+  // Retry resends the failed input, so an edit to `form` or a newer request dismisses it.
+  useEffect(() => form?.watch(() => dismissErrorToast.current?.()).unsubscribe, [form]);
 
   const showError = (error, input) => {
     haptics.playWarning();
@@ -36,7 +40,7 @@ export default function useApiMutation(sendRequest, {
     });
     if (fieldErrors.length > 0) return;
     const action = error.retryable ? { title: 'Retry', onPress: () => mutate(input) } : undefined;
-    showToast(error.message, { isError: true, action });
+    dismissErrorToast.current = showToast(error.message, { isError: true, action });
   };
 
   const mutation = useMutation({
@@ -52,6 +56,7 @@ export default function useApiMutation(sendRequest, {
   const mutate = useStableCallback((input) => {
     if (isInFlight.current) return;
     isInFlight.current = true;
+    dismissErrorToast.current?.();
     mutation.mutate(input);
   });
 

@@ -7,7 +7,7 @@ export const listOfferings = (api, query) => api.get('/offerings', query);
 export const listOwnOfferings = (api, cursor) => api.get('/offerings/mine', { cursor });
 export const getOffering = async (api, id) => (await api.get(`/offerings/${id}`)).offering;
 export const createOffering = async (api, input) => (await api.post('/offerings', input)).offering;
-export const updateOffering = async (api, id, changes) => (await api.patch(`/offerings/${id}`, changes)).offering;
+export const updateOffering = async (api, { id, ...changes }) => (await api.patch(`/offerings/${id}`, changes)).offering;
 
 export const createSession = (api, offeringId, input) => api.post(`/offerings/${offeringId}/sessions`, input);
 export const updateSession = (api, session, changes) => api.patch(getSessionPath(session), changes);

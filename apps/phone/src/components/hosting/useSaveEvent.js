@@ -3,13 +3,12 @@ import { useRef } from 'react';
 import { countOf } from '@teeward/rules/text';
 import { useToast } from '../../context/ToastContext';
 import useApiMutation from '../../hooks/useApiMutation';
-import useClientId from '../../hooks/useClientId';
+import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { createEvent, sendInvites, updateEvent } from '../../services/hostingService';
 import { FORM_FIELD_BY_API_FIELD, getChangedFields } from './eventFormValues';
 
-const createAndInvite = async (api, body, toUserIds) => {
-  const event = await createEvent(api, body);
+const inviteToNewEvent = async (api, event, toUserIds) => {
   if (toUserIds.length === 0) return { event, message: 'Your event is ready.' };
   // The event exists at this point, so a failed invite must not be reported as a failed save.
   return sendInvites(api, { eventId: event.id, toUserIds }).then(
@@ -25,16 +24,17 @@ const createAndInvite = async (api, body, toUserIds) => {
 export default function useSaveEvent({ form, eventId, getInitialBody }) {
   const navigation = useNavigation();
   const showToast = useToast();
-  const clientId = useClientId();
+  const saveNewEvent = useIdempotentCreate(createEvent, updateEvent);
   const isSavedRef = useRef(false);
 
   const saveEvent = async (api, { body, toUserIds }) => {
-    if (!eventId) return createAndInvite(api, { ...body, id: clientId }, toUserIds);
+    if (!eventId) return inviteToNewEvent(api, await saveNewEvent(api, body), toUserIds);
     const changes = getChangedFields(getInitialBody(), body);
     return { event: await updateEvent(api, { ...changes, id: eventId }), message: 'Changes saved.' };
   };
 
   const mutation = useApiMutation(saveEvent, {
+    form,
     invalidates: [EVENTS_KEY],
     onSuccess: ({ event, message, isError }) => {
       isSavedRef.current = true;

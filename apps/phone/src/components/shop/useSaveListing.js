@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
-import useClientId from '../../hooks/useClientId';
+import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import { useListingMutation } from '../../hooks/useListings';
 import { createListing, updateListing } from '../../services/listingsService';
 
@@ -11,19 +11,12 @@ export default function useSaveListing(listingId, form) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const showToast = useToast();
-  const clientId = useClientId();
-  const hasSentCreateRef = useRef(false);
+  const saveNewListing = useIdempotentCreate(createListing, updateListing);
   const isSavedRef = useRef(false);
 
-  const saveListing = async (api, values) => {
-    if (listingId) return updateListing(api, { ...values, id: listingId });
-
-    const isRetry = hasSentCreateRef.current;
-    hasSentCreateRef.current = true;
-    const created = await createListing(api, { ...values, id: clientId });
-    // If only the first response was lost, `created` lacks the edits made since that request.
-    return isRetry ? updateListing(api, { ...values, id: clientId }) : created;
-  };
+  const saveListing = (api, values) => (
+    listingId ? updateListing(api, { ...values, id: listingId }) : saveNewListing(api, values)
+  );
 
   const closeEditor = ({ id, status }) => {
     isSavedRef.current = true;

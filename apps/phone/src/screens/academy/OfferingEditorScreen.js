@@ -16,7 +16,7 @@ import Screen from '../../components/layout/Screen';
 import VenuePointField from '../../components/places/VenuePointField';
 import useAbout from '../../hooks/useAbout';
 import useApiMutation from '../../hooks/useApiMutation';
-import useClientId from '../../hooks/useClientId';
+import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createOffering, updateOffering } from '../../services/academyService';
 
@@ -44,18 +44,18 @@ const toFormValues = (offering) => ({
 export default function OfferingEditorScreen({ navigation, route }) {
   const offering = route.params?.offering;
   const { currency } = useAbout();
-  const id = useClientId();
+  const saveNewOffering = useIdempotentCreate(createOffering, updateOffering);
   const isSavedRef = useRef(false);
   const schema = useMemo(() => createFormSchema(currency), [currency]);
   const form = useSchemaForm(schema, toFormValues(offering));
 
   const saveOffering = (api, values) => (
-    offering ? updateOffering(api, offering.id, values) : createOffering(api, { ...values, id })
+    offering ? updateOffering(api, { ...values, id: offering.id }) : saveNewOffering(api, values)
   );
   const save = useApiMutation(saveOffering, {
     form,
     invalidates: [ACADEMY_KEY],
-    onSuccess: () => {
+    onSuccess: ({ id }) => {
       isSavedRef.current = true;
       if (offering) navigation.goBack();
       else navigation.replace('Offering', { id });

@@ -10,7 +10,7 @@ import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import { Notice, Text } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
-import useClientId from '../../hooks/useClientId';
+import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createSession, updateSession } from '../../services/academyService';
 import { formatZoneName } from '../../utils/lessons';
@@ -28,7 +28,10 @@ const formSchema = z.object({
 /** Edits the optional `session` param, or adds a session to the `offering` param. */
 export default function SessionEditorScreen({ navigation, route }) {
   const { offering, session } = route.params;
-  const id = useClientId();
+  const saveNewSession = useIdempotentCreate(
+    (api, input) => createSession(api, offering.id, input),
+    (api, { id, ...changes }) => updateSession(api, { offeringId: offering.id, id }, changes),
+  );
   const isSavedRef = useRef(false);
   const template = session ?? offering.sessions?.at(-1);
   const form = useSchemaForm(formSchema, {
@@ -40,7 +43,7 @@ export default function SessionEditorScreen({ navigation, route }) {
 
   const saveSession = (api, { date, ...values }) => {
     const input = { ...values, startsAt: `${date}T${values.startsAt}` };
-    if (!session) return createSession(api, offering.id, { ...input, id });
+    if (!session) return saveNewSession(api, input);
     // The form drops seconds and the offset, so resending an unchanged start could move it.
     const isSameStart = session.startsAt.startsWith(input.startsAt);
     return updateSession(api, session, isSameStart ? { ...input, startsAt: undefined } : input);

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { STATE_KEY_PREFIX } from '../services/cache';
 
 /**
  * Like `useState`, but stored in the account's query cache: every caller with the same `name`
@@ -8,7 +9,7 @@ import { useCallback } from 'react';
 export default function useCachedState(name, initialValue, { persist }) {
   const queryClient = useQueryClient();
   const { data } = useQuery({
-    queryKey: ['state', name],
+    queryKey: [STATE_KEY_PREFIX, name],
     queryFn: () => initialValue,
     initialData: initialValue,
     // A static query is not refetched after an invalidation, which would reset the value.
@@ -16,7 +17,7 @@ export default function useCachedState(name, initialValue, { persist }) {
     meta: { persist },
   });
   const setValue = useCallback((update) => {
-    queryClient.setQueryData(['state', name], update);
+    queryClient.setQueryData([STATE_KEY_PREFIX, name], update);
   }, [name, queryClient]);
   return [data, setValue];
 }

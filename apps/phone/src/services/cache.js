@@ -1,13 +1,14 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 import { DAY, SECOND } from '@teeward/rules/time';
 import { version } from '../../package.json';
 
 export const CACHE_KEY = 'teeward.cache';
+export const STATE_KEY_PREFIX = 'state';
 
 const CACHE_LIFETIME = 14 * DAY;
 // AsyncStorage on Android cannot read a value over about 2 MB, so the persisted cache is capped.
-const MAX_PERSISTED_QUERIES = 60;
+const MAX_PERSISTED_QUERIES = 80;
 const MAX_PERSISTED_PAGES = 2;
 
 export const createQueryClient = () => new QueryClient({
@@ -41,11 +42,35 @@ const clearErrorState = (query) => ({
   },
 });
 
-const getPriority = ({ meta, state }) => (meta?.persist === 'always' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt);
+/** Queries of one kind differ only in the last key segment, which is an id or a set of filters. */
+const getQueryKind = ({ queryKey }) => hashKey(queryKey.slice(0, Math.max(1, queryKey.length - 1)));
+
+/**
+ * Sorts 'always' queries first, then the newest of each kind, then the second newest, and so on.
+ * Browsing many listings therefore evicts older listings, and not the orders or Saturday's event.
+ */
+const sortByPriority = (queries) => {
+  const countsByKind = new Map();
+  const getRank = (query) => {
+    if (query.meta?.persist === 'always') return 0;
+    const kind = getQueryKind(query);
+    countsByKind.set(kind, (countsByKind.get(kind) ?? 0) + 1);
+    return countsByKind.get(kind);
+  };
+  return [...queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map((query) => ({ query, rank: getRank(query) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ query }) => query);
+};
+
+/** Removes the responses that no screen is showing. Drafts and other cached state remain. */
+export const removeInactiveResponses = (queryClient) => queryClient.removeQueries({
+  type: 'inactive', predicate: ({ queryKey }) => queryKey[0] !== STATE_KEY_PREFIX,
+});
 
 const serializeClient = ({ clientState, ...client }) => {
-  const queries = [...clientState.queries]
-    .sort((first, second) => getPriority(second) - getPriority(first))
+  const queries = sortByPriority(clientState.queries)
     .slice(0, MAX_PERSISTED_QUERIES)
     .map(truncatePages)
     .map(clearErrorState);

@@ -25,7 +25,10 @@ export default function createSession(http, keychain) {
     try {
       const { data } = await http.post('/auth/refresh', { refreshToken: previous.refreshToken });
       if (data?.success !== true) throw new RequestError();
-      if (credentials === previous) await saveCredentials({ ...previous, ...data });
+      const next = { ...previous, accessToken: data.accessToken, refreshToken: data.refreshToken };
+      // The user can sign out during the request or during the keychain write.
+      if (credentials === previous) await keychain.save(next);
+      if (credentials === previous) setCredentials(next);
     } catch (cause) {
       const error = new RequestError(cause);
       // Only a 401 signs the user out. Timeouts and 5xx responses do not.

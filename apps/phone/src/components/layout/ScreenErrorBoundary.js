@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { ErrorBoundary } from 'react-error-boundary';
 import { EmptyState } from '../../design-system';
+import { removeInactiveResponses } from '../../services/cache';
 import Body from './Body';
 import Screen from './Screen';
 
@@ -9,7 +10,7 @@ function ErrorFallback({ resetErrorBoundary }) {
   const queryClient = useQueryClient();
   const resetScreen = () => {
     // Cached data may have caused the error, so the now inactive queries are removed.
-    queryClient.removeQueries({ type: 'inactive' });
+    removeInactiveResponses(queryClient);
     resetErrorBoundary();
   };
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../../context/ToastContext';
 import useApiMutation, { ALL_QUERIES } from '../../hooks/useApiMutation';
+import { removeInactiveResponses } from '../../services/cache';
 import { blockGolfer } from '../../services/safetyService';
 import ConfirmSheet from '../layout/ConfirmSheet';
 
@@ -14,7 +15,7 @@ export default function BlockSheet({ golfer, onClose }) {
     onSuccess: () => {
       onClose();
       // Cached queries and stacked screens may still contain the blocked user.
-      queryClient.removeQueries({ type: 'inactive' });
+      removeInactiveResponses(queryClient);
       navigation.navigate('Home', undefined, { pop: true });
       showToast(`${golfer.displayName} is blocked`);
     },

@@ -1,10 +1,10 @@
-import { useDevice } from '../context/DeviceContext';
 import useAbout from './useAbout';
+import useExternalApps from './useExternalApps';
 import useMe from './useMe';
 
 /** Returns a function that opens the share sheet with a link to the signed-in user's profile. */
 export default function useShareProfile() {
-  const { share } = useDevice();
+  const { shareText } = useExternalApps();
   const profileUrl = `${useAbout().publicUrl}/share/golfers/${useMe().id}`;
-  return () => share.shareText(`Connect with me on Teeward: ${profileUrl}`);
+  return () => shareText(`Connect with me on Teeward: ${profileUrl}`);
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { formatMoney } from '@teeward/rules/money/format';
 import { useDevice } from '../../context/DeviceContext';
 import { Notice, Text } from '../../design-system';
+import useExternalApps from '../../hooks/useExternalApps';
 import usePayment from '../../hooks/usePayment';
 import useStableCallback from '../../hooks/useStableCallback';
 import { formatTime } from '../../utils/dates';
@@ -35,7 +36,8 @@ export default function Checkout({
   onChange, confirmation, children,
 }) {
   const navigation = useNavigation();
-  const { haptics, links } = useDevice();
+  const { haptics } = useDevice();
+  const { openLink } = useExternalApps();
   const {
     payment, paymentState, confirmError, wasInterrupted, isSubmitting, submitPayment,
     refetchPayment,
@@ -49,7 +51,7 @@ export default function Checkout({
   const handlePaymentChange = useStableCallback(() => {
     setIsSheetOpen(false);
     if (paymentState === 'paid') haptics.playSuccess();
-    if (payment?.payUrl) links.open(payment.payUrl);
+    if (payment?.payUrl) openLink(payment.payUrl);
     onChange();
   });
   useEffect(() => {
@@ -78,7 +80,7 @@ export default function Checkout({
     );
   }
   if (paymentState === 'pending') {
-    const payPageAction = { title: 'Open payment page', onPress: () => links.open(payment.payUrl) };
+    const payPageAction = { title: 'Open payment page', onPress: () => openLink(payment.payUrl) };
     return (
       <CheckoutResult
         icon="hourglass-outline"

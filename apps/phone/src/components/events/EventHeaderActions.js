@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDevice } from '../../context/DeviceContext';
 import { IconButton } from '../../design-system';
+import useExternalApps from '../../hooks/useExternalApps';
 import SafetyMenu from '../safety/SafetyMenu';
 import { formatTimeAndVenue } from './eventText';
 
 export default function EventHeaderActions({ event }) {
   const navigation = useNavigation();
-  const { share } = useDevice();
-  const shareEvent = () => share.shareText(`${event.title}\n${formatTimeAndVenue(event)}\n${event.shareUrl}`);
+  const { shareText } = useExternalApps();
+  const shareEvent = () => shareText(`${event.title}\n${formatTimeAndVenue(event)}\n${event.shareUrl}`);
   const editItem = event.actions.edit.allowed && {
     icon: 'create-outline', title: 'Edit event', onPress: () => navigation.navigate('EventEditor', { id: event.id }),
   };

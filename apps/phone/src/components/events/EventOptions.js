@@ -1,7 +1,6 @@
-import { useDevice } from '../../context/DeviceContext';
-import { useToast } from '../../context/ToastContext';
 import { Card, ListRow } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
+import useExternalApps from '../../hooks/useExternalApps';
 import { getCalendarFile } from '../../services/eventsService';
 import { formatDayAndTime } from '../../utils/dates';
 import { LEAVE_TEXT } from './LeaveSheet';
@@ -12,11 +11,9 @@ const describeRefundDeadline = (leaveTerms) => (
 
 /** The secondary actions of Event Detail. `event` is a detail, not a summary. */
 export default function EventOptions({ event, onInvite, onLeave }) {
-  const { share } = useDevice();
-  const showToast = useToast();
+  const { shareFile } = useExternalApps();
   const calendarExport = useApiMutation(getCalendarFile, {
-    onSuccess: (text) => share.shareFile({ name: `${event.title}.ics`, mimeType: 'text/calendar', text })
-      .catch(() => showToast("We couldn't open a calendar app on this phone.", { isError: true })),
+    onSuccess: (text) => shareFile({ name: `${event.title}.ics`, mimeType: 'text/calendar', text }),
   });
   if (!event.actions.addToCalendar.allowed) return null;
 

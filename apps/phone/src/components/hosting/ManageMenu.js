@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDevice } from '../../context/DeviceContext';
 import useApiMutation from '../../hooks/useApiMutation';
+import useExternalApps from '../../hooks/useExternalApps';
 import { getRosterCsv } from '../../services/hostingService';
 import MenuSheet from '../layout/MenuSheet';
 
@@ -11,10 +11,10 @@ export default function ManageMenu({
   event, visible, onCancelEvent, onClose,
 }) {
   const navigation = useNavigation();
-  const { share } = useDevice();
+  const { shareFile } = useExternalApps();
   const rosterExport = useApiMutation(getRosterCsv, {
     onSuccess: (csv) => {
-      share.shareFile({ name: `${event.title} roster.csv`, mimeType: 'text/csv', text: ensureByteOrderMark(csv) });
+      shareFile({ name: `${event.title} roster.csv`, mimeType: 'text/csv', text: ensureByteOrderMark(csv) });
     },
   });
 

@@ -4,6 +4,7 @@ import { shipmentSchema } from '@teeward/rules/shop/orderSchemas';
 import { useDevice } from '../../context/DeviceContext';
 import { Button, Card, Row } from '../../design-system';
 import useCopyText from '../../hooks/useCopyText';
+import useExternalApps from '../../hooks/useExternalApps';
 import { useOrderAction } from '../../hooks/useOrders';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import DiscardGuard from '../form/DiscardGuard';
@@ -17,7 +18,8 @@ import ShipmentFields from './ShipmentFields';
 export default function ShipmentForm({
   order, defaultCarrier = '', header, onSkip, onSaved,
 }) {
-  const { haptics, share } = useDevice();
+  const { haptics } = useDevice();
+  const { shareText } = useExternalApps();
   const copyText = useCopyText();
   const isSavedRef = useRef(false);
   const form = useSchemaForm(shipmentSchema, {
@@ -43,7 +45,7 @@ export default function ShipmentForm({
         <AddressCard title="Ship to" address={order}>
           <Row>
             <Button small grow variant="soft" icon="copy-outline" title="Copy" label="Copy address" onPress={() => copyText('Address', addressText)} />
-            <Button small grow variant="soft" icon="share-outline" title="Share" label="Share address" onPress={() => share.shareText(addressText)} />
+            <Button small grow variant="soft" icon="share-outline" title="Share" label="Share address" onPress={() => shareText(addressText)} />
           </Row>
         </AddressCard>
         <ShipmentFields form={form} />

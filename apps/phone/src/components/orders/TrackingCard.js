@@ -1,14 +1,14 @@
-import { useDevice } from '../../context/DeviceContext';
 import {
   Button, Card, Column, Row, Text,
 } from '../../design-system';
 import useCopyText from '../../hooks/useCopyText';
+import useExternalApps from '../../hooks/useExternalApps';
 
 export default function TrackingCard({ order: { carrier, trackingNo, trackingUrl } }) {
-  const { links } = useDevice();
+  const { openLink } = useExternalApps();
   const copyText = useCopyText();
   const action = trackingUrl
-    ? { title: 'Track', icon: 'open-outline', onPress: () => links.open(trackingUrl) }
+    ? { title: 'Track', icon: 'open-outline', onPress: () => openLink(trackingUrl) }
     : { title: 'Copy', icon: 'copy-outline', onPress: () => copyText('Tracking number', trackingNo) };
   return (
     <Card>

@@ -1,5 +1,6 @@
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
+import useExternalApps from '../../hooks/useExternalApps';
 import MenuSheet from '../layout/MenuSheet';
 
 const SOURCE_LABELS = { camera: 'camera', library: 'photo library' };
@@ -8,7 +9,8 @@ const SOURCE_LABELS = { camera: 'camera', library: 'photo library' };
 export default function PhotoSourceSheet({
   limit = 1, onPicked, extraItems = [], ...props
 }) {
-  const { links, photoPicker } = useDevice();
+  const { photoPicker } = useDevice();
+  const { openSettings } = useExternalApps();
   const showToast = useToast();
 
   const pickPhotos = async (source) => {
@@ -16,7 +18,7 @@ export default function PhotoSourceSheet({
     if (status === 'picked') onPicked(photos.slice(0, limit));
     if (status === 'unavailable') showToast(`The ${SOURCE_LABELS[source]} isn't available.`, { isError: true });
     if (status === 'denied') {
-      const action = { title: 'Settings', onPress: links.openSettings };
+      const action = { title: 'Settings', onPress: openSettings };
       showToast(`Teeward isn't allowed to use your ${SOURCE_LABELS[source]}.`, { isError: true, action });
     }
   };

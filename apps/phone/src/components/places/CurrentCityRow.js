@@ -2,12 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useAuth } from '../../context/AuthContext';
 import { useDevice } from '../../context/DeviceContext';
 import { Button, ListRow, Notice } from '../../design-system';
+import useExternalApps from '../../hooks/useExternalApps';
 import { getNearestPlace } from '../../services/placesService';
 
 /** "Use my location": `onSelect` receives the nearest city, never the device position. */
 export default function CurrentCityRow({ onSelect }) {
   const { api } = useAuth();
-  const { links, location } = useDevice();
+  const { location } = useDevice();
+  const { openSettings } = useExternalApps();
   const lookup = useMutation({
     mutationFn: async () => {
       const { status, ...position } = await location.getCurrentPosition();
@@ -39,7 +41,7 @@ export default function CurrentCityRow({ onSelect }) {
       {lookup.data?.status === 'denied' && (
         <>
           <Notice tone="warning">Location is off for Teeward. Type your town above instead.</Notice>
-          <Button small variant="link" title="Open settings" onPress={() => links.openSettings()} />
+          <Button small variant="link" title="Open settings" onPress={openSettings} />
         </>
       )}
     </>

@@ -3,9 +3,9 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import BalanceCard from '../../components/orders/BalanceCard';
 import EarningCard from '../../components/orders/EarningCard';
-import { useDevice } from '../../context/DeviceContext';
 import { spacing } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
+import useExternalApps from '../../hooks/useExternalApps';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { getStatement, listEarnings } from '../../services/earningsService';
 
@@ -16,10 +16,10 @@ const selectEarnings = ({ pages }) => (
 const renderEntry = ({ item }) => <EarningCard entry={item} />;
 
 export default function EarningsScreen() {
-  const { share } = useDevice();
+  const { shareFile } = useExternalApps();
   const query = usePagedQuery(['earnings'], 'earnings', listEarnings, { select: selectEarnings });
   const statement = useApiMutation(getStatement, {
-    onSuccess: (text) => { share.shareFile({ name: 'teeward-earnings.csv', mimeType: 'text/csv', text }); },
+    onSuccess: (text) => { shareFile({ name: 'teeward-earnings.csv', mimeType: 'text/csv', text }); },
   });
 
   return (

@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { DeviceContext } from '../../src/context/DeviceContext';
 import { ThemeProvider } from '../../src/context/ThemeContext';
-import { Sheet } from '../../src/design-system';
+import { Sheet, SheetProvider } from '../../src/design-system';
 import createTestDevice from '../support/testDevice';
 
 describe('the hardware Back button', () => {
@@ -13,8 +13,10 @@ describe('the hardware Back button', () => {
     const renderSheets = () => (
       <DeviceContext value={device}>
         <ThemeProvider>
-          <Sheet title="Lower" onClose={() => closedSheets.push('lower')} />
-          {topSheet}
+          <SheetProvider>
+            <Sheet title="Lower" onClose={() => closedSheets.push('lower')} />
+            {topSheet}
+          </SheetProvider>
         </ThemeProvider>
       </DeviceContext>
     );

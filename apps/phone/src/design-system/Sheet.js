@@ -12,6 +12,7 @@ import IconButton from './IconButton';
 import makeStyles from './makeStyles';
 import Row from './Row';
 import SheetOfflineNotice from './SheetOfflineNotice';
+import { useSheetRegistration } from './SheetProvider';
 import Text from './Text';
 import { motion, radii, spacing } from './tokens';
 
@@ -44,6 +45,7 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useOnline();
+  const coveredProps = useSheetRegistration();
   const modal = useRef(null);
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
 
@@ -80,7 +82,7 @@ function OpenSheet({
       backgroundComponent={Background}
       onDismiss={() => modal.current && onClose()}
     >
-      <Column grow role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+      <Column grow role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} {...coveredProps}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <IsInSheetContext value>
             <Column gap="lg" style={contentStyle}>

@@ -19,6 +19,7 @@ export { default as Row } from './Row';
 export { default as SearchInput } from './SearchInput';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as Sheet } from './Sheet';
+export { default as SheetProvider } from './SheetProvider';
 export { default as Skeleton } from './Skeleton';
 export { default as Stepper } from './Stepper';
 export { default as Tag } from './Tag';

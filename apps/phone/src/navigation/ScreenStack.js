@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import ScreenErrorBoundary from '../components/layout/ScreenErrorBoundary';
 import { useTheme } from '../context/ThemeContext';
+import { SheetProvider } from '../design-system';
 
 const Stack = createNativeStackNavigator();
 
@@ -23,7 +23,7 @@ export default function ScreenStack({ screens, linking, children }) {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={ScreenErrorBoundary}>
           {screens.map(({ name, component, isEditor }) => (
             <Stack.Screen
@@ -35,7 +35,7 @@ export default function ScreenStack({ screens, linking, children }) {
           ))}
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import {
   BackHandler, Keyboard, Platform, View,
 } from 'react-native';
@@ -10,6 +11,7 @@ import useStableCallback from '../hooks/useStableCallback';
 import Column from './Column';
 import IconButton from './IconButton';
 import makeStyles from './makeStyles';
+import Notice from './Notice';
 import Row from './Row';
 import SheetOfflineNotice from './SheetOfflineNotice';
 import { useSheetRegistration } from './SheetProvider';
@@ -19,6 +21,9 @@ import { motion, radii, spacing } from './tokens';
 export const IsInSheetContext = createContext(false);
 
 const ANIMATION_CONFIG = { duration: motion.normal };
+
+// The content renders in a portal, outside the error boundary of its screen.
+const ERROR_FALLBACK = <Notice tone="danger">This hit a problem. Close it and try again.</Notice>;
 
 function Backdrop({ style, ...props }) {
   const { colors } = useTheme();
@@ -91,7 +96,7 @@ function OpenSheet({
                 <IconButton icon="close" color="muted" label="Close" onPress={() => onClose()} />
               </Row>
               {!isOnline && <SheetOfflineNotice />}
-              {children}
+              <ErrorBoundary fallback={ERROR_FALLBACK}>{children}</ErrorBoundary>
             </Column>
           </IsInSheetContext>
         </BottomSheetScrollView>

@@ -1,3 +1,4 @@
+import { ErrorBoundary } from 'react-error-boundary';
 import Body from '../components/layout/Body';
 import QueryFallback from '../components/layout/QueryFallback';
 import Screen from '../components/layout/Screen';
@@ -14,8 +15,9 @@ const SIGNED_OUT_SCREENS = [...signedOutScreens, ...legalScreens];
 const ONBOARDING_SCREENS = [...onboardingScreens, ...legalScreens];
 const SIGNED_IN_SCREENS = [{ name: 'Home', component: HomeTabs }, ...areaScreens, ...legalScreens];
 
+// Listeners render outside every screen, so an error in one would otherwise unmount the app.
 const listeners = Object.entries(areas).map(([name, { Listener }]) => (
-  Listener && <Listener key={name} />
+  Listener && <ErrorBoundary key={name} fallback={null}><Listener /></ErrorBoundary>
 ));
 
 function SignedInNavigator({ linking }) {

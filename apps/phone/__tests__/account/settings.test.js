@@ -13,6 +13,15 @@ describe('SettingsScreen', () => {
 
     expect(screen.getByText('Settings')).toHaveStyle({ color: '#EDF2EE' });
   });
+
+  it('should apply the selected theme to native dialogs and system bars', async () => {
+    const app = createTestApp();
+    await app.render('settings');
+
+    await pressByRole('radio', 'Dark');
+
+    expect(app.device.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
 });
 
 describe('ChangePasswordScreen', () => {

@@ -13,6 +13,7 @@ export default function createTestDevice({ credentials = null, isOnline = true }
 
   return {
     setOnline: (nextIsOnline) => networkListener(nextIsOnline),
+    appearance: { setColorScheme: jest.fn() },
     clipboard: { copy: jest.fn(), paste: mockResolved('') },
     datePicker: { isDialog: false, Picker },
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },

@@ -13,13 +13,15 @@ const ThemeContext = createContext(null);
 export const useTheme = () => useContext(ThemeContext);
 
 export function ThemeProvider({ children }) {
-  const { storage } = useDevice();
+  const { appearance, storage } = useDevice();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preference, setPreference] = useState('system');
 
   useEffect(() => {
     storage.getItem(STORAGE_KEY).then((stored) => stored && setPreference(stored));
   }, [storage]);
+
+  useEffect(() => { appearance.setColorScheme(preference); }, [appearance, preference]);
 
   const theme = useMemo(() => {
     const scheme = preference in palettes ? preference : systemScheme;

@@ -1,3 +1,4 @@
+import appearance from './appearance';
 import clipboard from './clipboard';
 import datePicker from './datePicker';
 import haptics from './haptics';
@@ -12,6 +13,9 @@ import storage from './storage';
 
 /** The platform interface. Every value of the `<App device>` prop implements this contract. */
 export default {
+  /** `setColorScheme('system' | 'light' | 'dark')` themes native dialogs and system bars. */
+  appearance,
+
   /** `copy(text)`; `paste()` resolves to a string. */
   clipboard,
 

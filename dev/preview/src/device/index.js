@@ -10,6 +10,11 @@ const skipHaptic = () => {};
 
 /** Browser implementations of the interface in `apps/phone/src/device/index.js`. */
 export default {
+  appearance: {
+    setColorScheme: (scheme) => {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
+  },
   clipboard: {
     copy: (text) => navigator.clipboard.writeText(text),
     paste: () => navigator.clipboard.readText(),

@@ -1,0 +1,5 @@
+import { Appearance } from 'react-native';
+
+export default {
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};

@@ -6,6 +6,7 @@ import { countOf } from '@teeward/rules/text';
 import { Notice } from '../../design-system';
 import { getBookingKey } from '../../hooks/useAcademy';
 import useApiMutation from '../../hooks/useApiMutation';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { ACADEMY_KEY, createBooking } from '../../services/academyService';
 import { formatLessonStart } from '../../utils/lessons';
 import ActionBar from '../layout/ActionBar';
@@ -28,6 +29,7 @@ const getActionNote = (offering, session) => {
 export default function BookableOffering({ offering, query }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const promptForNotifications = useNotificationPrompt();
   const [selectedId, setSelectedId] = useState(null);
   // There is no default: a refetch could move it to another time just before Book is pressed.
   const selected = offering.sessions?.filter(isBookable).find(({ id }) => id === selectedId);
@@ -37,6 +39,7 @@ export default function BookableOffering({ offering, query }) {
     onSuccess: ({ booking }) => {
       queryClient.setQueryData(getBookingKey(booking.id), booking);
       navigation.navigate('Bookings', { id: booking.id });
+      promptForNotifications();
     },
   });
   const bookSession = () => (offering.priceMinor === 0

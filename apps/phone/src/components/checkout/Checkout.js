@@ -4,6 +4,7 @@ import { formatMoney } from '@teeward/rules/money/format';
 import { useDevice } from '../../context/DeviceContext';
 import { Notice, Text } from '../../design-system';
 import useExternalApps from '../../hooks/useExternalApps';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import usePayment from '../../hooks/usePayment';
 import useStableCallback from '../../hooks/useStableCallback';
 import { formatTime } from '../../utils/dates';
@@ -36,6 +37,7 @@ export default function Checkout({
   onChange, confirmation, children,
 }) {
   const navigation = useNavigation();
+  const promptForNotifications = useNotificationPrompt();
   const { haptics } = useDevice();
   const { openLink } = useExternalApps();
   const {
@@ -51,6 +53,7 @@ export default function Checkout({
   const handlePaymentChange = useStableCallback(() => {
     setIsSheetOpen(false);
     if (paymentState === 'paid') haptics.playSuccess();
+    if (paymentState === 'paid' || paymentState === 'pending') promptForNotifications();
     if (payment?.payUrl) openLink(payment.payUrl);
     onChange();
   });

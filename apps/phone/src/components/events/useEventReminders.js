@@ -26,17 +26,12 @@ export default function useEventReminders() {
   const { notifications } = useDevice();
   const events = useUpcomingEvents();
   const isEnabled = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches).data?.reminder;
-  const { data: isAllowed, refetch: refetchPermission } = useNotificationPermission();
+  const isAllowed = useNotificationPermission().data;
 
   const reminders = useMemo(() => {
     if (!events || isEnabled === undefined) return null;
     return isEnabled ? buildReminders(events) : [];
   }, [events, isEnabled]);
-
-  const needsPermission = reminders?.length > 0 && isAllowed === false;
-  useEffect(() => {
-    if (needsPermission) notifications.requestPermission().then(() => refetchPermission());
-  }, [needsPermission, notifications, refetchPermission]);
 
   useEffect(() => {
     if (!reminders) return undefined;

@@ -4,6 +4,7 @@ import { countOf } from '@teeward/rules/text';
 import { useToast } from '../../context/ToastContext';
 import useApiMutation from '../../hooks/useApiMutation';
 import useIdempotentCreate from '../../hooks/useIdempotentCreate';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { createEvent, sendInvites, updateEvent } from '../../services/hostingService';
 import { FORM_FIELD_BY_API_FIELD, getChangedFields } from './eventFormValues';
@@ -23,6 +24,7 @@ const inviteToNewEvent = async (api, event, toUserIds) => {
  */
 export default function useSaveEvent({ form, eventId, getInitialBody }) {
   const navigation = useNavigation();
+  const promptForNotifications = useNotificationPrompt();
   const showToast = useToast();
   const saveNewEvent = useIdempotentCreate(createEvent, updateEvent);
   const isSavedRef = useRef(false);
@@ -39,6 +41,7 @@ export default function useSaveEvent({ form, eventId, getInitialBody }) {
     onSuccess: ({ event, message, isError }) => {
       isSavedRef.current = true;
       showToast(message, { isError });
+      promptForNotifications();
       if (eventId) navigation.goBack();
       else navigation.replace('Event', { id: event.id });
     },

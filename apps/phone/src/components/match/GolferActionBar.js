@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import useApiMutation from '../../hooks/useApiMutation';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { CANDIDATES_KEY, createSwipe, GOLFERS_KEY } from '../../services/matchService';
 import { getFirstName } from '../../utils/golfers';
 import InviteToEventSheet from '../hosting/InviteToEventSheet';
@@ -12,11 +13,13 @@ import useMatchQueue from './useMatchQueue';
 export default function GolferActionBar({ golfer }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const promptForNotifications = useNotificationPrompt();
   const { addMatch } = useMatchQueue();
   const [isInviting, setIsInviting] = useState(false);
   const swipe = useApiMutation(createSwipe, {
     invalidates: [GOLFERS_KEY, CANDIDATES_KEY],
     onSuccess: (connection) => {
+      promptForNotifications();
       if (connection) addMatch(connection);
       else queryClient.setQueryData([...GOLFERS_KEY, golfer.id], { ...golfer, relation: 'request_sent' });
     },

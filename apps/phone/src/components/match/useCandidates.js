@@ -5,6 +5,7 @@ import { SWIPE_ACTIONS } from '@teeward/rules/match/schemas';
 import { useAuth } from '../../context/AuthContext';
 import { useToast } from '../../context/ToastContext';
 import useApiQuery from '../../hooks/useApiQuery';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { CANDIDATES_KEY, createSwipe, listCandidates } from '../../services/matchService';
 import useMatchQueue from './useMatchQueue';
 
@@ -27,6 +28,7 @@ const removeCachedCandidate = (queryClient, candidateId) => {
 export default function useCandidates(filters) {
   const { api } = useAuth();
   const queryClient = useQueryClient();
+  const promptForNotifications = useNotificationPrompt();
   const showToast = useToast();
   const { addMatch } = useMatchQueue();
   // Ids stay here after the request succeeds, because a refetch in flight can still return them.
@@ -39,6 +41,7 @@ export default function useCandidates(filters) {
       const connection = await createSwipe(api, { toUserId: candidate.id, action });
       removeCachedCandidate(queryClient, candidate.id);
       if (connection) addMatch(connection);
+      if (action === 'connect') promptForNotifications();
     } catch (error) {
       if (error.code === 'not_found') {
         removeCachedCandidate(queryClient, candidate.id);

@@ -5,6 +5,7 @@ import {
   Column, IconButton, Input, makeStyles, radii, Row, spacing,
 } from '../../design-system';
 import useMe from '../../hooks/useMe';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import Field from '../form/Field';
 import useBottomInset from '../layout/useBottomInset';
 import PhotoSourceSheet from '../photos/PhotoSourceSheet';
@@ -18,6 +19,7 @@ export default function Composer({ conversationId, card, onRemoveCard }) {
   const paddingBottom = Math.max(useBottomInset(), spacing.sm);
   const senderId = useMe().id;
   const { addEntry } = useOutbox();
+  const promptForNotifications = useNotificationPrompt();
   const [draft, setDraft] = useDraft(conversationId);
   const [photo, setPhoto] = useState(null);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
@@ -30,6 +32,7 @@ export default function Composer({ conversationId, card, onRemoveCard }) {
     setDraft('');
     setPhoto(null);
     if (card) onRemoveCard();
+    promptForNotifications();
   };
 
   return (

@@ -18,7 +18,7 @@ export default function NotificationListener() {
     if (notification.kind === 'account') queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
     // `useEventReminders` has scheduled the same reminder on the device.
     if (notification.kind === 'reminder' && notification.subject?.type === 'event') return;
-    if (!muted && await notifications.requestPermission()) await notifications.show(notification);
+    if (!muted && await notifications.isAllowed()) await notifications.show(notification);
   });
 
   useEffect(() => notifications.onOpen(openSubject), [notifications, openSubject]);

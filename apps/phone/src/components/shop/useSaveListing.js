@@ -4,11 +4,13 @@ import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
 import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import { useListingMutation } from '../../hooks/useListings';
+import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { createListing, updateListing } from '../../services/listingsService';
 
 /** Updates the listing `listingId`, or creates one if it is undefined, then closes the editor. */
 export default function useSaveListing(listingId, form) {
   const navigation = useNavigation();
+  const promptForNotifications = useNotificationPrompt();
   const { haptics } = useDevice();
   const showToast = useToast();
   const saveNewListing = useIdempotentCreate(createListing, updateListing);
@@ -26,6 +28,7 @@ export default function useSaveListing(listingId, form) {
       navigation.goBack();
     } else {
       showToast('Your listing is live');
+      promptForNotifications();
       navigation.replace('Listing', { id });
     }
   };

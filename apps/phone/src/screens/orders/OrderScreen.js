@@ -1,9 +1,16 @@
 import OrderDetail from '../../components/orders/OrderDetail';
 import OrderScreenLayout from '../../components/orders/OrderScreenLayout';
+import SafetyMenu from '../../components/safety/SafetyMenu';
+import { useOrder } from '../../hooks/useOrders';
 
 export default function OrderScreen({ route }) {
+  const { role, buyer, seller } = useOrder(route.params.id).data ?? {};
+  const counterparty = role === 'buyer' ? seller : buyer;
   return (
-    <OrderScreenLayout orderId={route.params.id}>
+    <OrderScreenLayout
+      orderId={route.params.id}
+      actions={counterparty && <SafetyMenu golfer={counterparty} />}
+    >
       {(order, query) => <OrderDetail key={order.id} order={order} query={query} />}
     </OrderScreenLayout>
   );

@@ -1,4 +1,5 @@
 import Screen from '../../components/layout/Screen';
+import SafetyMenu from '../../components/safety/SafetyMenu';
 import ListingGrid from '../../components/shop/ListingGrid';
 import { getSellerName } from '../../components/shop/listingText';
 import { useListingsQuery } from '../../hooks/useListings';
@@ -7,7 +8,7 @@ export default function SellerListingsScreen({ navigation, route }) {
   const query = useListingsQuery({ sellerId: route.params.id });
   const seller = query.data?.[0]?.seller;
   return (
-    <Screen title={seller ? getSellerName(seller) : 'For sale'}>
+    <Screen title={seller ? getSellerName(seller) : 'For sale'} actions={seller && <SafetyMenu golfer={seller} />}>
       <ListingGrid
         query={query}
         empty={{

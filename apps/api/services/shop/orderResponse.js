@@ -12,7 +12,10 @@ export const getOrderRole = (order, userId) => {
   return order.sellerId === userId ? 'seller' : null;
 };
 
-/** The fields that the `orders` row alone determines: the payload of `order:updated`. */
+/**
+ * The fields that the `orders` row alone determines: the payload of `order:updated`. The seller
+ * gets the address of an open order only, since the buyer of a finished one may be hidden.
+ */
 export const toOrderState = (order, role, now) => ({
   id: order.id,
   number: String(order.number),
@@ -30,7 +33,7 @@ export const toOrderState = (order, role, now) => ({
   feeMinor: order.feeMinor,
   netMinor: order.totalMinor - order.feeMinor,
   currency: order.currency,
-  ...addressOf(role === 'buyer' || order.paidAt ? order : {}),
+  ...addressOf(role === 'buyer' || OPEN_STATUSES.includes(order.status) ? order : {}),
   carrier: order.carrier,
   trackingNo: order.trackingNo,
   trackingUrl: trackingUrl(order.carrier, order.trackingNo),
@@ -50,6 +53,7 @@ export const toOrderResponse = (row, viewerId, now) => {
   const seller = role === 'seller' || showsCounterparty ? row.seller : null;
   return {
     ...toOrderState(row, role, now),
+    ...(buyer && row.paidAt && addressOf(row)),
     buyerId: buyer?.id ?? null,
     sellerId: seller?.id ?? null,
     buyer,

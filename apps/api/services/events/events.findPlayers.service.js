@@ -82,6 +82,7 @@ export default async function findPlayers(ctx, viewer, eventId) {
       kind: 'nearby',
       title: `${countOf(getSpotsLeft(event), 'spot')} open near you: ${event.title}`,
       body: `${formatTimeAndVenue(event)}. ${formatPrice(event.priceMinor, event.currency)}.`,
+      actorId: viewer.id,
     });
     return alerts.length;
   });

@@ -16,12 +16,6 @@ export const blockedEitherWay = (viewerId) => sql`
   SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
 
-/** Both accounts are active, and neither has blocked the other. */
-export const canSeeEachOther = async (ctx, oneId, otherId) => Boolean(await ctx.db.row(sql`
-  SELECT 1 FROM users one, users other
-  WHERE one.id = ${oneId} AND one.status = 'active'
-    AND other.id = ${otherId} AND ${visibleTo(oneId, 'other')}`));
-
 export const getVisibleGolfer = async (ctx, viewerId, userId) => {
   const row = await ctx.db.row(sql`
     SELECT ${publicGolfer('u')} AS golfer FROM users u

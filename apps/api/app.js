@@ -10,6 +10,12 @@ import {
   golferRoutes, publicRoutes, signedInRoutes, unloggedRoutes,
 } from './routes/index.js';
 
+// A phone's HTTP cache is on disk and outlives sign-out. Photo files override this header.
+const disableCaching = (_req, res, next) => {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
 /** @param ctx what every service takes: `{ config, db, clock, mailer, gateway, jobs, io, log }` */
 export default function createApp(ctx) {
   const app = express();
@@ -19,6 +25,7 @@ export default function createApp(ctx) {
 
   const upgradeInsecureRequests = ctx.config.publicUrl.startsWith('https:') ? [] : null;
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
+  app.use(disableCaching);
 
   Object.entries(unloggedRoutes).forEach(([path, router]) => app.use(path, router));
   app.use(requestLog);

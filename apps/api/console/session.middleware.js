@@ -26,7 +26,6 @@ export const protectFromCsrf = (req, res, next) => {
     throw new ForbiddenError('That page has expired. Go back, reload it and try again.');
   }
   res.locals.csrfToken = generateCsrfToken(req, res, { cookieOptions: getCookieOptions(req) });
-  res.set('Cache-Control', 'no-store');
   next();
 };
 

@@ -16,6 +16,13 @@ const disableCaching = (_req, res, next) => {
   next();
 };
 
+// Whatever the Content-Type: an ignored body would skip a price check or drop an edit with a 200.
+const parseJson = express.json({
+  limit: '64kb',
+  strict: false,
+  type: (req) => req.baseUrl !== '/photos' && req.headers['content-length'] !== '0',
+});
+
 /** @param ctx what every service takes: `{ config, db, clock, mailer, gateway, jobs, io, log }` */
 export default function createApp(ctx) {
   const app = express();
@@ -30,10 +37,9 @@ export default function createApp(ctx) {
   Object.entries(unloggedRoutes).forEach(([path, router]) => app.use(path, router));
   app.use(requestLog);
 
-  const json = express.json({ limit: '64kb' });
   const golferLimit = perMinute(600);
   const mount = (routers, ...guards) => Object.entries(routers)
-    .forEach(([path, router]) => app.use(path, ...guards, json, router));
+    .forEach(([path, router]) => app.use(path, ...guards, parseJson, router));
   mount(golferRoutes, signedIn, golferLimit, onboarded);
   mount(signedInRoutes, signedIn, golferLimit);
   mount(publicRoutes, perMinute(300));

@@ -10,7 +10,7 @@ import { createListHandler, showDispute, showUser } from './pages.controller.js'
 import * as payouts from './payouts.controller.js';
 import renderPage from './renderPage.js';
 import * as session from './session.controller.js';
-import { protectFromCsrf, requireAdmin } from './session.middleware.js';
+import { dropJsonCookies, protectFromCsrf, requireAdmin } from './session.middleware.js';
 
 const renderError = (error, req, res, _next) => {
   const { status, body } = failureReply(error, req.ctx.log);
@@ -20,7 +20,7 @@ const renderError = (error, req, res, _next) => {
 const router = express.Router();
 
 router.use('/assets', express.static(fileURLToPath(new URL('assets', import.meta.url))));
-router.use(cookieParser(), express.urlencoded({ limit: '16kb' }), protectFromCsrf);
+router.use(cookieParser(), dropJsonCookies, express.urlencoded({ limit: '16kb' }), protectFromCsrf);
 
 router.get('/sign-in', session.showSignIn);
 router.post('/sign-in', session.signIn);

@@ -9,10 +9,13 @@ export const getCookieOptions = ({ ctx }) => ({
   httpOnly: true, sameSite: 'lax', path: '/admin', secure: ctx.config.publicUrl.startsWith('https:'),
 });
 
-// cookie-parser turns a value with a "j:" prefix into an object.
-export const getSessionToken = ({ cookies }) => (
-  typeof cookies[SESSION_COOKIE] === 'string' ? cookies[SESSION_COOKIE] : ''
-);
+/** cookie-parser turns a value with a "j:" prefix into an object, but readers need a string. */
+export const dropJsonCookies = (req, _res, next) => {
+  req.cookies = Object.fromEntries(Object.entries(req.cookies).filter(([, value]) => typeof value === 'string'));
+  next();
+};
+
+export const getSessionToken = ({ cookies }) => cookies[SESSION_COOKIE] ?? '';
 
 const { generateCsrfToken, validateRequest } = doubleCsrf({
   cookieName: 'teeward_csrf',

@@ -4,7 +4,7 @@ import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@teeward/rules/fields';
 import { invalidField } from './errors.js';
 
 const CURSOR_PARTS = {
-  timestamptz: z.iso.datetime().regex(/^[1-9]/), uuid: z.guid(), bigint: z.int(),
+  timestamptz: z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), uuid: z.guid(), bigint: z.int(),
 };
 
 // The planner needs a literal LIMIT. Using only two values bounds the prepared statement count.

@@ -9,7 +9,8 @@ const MAX_COMPLETIONS = 12;
 const FILTER_FIELDS = ['category', 'condition', 'clubType', 'hand', 'flex'];
 const HAND_ALIASES = { left: 'lh lefty', right: 'rh' };
 
-const splitWords = (text) => foldText(text ?? '').split(' ').filter(Boolean)
+/** Truncates each word, because PostgreSQL rejects a search term of more than 2 KB. */
+export const splitWords = (text) => foldText(text ?? '').split(' ').filter(Boolean)
   .map((word) => [...word].slice(0, MAX_SEARCH_WORD_LENGTH).join(''));
 
 /** Concatenates neighbours, so that "Pro V1" and "prov1" match each other. */

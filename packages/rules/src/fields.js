@@ -43,8 +43,13 @@ export const wholeNumber = (name, { min, max }) => {
 
 export const flag = z.boolean({ error: 'Choose on or off.' });
 export const id = z.guid({ error: "That isn't a valid id." }).toLowerCase();
-export const latitude = z.number({ error: 'Choose a place.' }).min(-90).max(90);
-export const longitude = z.number({ error: 'Choose a place.' }).min(-180).max(180);
+
+// PostgreSQL raises an underflow error when distance arithmetic meets a value such as 1e-320.
+const createDegreesSchema = (max) => z.number({ error: 'Choose a place.' }).min(-max).max(max)
+  .overwrite((degrees) => (Math.abs(degrees) < Number.EPSILON ? 0 : degrees));
+
+export const latitude = createDegreesSchema(90);
+export const longitude = createDegreesSchema(180);
 export const countryCode = z.string({ error: 'Choose a country.' }).trim().toUpperCase().regex(/^[A-Z]{2}$/);
 export const photoUrl = z.string({ error: 'Upload the photo to Teeward first.' }).regex(PHOTO_URL_PATTERN);
 

@@ -7,14 +7,18 @@ export const MAX_PAGE_SIZE = 100;
 
 // PostgreSQL refuses NUL and half surrogate pairs, and the rest can disguise text.
 // eslint-disable-next-line no-control-regex
-const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\u202a-\u202e\ufeff\ud800-\udfff]/gu;
+const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\u00ad\u200b\u202a-\u202e\u2060-\u2069\u3164\ufeff\ud800-\udfff]/gu;
 
 const printable = (value) => value.replace(UNPRINTABLE, '').normalize('NFC').trim();
 const onOneLine = (value) => printable(value).replace(/\s+/g, ' ');
 
+// Normalisation takes quadratic time on combining marks, so the raw length is limited first.
+const RAW_LENGTH_FACTOR = 3;
+
 /** Typed text, tidied. `name` starts each message, as in "Title is required." */
 export const text = (name, { min = 1, max, multiline = false }) => z
   .string({ error: `${name} is required.` })
+  .max(max * RAW_LENGTH_FACTOR, { error: `${name} can have at most ${max} characters.`, abort: true })
   .overwrite(multiline ? printable : onOneLine)
   .min(min, min === 1 ? `${name} is required.` : `${name} needs at least ${min} characters.`)
   .max(max, { error: `${name} can have at most ${max} characters.`, abort: true });

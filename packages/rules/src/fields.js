@@ -81,6 +81,17 @@ export const pageQuery = z.object({
   cursor: optional(z.string({ error: "That cursor isn't valid." }).max(400)),
 });
 
+const TIME_ERROR = { error: 'Choose a date and time.' };
+const MAX_TIME_LENGTH = '2030-05-18T17:00:00.000000000+00:00'.length;
+
+/** zod's RFC 3339 check lacks these ISO 8601 forms: 17:00Z, and offsets such as +02 and +0530. */
+const toRfc3339 = (time) => time.replace(' ', 'T')
+  .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
+  .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_match, start, minutes = '00') => `${start}:${minutes}`);
+
 /** An ISO time. With no offset it means the venue's clock. */
-export const venueTime = z.iso.datetime({ offset: true, local: true, error: 'Choose a date and time.' })
-  .regex(/^2/, 'Choose a date and time.');
+export const venueTime = z.string(TIME_ERROR).trim().toUpperCase()
+  .max(MAX_TIME_LENGTH, { abort: true })
+  .regex(/^2/)
+  .overwrite(toRfc3339)
+  .pipe(z.iso.datetime({ offset: true, local: true, ...TIME_ERROR }));

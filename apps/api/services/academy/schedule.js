@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { MAX_UPCOMING_SESSIONS } from '@teeward/rules/academy/limits';
+import { isTooFarAhead, TOO_FAR_AHEAD_MESSAGE } from '@teeward/rules/events/plan';
 import { EARNINGS_HELD_AFTER_END } from '@teeward/rules/money/limits';
 import { after, MINUTE } from '@teeward/rules/time';
 import { invalidField } from '../../lib/errors.js';
@@ -13,6 +14,7 @@ export const toTimeColumns = (startsAt, durationMin) => {
 export const requireFreeSlot = async (tx, session) => {
   const now = tx.clock.now();
   if (session.startsAt <= now) throw invalidField('startsAt', "Choose a time that hasn't passed.");
+  if (isTooFarAhead(session.startsAt, now)) throw invalidField('startsAt', TOO_FAR_AHEAD_MESSAGE);
 
   const { sessionCount, hasOverlap } = await tx.db.row(sql`
     SELECT count(*) AS session_count,

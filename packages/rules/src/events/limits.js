@@ -11,6 +11,7 @@ export const SEARCH_LENGTH = { max: 100 };
 export const CAPACITY = { min: 2, max: 200 };
 export const USUAL_DURATION = 4.5 * HOUR;
 export const MAX_DURATION = 14 * DAY;
+export const MAX_YEARS_AHEAD = 10;
 
 export const APPROVAL_HOLD = 24 * HOUR;
 export const WAITLIST_HOLD = 12 * HOUR;

@@ -1,11 +1,15 @@
 import { countOf } from '../text.js';
 import { before, DAY, HOUR } from '../time.js';
 import {
-  DAY_PART_START_HOURS, MAX_DURATION, MAX_SHORT_NOTICE_ADVANCE, REMINDERS_BEFORE_START,
-  SHORT_NOTICE,
+  DAY_PART_START_HOURS, MAX_DURATION, MAX_SHORT_NOTICE_ADVANCE, MAX_YEARS_AHEAD,
+  REMINDERS_BEFORE_START, SHORT_NOTICE,
 } from './limits.js';
 
 export const getHostPartySize = ({ hostPlays, guests }) => Number(hostPlays) + guests.length;
+
+export const TOO_FAR_AHEAD_MESSAGE = `Choose a start within the next ${MAX_YEARS_AHEAD} years.`;
+
+export const isTooFarAhead = (startsAt, now) => startsAt - now > MAX_YEARS_AHEAD * 365.25 * DAY;
 
 /**
  * The rules between an event's fields, as `{ field: message }`. Times are Dates.
@@ -14,6 +18,7 @@ export const getHostPartySize = ({ hostPlays, guests }) => Number(hostPlays) + g
 export const validatePlan = (plan, now, otherSeats = 0) => {
   const errors = {};
   if (plan.startsAt <= now) errors.startsAt = 'Choose a start that is still ahead.';
+  if (isTooFarAhead(plan.startsAt, now)) errors.startsAt = TOO_FAR_AHEAD_MESSAGE;
   if (plan.endsAt <= plan.startsAt) errors.endsAt = 'The end must come after the start.';
   if (plan.endsAt - plan.startsAt > MAX_DURATION) {
     errors.endsAt = `An event can last ${MAX_DURATION / DAY} days at most.`;

@@ -1,4 +1,5 @@
 import { addressChangesSchema, addressSchema } from '@teeward/rules/shop/addressSchemas';
+import { SINGLE_PAGE } from '../lib/paging.js';
 import { parse, parseId } from '../lib/parse.js';
 import createAddress from '../services/shop/addresses.create.service.js';
 import deleteAddress from '../services/shop/addresses.delete.service.js';
@@ -7,7 +8,7 @@ import updateAddress from '../services/shop/addresses.update.service.js';
 
 export const list = async (req, res) => {
   const addresses = await listAddresses(req.ctx, req.viewer);
-  res.json({ success: true, addresses, pagination: { nextCursor: null, hasMore: false } });
+  res.json({ success: true, addresses, pagination: SINGLE_PAGE });
 };
 
 export const create = async (req, res) => {

@@ -7,6 +7,9 @@ const CURSOR_PARTS = {
   timestamptz: z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), uuid: z.guid(), bigint: z.int(),
 };
 
+/** The `pagination` of a list that is never longer than one page. */
+export const SINGLE_PAGE = { nextCursor: null, hasMore: false };
+
 // The planner needs a literal LIMIT. Using only two values bounds the prepared statement count.
 const getFetchLimit = (limit) => (
   (limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE) + 1

@@ -105,12 +105,14 @@ CREATE TABLE event_invites (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
   from_user_id uuid NOT NULL REFERENCES users ON DELETE RESTRICT,
   to_user_id uuid NOT NULL REFERENCES users ON DELETE RESTRICT,
+  request_id uuid,
   state text NOT NULL DEFAULT 'sent',
   created_at timestamptz NOT NULL,
   CONSTRAINT event_invites_invitee_key UNIQUE (event_id, to_user_id),
   CONSTRAINT event_invites_state_check CHECK (state IN ('sent', 'accepted', 'declined'))
 );
 CREATE INDEX event_invites_user_idx ON event_invites (to_user_id, event_id);
+COMMENT ON COLUMN event_invites.request_id IS 'The client-made id of the request, shared by the invites that it sent.';
 
 CREATE TABLE event_announcements (
   id uuid PRIMARY KEY,

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { getInviteRefusal } from '@teeward/rules/events/refusals';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
@@ -11,6 +11,13 @@ import { formatTimeAndVenue } from './eventText.js';
 import { INVITE_STATUS } from './inviteStatus.js';
 import { notifyAboutEvent } from './recipients.js';
 import { lockForAction } from './viewerEvents.js';
+
+const INVITE_COLUMNS = raw('id, event_id, from_user_id, to_user_id, state, created_at');
+
+const findSentInvites = (tx, inviterId, eventId, { id, toUserIds }) => tx.db.rows(sql`
+  SELECT ${INVITE_COLUMNS} FROM event_invites
+  WHERE event_id = ${eventId} AND from_user_id = ${inviterId} AND request_id = ${id}
+  ORDER BY array_position(${toUserIds}::uuid[], to_user_id)`);
 
 // Ordered by conversation, so that concurrent invites lock conversations in the same order.
 const findInvitees = (tx, inviterId, eventId, toUserIds) => tx.db.rows(sql`
@@ -31,18 +38,21 @@ const requireInvitable = ({
   if (inviteStatus === 'unavailable') throw new ForbiddenError(`${displayName} can't be invited to this event.`);
 };
 
-export default function createInvites(ctx, viewer, eventId, { toUserIds }) {
+export default function createInvites(ctx, viewer, eventId, { id, toUserIds }) {
   return inTransaction(ctx, async (tx) => {
     await lockGolfer(tx, viewer.id);
     const event = await lockForAction(tx, eventId, viewer.id, getInviteRefusal);
+    const sentInvites = id ? await findSentInvites(tx, viewer.id, eventId, { id, toUserIds }) : [];
+    if (sentInvites.length > 0) return sentInvites;
+
     const invitees = await findInvitees(tx, viewer.id, eventId, toUserIds);
     if (invitees.length < toUserIds.length) throw new NotFoundError('golfer');
     invitees.forEach(requireInvitable);
 
     const invites = await tx.db.rows(sql`
-      INSERT INTO event_invites (event_id, from_user_id, to_user_id, created_at)
-      SELECT ${eventId}, ${viewer.id}, unnest(${toUserIds}::uuid[]), ${tx.clock.now()}
-      RETURNING id, event_id, from_user_id, to_user_id, state, created_at`);
+      INSERT INTO event_invites (event_id, from_user_id, to_user_id, request_id, created_at)
+      SELECT ${eventId}, ${viewer.id}, unnest(${toUserIds}::uuid[]), ${id}, ${tx.clock.now()}
+      RETURNING ${INVITE_COLUMNS}`);
     for (const { conversationId } of invitees) {
       await postMessage(tx, { conversationId, senderId: viewer.id, card: toEventSubject(event) });
     }

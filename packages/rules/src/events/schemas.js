@@ -96,6 +96,7 @@ export const announcementSchema = z.object({
 });
 
 export const invitesSchema = z.object({
+  id: id.optional(),
   toUserIds: z.array(id, { error: `Choose 1 to ${CAPACITY.max} golfers to invite.` })
     .overwrite((ids) => [...new Set(ids)])
     .min(1)

@@ -13,7 +13,7 @@ import Seat from './Seat';
 import SpotsTag from './SpotsTag';
 
 const COLLAPSED_SEAT_COUNT = 12;
-const MAX_OPEN_SEATS = 4;
+const SEATS_PER_ROW = 4;
 
 const repeatSeat = (count, seat) => (
   Array.from({ length: count }, (_seat, index) => ({ ...seat, key: `${seat.title}:${index}` }))
@@ -29,10 +29,11 @@ const listOtherSeats = (event, openSeatProps) => {
     ...repeatSeat(event.goingCount - event.players.length - guests.length, { title: 'Taken', icon: 'person' }),
   ];
   if (event.status !== 'open') return takenSeats;
+  const cellsLeftInRow = SEATS_PER_ROW - ((event.capacity - event.spotsLeft) % SEATS_PER_ROW);
   return [
     ...takenSeats,
     ...repeatSeat(event.capacity - event.goingCount - event.spotsLeft, { title: 'Held', icon: 'timer-outline' }),
-    ...repeatSeat(Math.min(event.spotsLeft, MAX_OPEN_SEATS), { title: 'Open', icon: 'person-outline', ...openSeatProps }),
+    ...repeatSeat(Math.min(event.spotsLeft, cellsLeftInRow), { title: 'Open', icon: 'person-outline', ...openSeatProps }),
   ];
 };
 

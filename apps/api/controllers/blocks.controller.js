@@ -5,17 +5,17 @@ import createBlock from '../services/safety/blocks.create.service.js';
 import deleteBlock from '../services/safety/blocks.delete.service.js';
 import listBlocks from '../services/safety/blocks.list.service.js';
 
-export const getBlocks = async (req, res) => {
+export const handleList = async (req, res) => {
   const page = await listBlocks(req.ctx, req.viewer, parse(pageQuery, req.query));
   res.json({ success: true, ...page });
 };
 
-export const blockUser = async (req, res) => {
+export const handleCreate = async (req, res) => {
   await createBlock(req.ctx, req.viewer, parse(blockSchema, req.body));
   res.status(201).json({ success: true });
 };
 
-export const unblockUser = async (req, res) => {
+export const handleDelete = async (req, res) => {
   await deleteBlock(req.ctx, req.viewer, parseId(req.params.blockedId, 'golfer'));
   res.json({ success: true });
 };

@@ -13,7 +13,7 @@ import listEvents from '../services/events/events.list.service.js';
 import listMyEvents from '../services/events/events.listMine.service.js';
 import listPins from '../services/events/events.listPins.service.js';
 
-export const getEventId = (req) => parseId(req.params.id, 'event');
+export const parseEventId = (req) => parseId(req.params.id, 'event');
 
 export const handleList = async (req, res) => {
   const query = parse(discoverQuery, req.query);
@@ -31,29 +31,29 @@ export const handleListMine = async (req, res) => {
 };
 
 export const handleGet = async (req, res) => {
-  res.json({ success: true, event: await getEvent(req.ctx, req.viewer, getEventId(req)) });
+  res.json({ success: true, event: await getEvent(req.ctx, req.viewer, parseEventId(req)) });
 };
 
 export const handleJoin = async (req, res) => {
   const input = parse(joinSchema, req.body);
-  res.json({ success: true, ...await joinEvent(req.ctx, req.viewer, getEventId(req), input) });
+  res.json({ success: true, ...await joinEvent(req.ctx, req.viewer, parseEventId(req), input) });
 };
 
 export const handleJoinWaitlist = async (req, res) => {
-  res.json({ success: true, event: await joinWaitlist(req.ctx, req.viewer, getEventId(req)) });
+  res.json({ success: true, event: await joinWaitlist(req.ctx, req.viewer, parseEventId(req)) });
 };
 
 export const handleLeave = async (req, res) => {
   const input = parse(leaveSchema, req.body);
-  res.json({ success: true, event: await leaveEvent(req.ctx, req.viewer, getEventId(req), input) });
+  res.json({ success: true, event: await leaveEvent(req.ctx, req.viewer, parseEventId(req), input) });
 };
 
 export const handleGetCalendarFile = async (req, res) => {
-  const { filename, content } = await getCalendarFile(req.ctx, req.viewer, getEventId(req));
+  const { filename, content } = await getCalendarFile(req.ctx, req.viewer, parseEventId(req));
   res.attachment(filename).send(content);
 };
 
 export const handleListAttendees = async (req, res) => {
   const query = parse(pageQuery, req.query);
-  res.json({ success: true, ...await listAttendees(req.ctx, req.viewer, getEventId(req), query) });
+  res.json({ success: true, ...await listAttendees(req.ctx, req.viewer, parseEventId(req), query) });
 };

@@ -10,32 +10,32 @@ import updateListing from '../services/shop/listings.update.service.js';
 
 const parseListingId = (req) => parseId(req.params.id, 'listing');
 
-export const list = async (req, res) => {
+export const handleList = async (req, res) => {
   const page = await listListings(req.ctx, req.viewer, parse(listingsQuery, req.query));
   res.json({ success: true, ...page });
 };
 
-export const listOwn = async (req, res) => {
+export const handleListOwn = async (req, res) => {
   const page = await listOwnListings(req.ctx, req.viewer, parse(ownListingsQuery, req.query));
   res.json({ success: true, ...page });
 };
 
-export const create = async (req, res) => {
+export const handleCreate = async (req, res) => {
   const listing = await createListing(req.ctx, req.viewer, parse(listingSchema, req.body));
   res.status(201).json({ success: true, listing });
 };
 
-export const get = async (req, res) => {
+export const handleGet = async (req, res) => {
   res.json({ success: true, listing: await getListing(req.ctx, req.viewer, parseListingId(req)) });
 };
 
-export const update = async (req, res) => {
+export const handleUpdate = async (req, res) => {
   const changes = parse(listingChangesSchema, req.body);
   const listing = await updateListing(req.ctx, req.viewer, parseListingId(req), changes);
   res.json({ success: true, listing });
 };
 
-export const remove = async (req, res) => {
+export const handleRemove = async (req, res) => {
   const listing = await updateListing(req.ctx, req.viewer, parseListingId(req), { status: 'removed' });
   res.json({ success: true, listing });
 };

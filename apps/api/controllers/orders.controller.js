@@ -17,21 +17,21 @@ import receiveOrder from '../services/shop/orders.receive.service.js';
 import refundOrder from '../services/shop/orders.refund.service.js';
 import shipOrder from '../services/shop/orders.ship.service.js';
 
-export const list = async (req, res) => {
+export const handleList = async (req, res) => {
   const page = await listOrders(req.ctx, req.viewer, parse(ordersQuery, req.query));
   res.json({ success: true, ...page });
 };
 
-export const listToShip = async (req, res) => {
+export const handleListToShip = async (req, res) => {
   const page = await listOrdersToShip(req.ctx, req.viewer, parse(pageQuery, req.query));
   res.json({ success: true, ...page });
 };
 
-export const getCounts = async (req, res) => {
+export const handleGetCounts = async (req, res) => {
   res.json({ success: true, counts: await countOrdersNeedingAction(req.ctx, req.viewer) });
 };
 
-export const create = async (req, res) => {
+export const handleCreate = async (req, res) => {
   const order = await placeOrder(req.ctx, req.viewer, parse(orderSchema, req.body));
   res.status(201).json({ success: true, order, payment: order.payment });
 };
@@ -43,12 +43,12 @@ const createOrderHandler = (service, bodySchema) => async (req, res) => {
   res.json({ success: true, order: await service(req.ctx, req.viewer, orderId, input) });
 };
 
-export const get = createOrderHandler(getOrder);
-export const changeAddress = createOrderHandler(changeOrderAddress, orderAddressSchema);
-export const ship = createOrderHandler(shipOrder, shipmentSchema);
-export const receive = createOrderHandler(receiveOrder);
-export const cancel = createOrderHandler(cancelOrder);
-export const refund = createOrderHandler(refundOrder);
-export const dispute = createOrderHandler(openDispute, disputeSchema);
-export const reply = createOrderHandler(replyToDispute, disputeReplySchema);
-export const withdraw = createOrderHandler(withdrawDispute);
+export const handleGet = createOrderHandler(getOrder);
+export const handleChangeAddress = createOrderHandler(changeOrderAddress, orderAddressSchema);
+export const handleShip = createOrderHandler(shipOrder, shipmentSchema);
+export const handleReceive = createOrderHandler(receiveOrder);
+export const handleCancel = createOrderHandler(cancelOrder);
+export const handleRefund = createOrderHandler(refundOrder);
+export const handleOpenDispute = createOrderHandler(openDispute, disputeSchema);
+export const handleReplyToDispute = createOrderHandler(replyToDispute, disputeReplySchema);
+export const handleWithdrawDispute = createOrderHandler(withdrawDispute);

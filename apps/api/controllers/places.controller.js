@@ -4,7 +4,7 @@ import { parse } from '../lib/parse.js';
 import nearestPlace from '../services/places/places.nearest.service.js';
 import searchPlaces from '../services/places/places.search.service.js';
 
-export const list = (req, res) => {
+export const handleList = (req, res) => {
   const { q, ...point } = parse(placesQuery, req.query);
   const places = q ? searchPlaces(q) : [nearestPlace(point)];
   res.json({ success: true, places, pagination: SINGLE_PAGE });

@@ -17,13 +17,13 @@ const GOLFER_PAGE = {
   summary: 'A golfer shared their profile with you. Open it to connect and plan a round.',
 };
 
-export const showEventPage = async (req, res) => {
+export const handleGetEventPage = async (req, res) => {
   const eventId = parseId(req.params.id, 'event');
   const page = await findSharedEvent(req.ctx, eventId);
   res.status(page ? 200 : 404)
     .send(renderPage({ page: page ?? HIDDEN_EVENT_PAGE, appUrl: `teeward://events/${eventId}` }));
 };
 
-export const showGolferPage = (req, res) => {
+export const handleGetGolferPage = (req, res) => {
   res.send(renderPage({ page: GOLFER_PAGE, appUrl: `teeward://golfers/${parseId(req.params.id, 'golfer')}` }));
 };

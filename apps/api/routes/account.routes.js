@@ -3,6 +3,6 @@ import * as account from '../controllers/account.controller.js';
 
 const router = express.Router();
 
-router.delete('/', account.deleteAccount);
+router.delete('/', account.handleDelete);
 
 export default router;

@@ -3,9 +3,9 @@ import * as addresses from '../controllers/addresses.controller.js';
 
 const router = express.Router();
 
-router.get('/', addresses.list);
-router.post('/', addresses.create);
-router.patch('/:id', addresses.update);
-router.delete('/:id', addresses.remove);
+router.get('/', addresses.handleList);
+router.post('/', addresses.handleCreate);
+router.patch('/:id', addresses.handleUpdate);
+router.delete('/:id', addresses.handleDelete);
 
 export default router;

@@ -3,8 +3,8 @@ import * as blocks from '../controllers/blocks.controller.js';
 
 const router = express.Router();
 
-router.get('/', blocks.getBlocks);
-router.post('/', blocks.blockUser);
-router.delete('/:blockedId', blocks.unblockUser);
+router.get('/', blocks.handleList);
+router.post('/', blocks.handleCreate);
+router.delete('/:blockedId', blocks.handleDelete);
 
 export default router;

@@ -3,6 +3,6 @@ import * as candidates from '../controllers/candidates.controller.js';
 
 const router = express.Router();
 
-router.get('/', candidates.list);
+router.get('/', candidates.handleList);
 
 export default router;

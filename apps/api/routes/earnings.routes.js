@@ -3,7 +3,7 @@ import * as earnings from '../controllers/earnings.controller.js';
 
 const router = express.Router();
 
-router.get('/', earnings.list);
-router.get('/statement', earnings.getStatement);
+router.get('/', earnings.handleList);
+router.get('/statement', earnings.handleGetStatement);
 
 export default router;

@@ -3,11 +3,11 @@ import * as listings from '../controllers/listings.controller.js';
 
 const router = express.Router();
 
-router.get('/', listings.list);
-router.post('/', listings.create);
-router.get('/mine', listings.listOwn);
-router.get('/:id', listings.get);
-router.patch('/:id', listings.update);
-router.delete('/:id', listings.remove);
+router.get('/', listings.handleList);
+router.post('/', listings.handleCreate);
+router.get('/mine', listings.handleListOwn);
+router.get('/:id', listings.handleGet);
+router.patch('/:id', listings.handleUpdate);
+router.delete('/:id', listings.handleRemove);
 
 export default router;

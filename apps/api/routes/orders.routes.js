@@ -3,18 +3,18 @@ import * as orders from '../controllers/orders.controller.js';
 
 const router = express.Router();
 
-router.get('/', orders.list);
-router.post('/', orders.create);
-router.get('/to-ship', orders.listToShip);
-router.get('/counts', orders.getCounts);
-router.get('/:id', orders.get);
-router.patch('/:id', orders.changeAddress);
-router.post('/:id/ship', orders.ship);
-router.post('/:id/receive', orders.receive);
-router.post('/:id/cancel', orders.cancel);
-router.post('/:id/refund', orders.refund);
-router.post('/:id/dispute', orders.dispute);
-router.post('/:id/dispute-reply', orders.reply);
-router.post('/:id/withdraw-dispute', orders.withdraw);
+router.get('/', orders.handleList);
+router.post('/', orders.handleCreate);
+router.get('/to-ship', orders.handleListToShip);
+router.get('/counts', orders.handleGetCounts);
+router.get('/:id', orders.handleGet);
+router.patch('/:id', orders.handleChangeAddress);
+router.post('/:id/ship', orders.handleShip);
+router.post('/:id/receive', orders.handleReceive);
+router.post('/:id/cancel', orders.handleCancel);
+router.post('/:id/refund', orders.handleRefund);
+router.post('/:id/dispute', orders.handleOpenDispute);
+router.post('/:id/dispute-reply', orders.handleReplyToDispute);
+router.post('/:id/withdraw-dispute', orders.handleWithdrawDispute);
 
 export default router;

@@ -3,7 +3,7 @@ import * as payments from '../controllers/payments.controller.js';
 
 const router = express.Router();
 
-router.get('/:id', payments.get);
-router.post('/:id/confirm', payments.confirm);
+router.get('/:id', payments.handleGet);
+router.post('/:id/confirm', payments.handleConfirm);
 
 export default router;

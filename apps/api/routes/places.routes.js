@@ -3,6 +3,6 @@ import * as places from '../controllers/places.controller.js';
 
 const router = express.Router();
 
-router.get('/', places.list);
+router.get('/', places.handleList);
 
 export default router;

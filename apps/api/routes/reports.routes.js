@@ -3,6 +3,6 @@ import * as reports from '../controllers/reports.controller.js';
 
 const router = express.Router();
 
-router.post('/', reports.submitReport);
+router.post('/', reports.handleCreate);
 
 export default router;

@@ -3,7 +3,7 @@ import * as share from '../controllers/share.controller.js';
 
 const router = express.Router();
 
-router.get('/events/:id', share.showEventPage);
-router.get('/golfers/:id', share.showGolferPage);
+router.get('/events/:id', share.handleGetEventPage);
+router.get('/golfers/:id', share.handleGetGolferPage);
 
 export default router;

@@ -1,5 +1,5 @@
 import {
-  discoverQuery, joinSchema, leaveSchema, myEventsQuery,
+  discoverQuery, joinSchema, leaveSchema, ownEventsQuery,
 } from '@teeward/rules/events/schemas';
 import { pageQuery } from '@teeward/rules/fields';
 import { parse, parseId } from '../lib/parse.js';
@@ -10,7 +10,7 @@ import joinEvent from '../services/events/events.join.service.js';
 import joinWaitlist from '../services/events/events.joinWaitlist.service.js';
 import leaveEvent from '../services/events/events.leave.service.js';
 import listEvents from '../services/events/events.list.service.js';
-import listMyEvents from '../services/events/events.listMine.service.js';
+import listOwnEvents from '../services/events/events.listOwn.service.js';
 import listPins from '../services/events/events.listPins.service.js';
 
 export const parseEventId = (req) => parseId(req.params.id, 'event');
@@ -25,9 +25,9 @@ export const handleListPins = async (req, res) => {
   res.json({ success: true, ...await listPins(req.ctx, req.viewer, query) });
 };
 
-export const handleListMine = async (req, res) => {
-  const query = parse(myEventsQuery, req.query);
-  res.json({ success: true, ...await listMyEvents(req.ctx, req.viewer, query) });
+export const handleListOwn = async (req, res) => {
+  const query = parse(ownEventsQuery, req.query);
+  res.json({ success: true, ...await listOwnEvents(req.ctx, req.viewer, query) });
 };
 
 export const handleGet = async (req, res) => {

@@ -7,7 +7,7 @@ const router = express.Router();
 
 router.get('/', events.handleList);
 router.get('/pins', events.handleListPins);
-router.get('/mine', events.handleListMine);
+router.get('/mine', events.handleListOwn);
 router.get('/invitable', invites.handleListInvitableEvents);
 router.get('/:id', events.handleGet);
 router.post('/:id/join', events.handleJoin);

@@ -10,7 +10,7 @@ import { lockUpcomingSessions } from './sessions.js';
  * @param {'suspended' | 'deleted'} status suspension refunds the golfer's bookings in full;
  *   deletion applies the 24-hour rule
  */
-export default async function withdrawFromAcademy(tx, userId, status) {
+export default async function withdrawGolferFromAcademy(tx, userId, status) {
   for (const session of await lockUpcomingSessions(tx, sql`o.instructor_id = ${userId}`)) {
     await cancelAndRefundSession(tx, session, 'This lesson is no longer available.');
   }

@@ -1,8 +1,8 @@
 import listEventsByIds from '../events/events.listByIds.service.js';
-import loadListingCards from '../shop/listings.loadCards.service.js';
+import listListingsByIds from '../shop/listings.listByIds.service.js';
 
-/** Each gives those of `ids` that the viewer may see. */
-const LOADERS = { event: listEventsByIds, listing: loadListingCards };
+/** Each returns those of `ids` that the viewer may see. */
+const LOADERS = { event: listEventsByIds, listing: listListingsByIds };
 
 /** Fills `{ type, id }` cards as they stand now, with only what this reader may see. */
 export const fillCards = async (ctx, viewer, cards) => {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { inTransaction } from '../../lib/transaction.js';
-import eraseFromAcademy from '../academy/academy.eraseGolfer.service.js';
-import withdrawFromAcademy from '../academy/academy.withdrawGolfer.service.js';
+import eraseGolferFromAcademy from '../academy/academy.eraseGolfer.service.js';
+import withdrawGolferFromAcademy from '../academy/academy.withdrawGolfer.service.js';
 import { endAllSignIns } from '../auth/signIns.js';
 import withdrawGolferFromEvents from '../events/events.withdrawGolfer.service.js';
 import { lockGolfersExclusively } from '../people/golferLocks.js';
@@ -20,8 +20,8 @@ export default function eraseAccount(ctx, userId) {
 
     // Blocking and suspension lock in this order too: events, sessions, listings.
     await withdrawGolferFromEvents(tx, userId, 'deleted');
-    await withdrawFromAcademy(tx, userId, 'deleted');
-    await eraseFromAcademy(tx, userId);
+    await withdrawGolferFromAcademy(tx, userId, 'deleted');
+    await eraseGolferFromAcademy(tx, userId);
     await eraseGolferFromShop(tx, userId);
     await erasePhotos(tx, userId);
     await eraseProfile(tx, userId);

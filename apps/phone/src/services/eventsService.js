@@ -7,7 +7,7 @@ export const listEvents = (api, query) => api.get('/events', query);
 
 export const listEventPins = (api, query) => api.get('/events/pins', query);
 
-export const listMyEvents = (api, query) => api.get('/events/mine', query);
+export const listOwnEvents = (api, query) => api.get('/events/mine', query);
 
 export const getEvent = async (api, id) => (await api.get(`/events/${id}`)).event;
 

@@ -76,7 +76,7 @@ export const discoverQuery = pageQuery.extend({
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), { path: ['lat'], error: 'Choose a place.' })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: "The last day can't be before the first." });
 
-export const myEventsQuery = pageQuery.extend({
+export const ownEventsQuery = pageQuery.extend({
   state: optional(choice(MY_EVENT_LISTS, 'Choose which of your events to see.')),
 });
 

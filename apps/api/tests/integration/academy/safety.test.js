@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '@teeward/rules/time';
 import { inTransaction } from '../../../lib/transaction.js';
 import applyBlockToAcademy from '../../../services/academy/academy.applyBlock.service.js';
-import eraseFromAcademy from '../../../services/academy/academy.eraseGolfer.service.js';
-import withdrawFromAcademy from '../../../services/academy/academy.withdrawGolfer.service.js';
+import eraseGolferFromAcademy from '../../../services/academy/academy.eraseGolfer.service.js';
+import withdrawGolferFromAcademy from '../../../services/academy/academy.withdrawGolfer.service.js';
 import {
   createHeldLesson, createLesson, createPaidLesson, fetchBooking, fetchEarnings, fetchSession,
 } from '../../support/academy.js';
@@ -17,7 +17,7 @@ const applyBlock = async (blocker, blocked) => {
 };
 
 const withdrawGolfer = ({ id }, status = 'deleted') => (
-  inTransaction(api.ctx, (tx) => withdrawFromAcademy(tx, id, status))
+  inTransaction(api.ctx, (tx) => withdrawGolferFromAcademy(tx, id, status))
 );
 
 describe('a block', () => {
@@ -74,7 +74,7 @@ describe('erasing a golfer', () => {
   it('should remove their applications and descriptions', async () => {
     const { instructor, offeringPath } = await createLesson(api);
     await instructor.post('/applications', { role: 'shop', shopName: 'Pin High', details: 'Trading since 2011.' }).expect(201);
-    await eraseFromAcademy(api.ctx, instructor.id);
+    await eraseGolferFromAcademy(api.ctx, instructor.id);
     expect((await instructor.get('/applications')).body.applications).toEqual([]);
     expect((await instructor.get(offeringPath)).body.offering.description).toBeNull();
   });

@@ -3,7 +3,7 @@ import { MY_EVENT_LISTS } from '@teeward/rules/events/labels';
 import { useState } from 'react';
 import { ChipGroup } from '../../design-system';
 import usePagedQuery from '../../hooks/usePagedQuery';
-import { EVENT_LISTS_KEY, listMyEvents } from '../../services/eventsService';
+import { EVENT_LISTS_KEY, listOwnEvents } from '../../services/eventsService';
 import EventList from './EventList';
 
 const EMPTY_STATES = {
@@ -21,7 +21,7 @@ export default function MyEvents({ onDiscover }) {
   const query = usePagedQuery(
     [...EVENT_LISTS_KEY, 'mine', state],
     'events',
-    (api, cursor) => listMyEvents(api, { state, cursor }),
+    (api, cursor) => listOwnEvents(api, { state, cursor }),
     { subscribed: useIsFocused(), meta: state ? undefined : { persist: 'always' } },
   );
   return (

@@ -20,7 +20,7 @@ const buildListFilter = (list, now) => {
     AND (e.starts_at > ${now} OR ${IS_HOST_OR_GOING})`;
 };
 
-export default async function listMyEvents(ctx, viewer, query) {
+export default async function listOwnEvents(ctx, viewer, query) {
   const now = ctx.clock.now();
   const order = query.state === 'past' ? LATEST_FIRST : SOONEST_FIRST;
   const { rows, pagination } = order.page(await ctx.db.rows(sql`

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import PgBoss from 'pg-boss';
-import sql from 'sql-template-tag';
+import { acquireLock } from '../lib/advisoryLocks.js';
 import { createDb } from '../lib/database.js';
 import { afterCommit, inTransaction } from '../lib/transaction.js';
 
@@ -24,7 +24,7 @@ export default async function startQueue(pool, names, log) {
   boss.on('error', (err) => log.warn({ err }, 'job queue maintenance failed'));
   await inTransaction({ db: createDb(pool), log }, async (tx) => {
     // Concurrent `createQueue` calls deadlock, so nodes that start together are serialised.
-    await tx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended('queue-setup', 0))`);
+    await acquireLock(tx, 'queue-setup');
     await boss.start();
     for (const name of names) await boss.createQueue(name, UNTIL_DONE);
   });

@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { acquireLock } from './advisoryLocks.js';
 import { ConflictError } from './errors.js';
 
 /**
@@ -9,7 +10,7 @@ export default async function isRepeatedCreate(tx, {
   table, ownerColumn, id, ownerId,
 }) {
   if (!id) return false;
-  await tx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`create:${id}`}, 0))`);
+  await acquireLock(tx, `create:${id}`);
   const existing = await tx.db.row(sql`
     SELECT ${raw(ownerColumn)} AS owner_id FROM ${raw(table)} WHERE id = ${id}`);
   if (existing && existing.ownerId !== ownerId) throw new ConflictError('wrong_state', 'That id is already in use.');

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { CONNECT_REQUESTS_PER_DAY } from '@teeward/rules/match/limits';
 import { before, DAY } from '@teeward/rules/time';
+import { acquireLock } from '../../lib/advisoryLocks.js';
 import { invalidField, RateLimitedError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import notify from '../notifications/notify.js';
@@ -9,8 +10,7 @@ import { getVisibleGolfer } from '../people/visibility.js';
 import { createConnection, findConnection } from './connections.js';
 
 // Without it, two golfers who connect at the same instant would each miss the other's swipe.
-const lockPair = (tx, oneId, otherId) => tx.db.run(sql`
-  SELECT pg_advisory_xact_lock(hashtextextended(${`pair:${[oneId, otherId].sort()}`}, 0))`);
+const lockPair = (tx, oneId, otherId) => acquireLock(tx, `pair:${[oneId, otherId].sort()}`);
 
 const hasChosen = async (tx, fromUserId, toUserId) => Boolean(await tx.db.row(sql`
   SELECT 1 FROM swipes

@@ -1,20 +1,16 @@
-import sql from 'sql-template-tag';
+import { acquireLock, acquireSharedLock } from '../../lib/advisoryLocks.js';
 
-// Advisory locks, because a row lock on users would also stop every foreign key check against it.
-const keyOf = (userId) => sql`hashtextextended(${`golfer:${userId}`}, 0)`;
+// Advisory locks, because a row lock on users would also block every foreign key check against it.
+const getLockName = (userId) => `golfer:${userId}`;
 
 /**
- * The first lock of any transaction that gives a golfer something (a seat, an order, a listing).
- * A block, suspension or deletion then comes wholly before it, where later statements see it, or
- * wholly after it, and finds what there is to undo.
+ * The first lock of any transaction that creates a seat, an order or a listing for `userId`. A
+ * block, suspension or deletion then commits either before it, and later statements see that, or
+ * after it, and finds the new row to undo.
  */
-export const lockGolfer = (tx, userId) => (
-  tx.db.run(sql`SELECT pg_advisory_xact_lock_shared(${keyOf(userId)})`)
-);
+export const lockGolfer = (tx, userId) => acquireSharedLock(tx, getLockName(userId));
 
-/** For blocking, suspending and deleting: waits out and holds off `lockGolfer`. */
+/** For blocking, suspending and deleting. Conflicts with `lockGolfer`. */
 export const lockGolfersExclusively = async (tx, userIds) => {
-  for (const userId of [...userIds].sort()) {
-    await tx.db.run(sql`SELECT pg_advisory_xact_lock(${keyOf(userId)})`);
-  }
+  for (const userId of [...userIds].sort()) await acquireLock(tx, getLockName(userId));
 };

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { acquireLock } from '../../lib/advisoryLocks.js';
 import { NotFoundError } from '../../lib/errors.js';
 
 /** Locks the order's listing and then the order, and returns both rows. */
@@ -12,9 +13,7 @@ export const lockOrder = async (tx, orderId) => {
 };
 
 /** Serialises the per-buyer limits on unpaid orders and saved addresses. Precedes row locks. */
-export const lockBuyer = (tx, buyerId) => (
-  tx.db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`buyer:${buyerId}`}, 0))`)
-);
+export const lockBuyer = (tx, buyerId) => acquireLock(tx, `buyer:${buyerId}`);
 
 /** Blocks new orders and payments for all of a seller's listings, and returns their ids. */
 export const lockSellerListings = async (tx, sellerId) => {

@@ -1,3 +1,4 @@
+import { UNAVAILABLE_MESSAGE } from '@teeward/rules/academy/refusals';
 import sql from 'sql-template-tag';
 import { endBooking, findBookings } from './bookingTransitions.js';
 import { lockUpcomingSessions } from './sessions.js';
@@ -8,7 +9,7 @@ const endUnpaidBookings = async (tx, { studentId, instructorId }) => {
     o.instructor_id = ${instructorId} AND s.id IN (SELECT session_id FROM bookings b WHERE ${isUnpaid})`);
   for (const session of sessions) {
     for (const booking of await findBookings(tx, session, isUnpaid)) {
-      await endBooking(tx, session, booking, { reason: 'This lesson is no longer available.' });
+      await endBooking(tx, session, booking, { reason: UNAVAILABLE_MESSAGE });
     }
   }
 };

@@ -1,3 +1,4 @@
+import { UNAVAILABLE_MESSAGE } from '@teeward/rules/academy/refusals';
 import sql from 'sql-template-tag';
 import { findBookings } from './bookingTransitions.js';
 import { cancelAndRefundSession, cancelAsStudent, withdrawBooking } from './cancellations.js';
@@ -12,7 +13,7 @@ import { lockUpcomingSessions } from './sessions.js';
  */
 export default async function withdrawGolferFromAcademy(tx, userId, status) {
   for (const session of await lockUpcomingSessions(tx, sql`o.instructor_id = ${userId}`)) {
-    await cancelAndRefundSession(tx, session, 'This lesson is no longer available.');
+    await cancelAndRefundSession(tx, session, UNAVAILABLE_MESSAGE);
   }
 
   const isOpen = sql`b.user_id = ${userId} AND b.state IN ('pending_payment', 'confirmed')`;

@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
 import { UNPAID_BOOKING_TIMEOUT } from '@teeward/rules/academy/limits';
-import { getSessionRefusal } from '@teeward/rules/academy/refusals';
+import { getSessionRefusal, UNAVAILABLE_MESSAGE } from '@teeward/rules/academy/refusals';
 import { PAYMENT_HOLD } from '@teeward/rules/money/limits';
 import { after, earliest } from '@teeward/rules/time';
-import { ConflictError } from '../../lib/errors.js';
+import { toRefusalError } from '../../lib/refusals.js';
 import { findLiveHold, heldCount, placeHold } from '../holds/holds.js';
 import { isOfferedTo } from './offerings.js';
 import { toHoldSubject } from './sessions.js';
@@ -21,8 +21,8 @@ export const checkSeat = async (tx, session, userId) => {
     WHERE o.id = ${session.offeringId} AND student.id = ${userId}`);
   const refusal = isOffered
     ? getSessionRefusal({ ...session, heldByOthers }, now)
-    : { code: 'unavailable', message: 'This lesson is no longer available.' };
-  return { isOffered, refusal: refusal && new ConflictError(refusal.code, refusal.message) };
+    : { code: 'unavailable', message: UNAVAILABLE_MESSAGE };
+  return { isOffered, refusal: refusal && toRefusalError(refusal) };
 };
 
 /** Holds a seat for `booking`. A live hold keeps its expiry, so retries do not extend it. */

@@ -1,13 +1,13 @@
 import { APPROVAL_HOLD } from '@teeward/rules/events/limits';
 import { getApproveRefusal } from '@teeward/rules/events/refusals';
 import { formatMoney } from '@teeward/rules/money/format';
+import { throwIfRefused } from '../../lib/refusals.js';
 import { formatVenueTime } from '../places/venueTime.js';
 import decideOnAttendee from './attendeeDecisions.js';
 import { notifyAboutEvent } from './recipients.js';
 import {
   deleteAttendee, holdSeat, publishSeats, seatGolfer,
 } from './seats.js';
-import { throwIfRefused } from './viewerEvents.js';
 
 const holdApprovedSeat = async (tx, event) => {
   const { id, userId } = event;

@@ -1,8 +1,8 @@
 import { getDeclineRequestRefusal } from '@teeward/rules/events/refusals';
+import { throwIfRefused } from '../../lib/refusals.js';
 import decideOnAttendee from './attendeeDecisions.js';
 import { notifyAboutEvent } from './recipients.js';
 import { publishSeats, setAttendeeState } from './seats.js';
-import { throwIfRefused } from './viewerEvents.js';
 
 export default function declineRequest(ctx, viewer, eventId, userId) {
   return decideOnAttendee(ctx, viewer, { eventId, userId }, async (tx, event) => {

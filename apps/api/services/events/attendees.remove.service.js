@@ -1,7 +1,7 @@
 import { getRemoveRefusal } from '@teeward/rules/events/refusals';
+import { throwIfRefused } from '../../lib/refusals.js';
 import decideOnAttendee from './attendeeDecisions.js';
 import { REMOVED_BY_HOST, removeParticipant } from './departures.js';
-import { throwIfRefused } from './viewerEvents.js';
 
 export default function removeAttendee(ctx, viewer, eventId, userId) {
   return decideOnAttendee(ctx, viewer, { eventId, userId }, async (tx, event) => {

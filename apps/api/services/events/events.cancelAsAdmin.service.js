@@ -1,8 +1,9 @@
 import { getAdminCancelRefusal } from '@teeward/rules/events/refusals';
+import { throwIfRefused } from '../../lib/refusals.js';
 import { inTransaction } from '../../lib/transaction.js';
 import applyCancellation from './cancellation.js';
 import { notifyAboutEvent } from './recipients.js';
-import { lockEvent, throwIfRefused } from './viewerEvents.js';
+import { lockEvent } from './viewerEvents.js';
 
 /** Cancels and refunds any event until its earnings are released, three days after `endsAt`. */
 export default function cancelEventAsAdmin(ctx, eventId, { reason } = {}) {

@@ -1,6 +1,7 @@
 import { getJoinRefusal } from '@teeward/rules/events/refusals';
 import { needsApproval } from '@teeward/rules/events/viewerEvent';
 import { describeHandicap } from '@teeward/rules/golfers/handicap';
+import { throwIfRefused } from '../../lib/refusals.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { openPayment, requireExpectedTotal } from '../payments/payments.js';
 import { paymentView } from '../payments/paymentView.js';
@@ -9,9 +10,7 @@ import getEvent from './events.get.service.js';
 import { notifyAboutEvent } from './recipients.js';
 import { publishSeats, seatGolfer, setAttendeeState } from './seats.js';
 import { holdSeatForPayment } from './tickets.js';
-import {
-  getVisibleEvent, lockViewerEvent, requireVisible, throwIfRefused,
-} from './viewerEvents.js';
+import { getVisibleEvent, lockViewerEvent, requireVisible } from './viewerEvents.js';
 import { applyExpiredHolds } from './waitlist.js';
 
 const isRepeatedJoin = (event, now) => event.status !== 'cancelled' && event.startsAt > now

@@ -1,9 +1,10 @@
 import { getWaitlistRefusal } from '@teeward/rules/events/refusals';
+import { throwIfRefused } from '../../lib/refusals.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import getEvent from './events.get.service.js';
 import { publishSeats, setAttendeeState } from './seats.js';
-import { lockViewerEvent, requireVisible, throwIfRefused } from './viewerEvents.js';
+import { lockViewerEvent, requireVisible } from './viewerEvents.js';
 import { applyExpiredHolds } from './waitlist.js';
 
 export default async function joinWaitlist(ctx, viewer, eventId) {

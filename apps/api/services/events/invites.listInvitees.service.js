@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import { getInviteRefusal } from '@teeward/rules/events/refusals';
 import keyset from '../../lib/paging.js';
+import { throwIfRefused } from '../../lib/refusals.js';
 import { publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { INVITE_STATUS, toInviteFields } from './inviteStatus.js';
-import { getVisibleEvent, throwIfRefused } from './viewerEvents.js';
+import { getVisibleEvent } from './viewerEvents.js';
 
 const NEWEST_FIRST = keyset('DESC', [['c.created_at', 'createdAt', 'timestamptz'], ['c.id', 'id', 'uuid']]);
 

@@ -1,8 +1,9 @@
 import { getJoinRefusal, getPaidSeatRefusal } from '@teeward/rules/events/refusals';
 import { needsApproval } from '@teeward/rules/events/viewerEvent';
+import { throwIfRefused, toRefusalError } from '../../lib/refusals.js';
 import { seatGolfer } from './seats.js';
 import { holdSeatForPayment, refundEarliestLateLeaver } from './tickets.js';
-import { lockViewerEvent, throwIfRefused, toRefusalError } from './viewerEvents.js';
+import { lockViewerEvent } from './viewerEvents.js';
 import { applyExpiredHolds } from './waitlist.js';
 
 const HIDDEN = { code: 'unavailable', message: 'This event is no longer available.' };

@@ -1,21 +1,10 @@
 import sql from 'sql-template-tag';
 import { getManageRefusal } from '@teeward/rules/events/refusals';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
+import { NotFoundError } from '../../lib/errors.js';
+import { throwIfRefused } from '../../lib/refusals.js';
 import {
   countHeldSeats, isEventVisible, joinGolfer, MY_STATE,
 } from './eventSql.js';
-
-const FORBIDDEN_CODES = ['forbidden', 'handicap_limit'];
-
-export const toRefusalError = ({ code, message }) => (
-  FORBIDDEN_CODES.includes(code)
-    ? new ForbiddenError(message, code)
-    : new ConflictError(code, message)
-);
-
-export const throwIfRefused = (refusal) => {
-  if (refusal) throw toRefusalError(refusal);
-};
 
 /** The columns of a ViewerEvent (see `@teeward/rules/events/viewerEvent`). */
 export const selectViewerEventColumns = (userId, now) => sql`

@@ -3,7 +3,7 @@ import { TIMELINE_LABELS } from '@teeward/rules/shop/labels';
 import { ORDER_TIMERS, transition, urgencyFor } from '@teeward/rules/shop/orderFlow';
 import { after } from '@teeward/rules/time';
 import { assignments } from '../../lib/columns.js';
-import { ConflictError, ForbiddenError } from '../../lib/errors.js';
+import { toRefusalError } from '../../lib/refusals.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import applyStatusEffects from './orderEffects.js';
 import { notifyTransition } from './orderNotifications.js';
@@ -12,8 +12,7 @@ import { toOrderState } from './orderResponse.js';
 /** Returns the status that `action` leads to, or throws the transition table's refusal. */
 export const requireTransition = (ctx, order, { action, actor }) => {
   const { to, code, problem } = transition(order, action, actor, ctx.clock.now());
-  if (code === 'forbidden') throw new ForbiddenError(problem);
-  if (problem) throw new ConflictError(code, problem);
+  if (problem) throw toRefusalError({ code, message: problem });
   return to;
 };
 

@@ -1,3 +1,5 @@
+export const UNAVAILABLE_MESSAGE = 'This lesson is no longer available.';
+
 /**
  * Returns `{ code, message }` when `session` cannot be booked at `now`, otherwise null.
  * `session.heldByOthers` is the number of live holds, excluding the booking golfer's.

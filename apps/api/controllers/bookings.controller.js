@@ -1,4 +1,5 @@
-import { bookingSchema, bookingsQuery, cancelBookingSchema } from '@teeward/rules/academy/schemas';
+import { bookingSchema, bookingsQuery } from '@teeward/rules/academy/schemas';
+import { expectedRefundSchema } from '@teeward/rules/money/refunds';
 import { parse, parseId } from '../lib/parse.js';
 import cancelBooking from '../services/academy/bookings.cancel.service.js';
 import createBooking from '../services/academy/bookings.create.service.js';
@@ -22,7 +23,7 @@ export const handleGet = async (req, res) => {
 };
 
 export const handleCancel = async (req, res) => {
-  const input = parse(cancelBookingSchema, req.body);
+  const input = parse(expectedRefundSchema, req.body);
   const result = await cancelBooking(req.ctx, req.viewer, parseBookingId(req), input);
   res.json({ success: true, ...result });
 };

@@ -1,7 +1,6 @@
-import {
-  discoverQuery, joinSchema, leaveSchema, ownEventsQuery,
-} from '@teeward/rules/events/schemas';
+import { discoverQuery, joinSchema, ownEventsQuery } from '@teeward/rules/events/schemas';
 import { pageQuery } from '@teeward/rules/fields';
+import { expectedRefundSchema } from '@teeward/rules/money/refunds';
 import { parse, parseId } from '../lib/parse.js';
 import listAttendees from '../services/events/attendees.list.service.js';
 import getEvent from '../services/events/events.get.service.js';
@@ -44,7 +43,7 @@ export const handleJoinWaitlist = async (req, res) => {
 };
 
 export const handleLeave = async (req, res) => {
-  const input = parse(leaveSchema, req.body);
+  const input = parse(expectedRefundSchema, req.body);
   res.json({ success: true, event: await leaveEvent(req.ctx, req.viewer, parseEventId(req), input) });
 };
 

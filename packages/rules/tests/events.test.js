@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import getGroupFit from '../src/events/fit.js';
 import { describeLimits, getLimitsRefusal, isWithinLimits } from '../src/events/handicapLimits.js';
 import { getDayPartIndex, getNextReminderAt, validatePlan } from '../src/events/plan.js';
-import { getLeaveTerms, getRefundTerms } from '../src/events/refunds.js';
+import { getLeaveTerms, formatRefundTerms } from '../src/events/refunds.js';
 import { getEventActions, getJoinRefusal } from '../src/events/refusals.js';
 import { discoverQuery, eventChangesSchema, invitesSchema } from '../src/events/schemas.js';
 import { after, DAY, HOUR } from '../src/time.js';
@@ -92,7 +92,7 @@ describe('refund terms', () => {
   });
 
   it('should warn a golfer who buys within 24 hours of the start', () => {
-    expect(getRefundTerms(buildEvent({ startsAt: after(NOW, DAY) }), NOW)).toMatch(/^The start is within 24 hours/);
+    expect(formatRefundTerms(buildEvent({ startsAt: after(NOW, DAY) }), NOW)).toMatch(/^The start is within 24 hours/);
   });
 });
 

@@ -3,6 +3,7 @@ import { getCancelTerms } from '@teeward/rules/academy/refunds';
 import { formatMoney } from '@teeward/rules/money/format';
 import { ConflictError } from '../../lib/errors.js';
 import notify from '../notifications/notify.js';
+import { requireExpectedRefund } from '../payments/payments.js';
 import { endBooking, findBookings } from './bookingTransitions.js';
 import { formatSessionName } from './sessions.js';
 
@@ -23,12 +24,9 @@ export const cancelAsStudent = async (tx, session, booking, expectedRefundMinor 
   const { startsAt, currency } = session;
   const terms = getCancelTerms({ ...booking, startsAt, currency }, tx.clock.now());
   if (!terms) throw new ConflictError('wrong_state', 'This booking can no longer be cancelled.');
-  const { refundMinor, message } = terms;
-  if ((expectedRefundMinor ?? refundMinor) !== refundMinor) {
-    throw new ConflictError('price_changed', `The refund has changed. ${message}`, { refundMinor });
-  }
+  requireExpectedRefund(expectedRefundMinor, terms);
 
-  await withdrawBooking(tx, session, booking, { reason: 'You cancelled this booking.', refund: refundMinor > 0 });
+  await withdrawBooking(tx, session, booking, { reason: 'You cancelled this booking.', refund: terms.refundMinor > 0 });
 };
 
 /** Cancels the locked `session` and refunds every charge, including those of late cancellations. */

@@ -1,7 +1,6 @@
+import { hasRefundNotice, REFUND_NOTICE_TEXT } from '@teeward/rules/money/refunds';
 import sql from 'sql-template-tag';
-import { REFUND_NOTICE } from '@teeward/rules/academy/limits';
-import { hasRefundNotice } from '@teeward/rules/academy/refunds';
-import { HOUR, MINUTE } from '@teeward/rules/time';
+import { MINUTE } from '@teeward/rules/time';
 import { assignments } from '../../lib/columns.js';
 import { ConflictError, invalidField } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
@@ -31,7 +30,7 @@ const validateAgainstBookings = async (tx, current, updated) => {
   // Cancelling closes at the start, so a move to short notice would take the refund away.
   const isEarlier = updated.startsAt < current.startsAt;
   if (occupiedCount > 0 && isEarlier && !hasRefundNotice(updated.startsAt, now)) {
-    throw invalidField('startsAt', `A booked lesson can't be brought forward to within ${REFUND_NOTICE / HOUR} hours.`);
+    throw invalidField('startsAt', `A booked lesson can't be brought forward to within ${REFUND_NOTICE_TEXT}.`);
   }
 };
 

@@ -1,7 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import getGroupFit from '@teeward/rules/events/fit';
 import { ANNOUNCEMENTS_SHOWN } from '@teeward/rules/events/limits';
-import { getLeaveTerms, getRefundTerms } from '@teeward/rules/events/refunds';
+import { getLeaveTerms, formatRefundTerms } from '@teeward/rules/events/refunds';
 import { getEventActions } from '@teeward/rules/events/refusals';
 import { needsApproval } from '@teeward/rules/events/viewerEvent';
 import { getOwnPayment } from '../payments/payments.js';
@@ -70,7 +70,7 @@ export default async function getEvent(ctx, viewer, eventId, { includeHidden = f
     waitlistPosition: row.myState === 'waitlisted' ? row.waitlistPosition : null,
     payment: payment && paymentView(payment),
     refundIfSeatTaken: Boolean(row.isLateLeaver),
-    refundTerms: getRefundTerms(row, now),
+    refundTerms: formatRefundTerms(row, now),
     leaveTerms: leaveTerms && {
       ...leaveTerms, fullRefundUntil: toVenueIso(leaveTerms.fullRefundUntil),
     },

@@ -1,5 +1,5 @@
+import { REFUND_WINDOW_AFTER_CHANGE } from '@teeward/rules/money/limits';
 import sql from 'sql-template-tag';
-import { FREE_LEAVE_AFTER_CHANGE } from '@teeward/rules/events/limits';
 import {
   getHostPartySize, getNextReminderAt, isShortNotice, validateAdvance,
 } from '@teeward/rules/events/plan';
@@ -65,7 +65,7 @@ const applyNewStart = async (tx, { id, startsAt, promisedStart }, { hasPaid }) =
 };
 
 const announceChange = async (tx, event, changedParts) => {
-  const freeLeaveUntil = after(tx.clock.now(), FREE_LEAVE_AFTER_CHANGE);
+  const freeLeaveUntil = after(tx.clock.now(), REFUND_WINDOW_AFTER_CHANGE);
   await tx.db.run(sql`
     UPDATE event_attendees SET free_leave_until = ${freeLeaveUntil}
     WHERE event_id = ${event.id} AND state = 'going'`);

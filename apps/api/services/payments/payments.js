@@ -21,6 +21,13 @@ export const requireExpectedTotal = (expectedTotalMinor, totalMinor, currency) =
   }
 };
 
+/** Throws 409 `price_changed` if `expectedRefundMinor` is set and differs from the terms. */
+export const requireExpectedRefund = (expectedRefundMinor, { refundMinor, message }) => {
+  if ((expectedRefundMinor ?? refundMinor) !== refundMinor) {
+    throw new ConflictError('price_changed', `Your refund has changed. ${message}`, { refundMinor });
+  }
+};
+
 /**
  * Gives up a subject's unsettled payments, or one payer's. An attempt under way is still asked
  * about, and refunded if it succeeds.

@@ -1,11 +1,6 @@
 import { formatMoney } from '../money/format.js';
-import { before, HOUR } from '../time.js';
-import { REFUND_NOTICE } from './limits.js';
-
-const NOTICE = `${REFUND_NOTICE / HOUR} hours`;
-
-/** The comparison is strict: exactly `REFUND_NOTICE` before `startsAt` is too late. */
-export const hasRefundNotice = (startsAt, now) => now < before(startsAt, REFUND_NOTICE);
+import { hasRefundNotice, REFUND_NOTICE_TEXT } from '../money/refunds.js';
+import { before } from '../time.js';
 
 /** Returns the result of the golfer cancelling `booking` at `now`, or null if they cannot. */
 export const getCancelTerms = (booking, now) => {
@@ -21,7 +16,7 @@ export const getCancelTerms = (booking, now) => {
   const amount = formatMoney(booking.totalMinor, booking.currency);
   return hasRefundNotice(booking.startsAt, now) || now < booking.freeCancelUntil
     ? { refundMinor: booking.totalMinor, message: `You'll get ${amount} back.` }
-    : { refundMinor: 0, message: `The start is within ${NOTICE}, so you won't get your ${amount} back.` };
+    : { refundMinor: 0, message: `The start is within ${REFUND_NOTICE_TEXT}, so you won't get your ${amount} back.` };
 };
 
 /** Returns the terms shown before payment, or null when `priceMinor` is 0. */
@@ -29,7 +24,7 @@ export const formatRefundTerms = ({ priceMinor, startsAt, freeCancelUntil }, now
   if (priceMinor === 0) return null;
   if (now < freeCancelUntil) return 'The time or venue has changed, so cancelling now refunds you in full.';
   const golferTerms = hasRefundNotice(startsAt, now)
-    ? `Cancel more than ${NOTICE} before the start for a full refund. After that there's no refund.`
-    : `The start is within ${NOTICE}, so there's no refund if you cancel.`;
+    ? `Cancel more than ${REFUND_NOTICE_TEXT} before the start for a full refund. After that there's no refund.`
+    : `The start is within ${REFUND_NOTICE_TEXT}, so there's no refund if you cancel.`;
   return `${golferTerms} If the instructor cancels, you're always refunded.`;
 };

@@ -50,8 +50,6 @@ export const sessionChangesSchema = sessionFields.partial();
 
 export const bookingSchema = z.object({ id: id.optional(), sessionId: id, expectedTotalMinor });
 
-export const cancelBookingSchema = z.object({ expectedRefundMinor: expectedTotalMinor });
-
 export const bookingsQuery = pageQuery.extend({
   period: optional(choice(BOOKING_PERIODS, 'Choose upcoming or past.')),
 });

@@ -17,8 +17,6 @@ export const APPROVAL_HOLD = 24 * HOUR;
 export const WAITLIST_HOLD = 12 * HOUR;
 /** This close to the start, a freed seat goes to whoever joins first. */
 export const WAITLIST_OPEN_CALL = 24 * HOUR;
-export const REFUND_NOTICE = 24 * HOUR;
-export const FREE_LEAVE_AFTER_CHANGE = 24 * HOUR;
 export const SHORT_NOTICE = 24 * HOUR;
 export const MAX_SHORT_NOTICE_ADVANCE = HOUR;
 /** Earliest first. */

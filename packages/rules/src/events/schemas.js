@@ -84,8 +84,6 @@ export const invitableEventsQuery = pageQuery.extend({ userId: id });
 
 export const joinSchema = z.object({ expectedTotalMinor });
 
-export const leaveSchema = z.object({ expectedRefundMinor: expectedTotalMinor });
-
 export const cancelSchema = z.object({
   reason: optional(publicText('The reason', CANCEL_REASON_LENGTH)),
 });

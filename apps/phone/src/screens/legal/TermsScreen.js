@@ -1,7 +1,6 @@
-import { FREE_CANCEL_AFTER_CHANGE, REFUND_NOTICE as LESSON_REFUND_NOTICE } from '@teeward/rules/academy/limits';
-import { FREE_LEAVE_AFTER_CHANGE, REFUND_NOTICE as EVENT_REFUND_NOTICE } from '@teeward/rules/events/limits';
 import { MIN_AGE } from '@teeward/rules/golfers/limits';
-import { EARNINGS_HELD_AFTER_END, ORDER_FEE_PERCENT } from '@teeward/rules/money/limits';
+import { EARNINGS_HELD_AFTER_END, ORDER_FEE_PERCENT, REFUND_WINDOW_AFTER_CHANGE } from '@teeward/rules/money/limits';
+import { REFUND_NOTICE_TEXT } from '@teeward/rules/money/refunds';
 import { BUYER_MAY_CANCEL_AFTER, DELIVERED_AFTER, UNSHIPPED_REFUNDED_AFTER } from '@teeward/rules/shop/limits';
 import { DAY, HOUR } from '@teeward/rules/time';
 import DocumentScreen from '../../components/legal/DocumentScreen';
@@ -24,15 +23,15 @@ const getSections = ({ operatorName, supportEmail }) => [
   {
     heading: 'Events',
     paragraphs: [
-      `Leave a paid event more than ${EVENT_REFUND_NOTICE / HOUR} hours before it starts and you get a full refund. After that, you are refunded only if another golfer pays for your seat.`,
-      `You are always refunded if the host cancels or removes you. If the time or venue changes, you have ${FREE_LEAVE_AFTER_CHANGE / HOUR} hours, up to the start, to leave with a full refund.`,
+      `Leave a paid event more than ${REFUND_NOTICE_TEXT} before it starts and you get a full refund. After that, you are refunded only if another golfer pays for your seat.`,
+      `You are always refunded if the host cancels or removes you. If the time or venue changes, you have ${REFUND_WINDOW_AFTER_CHANGE / HOUR} hours, up to the start, to leave with a full refund.`,
     ],
   },
   {
     heading: 'Lessons',
     paragraphs: [
-      `Cancel more than ${LESSON_REFUND_NOTICE / HOUR} hours before a lesson and you get a full refund. A later cancellation is not refunded.`,
-      `You are always refunded if the instructor cancels. If the time or venue changes, you have ${FREE_CANCEL_AFTER_CHANGE / HOUR} hours, up to the start, to cancel with a full refund.`,
+      `Cancel more than ${REFUND_NOTICE_TEXT} before a lesson and you get a full refund. A later cancellation is not refunded.`,
+      `You are always refunded if the instructor cancels. If the time or venue changes, you have ${REFUND_WINDOW_AFTER_CHANGE / HOUR} hours, up to the start, to cancel with a full refund.`,
     ],
   },
   {

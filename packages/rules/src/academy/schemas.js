@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { VENUE_ADDRESS_LENGTH, VENUE_NAME_LENGTH } from '../events/limits.js';
 import {
-  choice, flag, id, latitude, longitude, optional, pageQuery, publicText, queryNumber, text,
-  venueTime, wholeNumber,
+  choice, flag, id, optional, pageQuery, publicText, queryNumber, text, venueTime, wholeNumber,
 } from '../fields.js';
 import { radiusKm } from '../golfers/schemas.js';
 import { amountMinor, expectedTotalMinor } from '../money/amounts.js';
+import { venueShape } from '../places/schemas.js';
 import {
   APPLICATION_DECISIONS, APPLICATION_ROLES, BOOKING_PERIODS, OFFERING_KINDS,
 } from './labels.js';
@@ -21,10 +20,7 @@ export const offeringFields = z.object({
   title: publicText('The title', TITLE_LENGTH),
   description: optional(publicText('The description', { ...DESCRIPTION_LENGTH, multiline: true })),
   priceMinor: amountMinor('The price'),
-  venueName: publicText('The venue', VENUE_NAME_LENGTH),
-  venueAddress: optional(publicText('The address', VENUE_ADDRESS_LENGTH)),
-  lat: latitude,
-  lng: longitude,
+  ...venueShape,
   active: flag.optional(),
 });
 

@@ -1,8 +1,6 @@
 import { DAY, HOUR } from '../time.js';
 
 export const TITLE_LENGTH = { min: 3, max: 80 };
-export const VENUE_NAME_LENGTH = { max: 100 };
-export const VENUE_ADDRESS_LENGTH = { max: 160 };
 export const DESCRIPTION_LENGTH = { max: 2000 };
 export const GUEST_NAME_LENGTH = { max: 40 };
 export const CANCEL_REASON_LENGTH = { max: 300 };

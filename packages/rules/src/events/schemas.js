@@ -6,10 +6,11 @@ import {
 import { handicap } from '../golfers/handicap.js';
 import { radiusKm } from '../golfers/schemas.js';
 import { amountMinor, expectedTotalMinor } from '../money/amounts.js';
+import { venueShape } from '../places/schemas.js';
 import { EVENT_TYPES, MY_EVENT_LISTS, VISIBILITIES } from './labels.js';
 import {
   ANNOUNCEMENT_LENGTH, CANCEL_REASON_LENGTH, CAPACITY, DESCRIPTION_LENGTH, GUEST_NAME_LENGTH,
-  SEARCH_LENGTH, TITLE_LENGTH, VENUE_ADDRESS_LENGTH, VENUE_NAME_LENGTH,
+  SEARCH_LENGTH, TITLE_LENGTH,
 } from './limits.js';
 
 const eventType = choice(EVENT_TYPES, 'Choose a type of event.');
@@ -36,10 +37,7 @@ export const eventFields = z.object({
   title: publicText('The title', TITLE_LENGTH),
   type: eventType,
   visibility: choice(VISIBILITIES, 'Choose public or private.'),
-  venueName: publicText('The venue', VENUE_NAME_LENGTH),
-  venueAddress: optional(publicText('The address', VENUE_ADDRESS_LENGTH)),
-  lat: latitude,
-  lng: longitude,
+  ...venueShape,
   startsAt: venueTime,
   endsAt: venueTime,
   capacity: wholeNumber('The number of players', CAPACITY),

@@ -18,7 +18,7 @@ const NOTICES = {
   },
 };
 
-/** Records the admin's decision, parsed with `applicationDecisionSchema`, and returns the row. */
+/** Records the admin's decision and returns the row. `state` is 'approved' or 'rejected'. */
 export default function decideApplication(ctx, applicationId, { state, note = null }) {
   return inTransaction(ctx, async (tx) => {
     const application = await tx.db.row(sql`

@@ -4,7 +4,7 @@ import { applyTransition } from './orderTransitions.js';
 
 const ACTIONS = { refunded: 'decideRefunded', delivered: 'decideDelivered' };
 
-/** Applies the admin's decision, parsed with `disputeDecisionSchema`. Returns the `orders` row. */
+/** Applies the admin's `outcome`, 'refunded' or 'delivered'. Returns the `orders` row. */
 export default function decideDispute(ctx, orderId, { outcome, note }) {
   return inTransaction(ctx, async (tx) => {
     const { order } = await lockOrder(tx, orderId);

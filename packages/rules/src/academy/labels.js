@@ -10,5 +10,3 @@ export const BOOKING_STATES = {
 export const BOOKING_PERIODS = { upcoming: 'Upcoming', past: 'Past and cancelled' };
 
 export const APPLICATION_ROLES = { instructor: 'Instructor', shop: 'Pro shop' };
-
-export const APPLICATION_DECISIONS = { approved: 'Approved', rejected: 'Not approved' };

@@ -10,4 +10,3 @@ export const UNPAID_BOOKING_TIMEOUT = 30 * MINUTE;
 
 export const SHOP_NAME_LENGTH = { min: 2, max: 60 };
 export const APPLICATION_DETAILS_LENGTH = { min: 10, max: 2000 };
-export const DECISION_NOTE_LENGTH = { max: 500 };

@@ -5,12 +5,10 @@ import {
 import { radiusKm } from '../golfers/schemas.js';
 import { amountMinor, expectedTotalMinor } from '../money/amounts.js';
 import { venueShape } from '../places/schemas.js';
+import { APPLICATION_ROLES, BOOKING_PERIODS, OFFERING_KINDS } from './labels.js';
 import {
-  APPLICATION_DECISIONS, APPLICATION_ROLES, BOOKING_PERIODS, OFFERING_KINDS,
-} from './labels.js';
-import {
-  APPLICATION_DETAILS_LENGTH, DECISION_NOTE_LENGTH, DESCRIPTION_LENGTH, DURATION_MINUTES, SEATS,
-  SHOP_NAME_LENGTH, TITLE_LENGTH,
+  APPLICATION_DETAILS_LENGTH, DESCRIPTION_LENGTH, DURATION_MINUTES, SEATS, SHOP_NAME_LENGTH,
+  TITLE_LENGTH,
 } from './limits.js';
 
 const offeringKind = choice(OFFERING_KINDS, 'Choose a lesson, a clinic or a coaching package.');
@@ -57,9 +55,4 @@ export const applicationSchema = z.object({
   details: text('Your application', { ...APPLICATION_DETAILS_LENGTH, multiline: true }),
 }).refine(({ role, shopName }) => role !== 'shop' || shopName, {
   path: ['shopName'], error: "The shop's name is required.",
-});
-
-export const applicationDecisionSchema = z.object({
-  state: choice(APPLICATION_DECISIONS, 'Approve or reject the application.'),
-  note: optional(text('The note', { ...DECISION_NOTE_LENGTH, multiline: true })),
 });

@@ -5,7 +5,7 @@ import {
 import { expectedTotalMinor } from '../money/amounts.js';
 import { addressChangesSchema, withAddress } from './addressSchemas.js';
 import { carrierName, tidyTrackingNo } from './carriers.js';
-import { DISPUTE_DECISIONS, DISPUTE_REASONS, ORDER_ROLES } from './labels.js';
+import { DISPUTE_REASONS, ORDER_ROLES } from './labels.js';
 import {
   CARRIER_NAME_LENGTH, MAX_DISPUTE_PHOTOS, MAX_DISPUTE_TEXT_LENGTH, MAX_QUANTITY,
   TRACKING_NO_LENGTH,
@@ -41,8 +41,3 @@ export const disputeSchema = z.object({
 });
 
 export const disputeReplySchema = z.object({ reply: statement('Your reply'), photos: evidence });
-
-export const disputeDecisionSchema = z.object({
-  outcome: choice(DISPUTE_DECISIONS, 'Choose who gets the money.'),
-  note: statement('A note for both sides'),
-});

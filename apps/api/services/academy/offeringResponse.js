@@ -4,6 +4,7 @@ import { getSessionRefusal } from '@teeward/rules/academy/refusals';
 import { distanceBand, distanceKm } from '@teeward/rules/golfers/distance';
 import { MINUTE } from '@teeward/rules/time';
 import { heldCount } from '../holds/holds.js';
+import { getHomePoint } from '../people/golfers.js';
 import { venueIso } from '../places/venueTime.js';
 
 /** SQL for the number of live holds on session `s`, excluding those of `userId`. */
@@ -61,7 +62,7 @@ export const toOfferingResponse = (row, viewer) => ({
   lat: row.lat,
   lng: row.lng,
   timeZone: row.timeZone,
-  distanceBand: distanceBand(distanceKm({ lat: viewer.homeLat, lng: viewer.homeLng }, row)),
+  distanceBand: distanceBand(distanceKm(getHomePoint(viewer), row)),
   active: row.active,
   actions: row.instructorId === viewer.id ? ['edit'] : [],
 });

@@ -1,10 +1,11 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { foldText } from '@teeward/rules/text';
 import { after, before, DAY } from '@teeward/rules/time';
+import { getHomePoint } from '../people/golfers.js';
 import getGridCells from '../places/gridCells.js';
 import withinKm from '../places/nearby.js';
 import { countHeldSeats, isEligible, MY_STATE } from './eventSql.js';
-import { getHomePoint, SOONEST_FIRST } from './eventSummary.js';
+import { SOONEST_FIRST } from './eventSummary.js';
 
 export const getSearchOrigin = (viewer, { lat, lng }) => (
   lat === undefined ? getHomePoint(viewer) : { lat, lng }

@@ -36,8 +36,6 @@ export const selectSummaries = (viewerId, now, { source = raw('events'), extraCo
   FROM ${source} e ${joinGolfer(viewerId, now)}
   WHERE ${isEventVisible(viewerId)}`;
 
-export const getHomePoint = (viewer) => ({ lat: viewer.homeLat, lng: viewer.homeLng });
-
 /** @param {{ lat: number, lng: number }} origin the point that `distanceBand` is measured from */
 export const toEventSummary = (row, origin, now) => ({
   id: row.id,

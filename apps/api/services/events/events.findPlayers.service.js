@@ -11,8 +11,8 @@ import { countOf } from '@teeward/rules/text';
 import { before, DAY } from '@teeward/rules/time';
 import { inTransaction } from '../../lib/transaction.js';
 import { scoreSql } from '../match/scoreSql.js';
-import getSearchArea from '../places/searchArea.js';
 import { visibleTo } from '../people/visibility.js';
+import { getSearchArea, toStripRelation } from '../places/searchArea.js';
 import getEvent from './events.get.service.js';
 import { isEligible } from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
@@ -30,11 +30,9 @@ const getAvailabilityBit = (event) => {
 
 const selectRankedGolfers = (event, host) => {
   const area = getSearchArea(event, RADIUS_KM.max);
-  const pluckStrips = (key) => area.strips.map((strip) => strip[key]);
   return sql`
     SELECT u.id, u.status, ${scoreSql(host)} AS score FROM events e
-    CROSS JOIN unnest(${pluckStrips('band')}::smallint[], ${pluckStrips('west')}::float8[], ${pluckStrips('east')}::float8[])
-      AS strip (band, west, east)
+    CROSS JOIN ${toStripRelation(area)}
     JOIN users u ON u.home_band = strip.band AND u.home_lng BETWEEN strip.west AND strip.east
     WHERE e.id = ${event.id} AND 'nearby' <> ALL (u.muted_kinds)
       AND u.home_x * ${area.x} + u.home_y * ${area.y} + u.home_z * ${area.z} >= u.radius_cosine

@@ -6,11 +6,11 @@ import { getEventActions } from '@teeward/rules/events/refusals';
 import { needsApproval } from '@teeward/rules/events/viewerEvent';
 import { getOwnPayment } from '../payments/payments.js';
 import { paymentView } from '../payments/paymentView.js';
-import { publicGolfer } from '../people/golfers.js';
+import { getHomePoint, publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { venueIso } from '../places/venueTime.js';
 import { IS_HOST_OR_GOING, joinGolfer } from './eventSql.js';
-import { getHomePoint, REQUEST_COUNT, toEventSummary } from './eventSummary.js';
+import { REQUEST_COUNT, toEventSummary } from './eventSummary.js';
 import { getShareUrl } from './eventText.js';
 import { requireVisible, selectViewerEventColumns } from './viewerEvents.js';
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { getHomePoint, selectSummaries, toEventSummary } from './eventSummary.js';
+import { getHomePoint } from '../people/golfers.js';
+import { selectSummaries, toEventSummary } from './eventSummary.js';
 
 /** Returns the summaries of those `eventIds` that the viewer may see. */
 export default async function listEventsByIds(ctx, viewer, eventIds) {

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
+import { getHomePoint } from '../people/golfers.js';
 import { IS_HOST_OR_GOING, MY_STATE, selectRelatedEventIds } from './eventSql.js';
 import {
-  getHomePoint, LATEST_FIRST, selectSummaries, SOONEST_FIRST, toEventSummary,
+  LATEST_FIRST, selectSummaries, SOONEST_FIRST, toEventSummary,
 } from './eventSummary.js';
 
 const STATES_BY_LIST = {

@@ -1,10 +1,9 @@
 import sql from 'sql-template-tag';
 import { NotFoundError } from '../../lib/errors.js';
+import { getHomePoint } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { IS_HOST_OR_GOING, selectRelatedEventIds } from './eventSql.js';
-import {
-  getHomePoint, selectSummaries, SOONEST_FIRST, toEventSummary,
-} from './eventSummary.js';
+import { selectSummaries, SOONEST_FIRST, toEventSummary } from './eventSummary.js';
 import { INVITE_STATUS, toInviteFields } from './inviteStatus.js';
 
 export default async function listInvitableEvents(ctx, viewer, query) {

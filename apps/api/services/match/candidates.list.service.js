@@ -3,11 +3,11 @@ import { distanceBand, distanceKm } from '@teeward/rules/golfers/distance';
 import { HANDICAP } from '@teeward/rules/golfers/limits';
 import { MAX_CANDIDATES, PASS_LASTS } from '@teeward/rules/match/limits';
 import { before } from '@teeward/rules/time';
-import { publicGolfer } from '../people/golfers.js';
+import { getHomePoint, publicGolfer } from '../people/golfers.js';
 import { blockedEitherWay } from '../people/visibility.js';
+import { getSearchArea, toStripRelation } from '../places/searchArea.js';
 import fitWith from './fit.js';
 import { countedTenths, scoreSql, tenthsOf } from './scoreSql.js';
-import getSearchArea from '../places/searchArea.js';
 
 const insideFilters = ({
   handicapMin = HANDICAP.min, handicapMax = HANDICAP.max, gender, level,
@@ -22,20 +22,18 @@ const settledWith = (viewerId, now) => sql`
   UNION ALL SELECT other_id FROM connections WHERE user_id = ${viewerId}
   UNION ALL ${blockedEitherWay(viewerId)}`;
 
-/** The best matches within both golfers' radii. Equal scores go by id, never by distance. */
+/** Returns the best matches within both golfers' radii. Ties sort by id, never by distance. */
 export default async function listCandidates(ctx, viewer, filters) {
-  const home = { lat: viewer.homeLat, lng: viewer.homeLng };
+  const home = getHomePoint(viewer);
   const area = getSearchArea(home, Math.min(viewer.radiusKm, filters.radiusKm ?? Infinity));
-  const ofStrips = (key) => area.strips.map((strip) => strip[key]);
 
-  // OFFSET 0 keeps each strip a range scan of the index, whatever the planner guesses of its size.
+  // OFFSET 0 keeps each strip a range scan of the index, whatever its estimated row count.
   const rows = await ctx.db.rows(sql`
     SELECT ${publicGolfer('u')} AS golfer, u.handicap, u.vibe_mask, u.availability_mask,
       u.home_lat AS lat, u.home_lng AS lng
     FROM (
       SELECT nearby.id, nearby.score
-      FROM unnest(${ofStrips('band')}::smallint[], ${ofStrips('west')}::float8[], ${ofStrips('east')}::float8[])
-        AS strip (band, west, east)
+      FROM ${toStripRelation(area)}
       CROSS JOIN LATERAL (
         SELECT u.id, ${scoreSql(viewer)} AS score FROM users u
         WHERE u.status = 'active' AND u.home_band = strip.band AND u.home_lng BETWEEN strip.west AND strip.east

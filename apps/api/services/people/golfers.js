@@ -19,6 +19,8 @@ export const findViewer = (ctx, userId) => (
   ctx.db.row(sql`SELECT u.id, ${viewerColumns} FROM users u WHERE u.id = ${userId}`)
 );
 
+export const getHomePoint = (viewer) => ({ lat: viewer.homeLat, lng: viewer.homeLng });
+
 /** @param {string} toDo as in "host a paid event" */
 export const requirePayoutAccount = (viewer, toDo) => {
   if (!viewer.hasPayoutAccount) {

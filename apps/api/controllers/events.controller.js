@@ -44,7 +44,8 @@ export const handleJoinWaitlist = async (req, res) => {
 
 export const handleLeave = async (req, res) => {
   const input = parse(expectedRefundSchema, req.body);
-  res.json({ success: true, event: await leaveEvent(req.ctx, req.viewer, parseEventId(req), input) });
+  const event = await leaveEvent(req.ctx, req.viewer, parseEventId(req), input);
+  res.json({ success: true, event });
 };
 
 export const handleGetCalendarFile = async (req, res) => {
@@ -54,5 +55,6 @@ export const handleGetCalendarFile = async (req, res) => {
 
 export const handleListAttendees = async (req, res) => {
   const query = parse(pageQuery, req.query);
-  res.json({ success: true, ...await listAttendees(req.ctx, req.viewer, parseEventId(req), query) });
+  const page = await listAttendees(req.ctx, req.viewer, parseEventId(req), query);
+  res.json({ success: true, ...page });
 };

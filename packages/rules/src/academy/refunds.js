@@ -1,6 +1,5 @@
 import { formatMoney } from '../money/format.js';
 import { hasRefundNotice, REFUND_NOTICE_TEXT } from '../money/refunds.js';
-import { before } from '../time.js';
 
 /** Returns the result of the golfer cancelling `booking` at `now`, or null if they cannot. */
 export const getCancelTerms = (booking, now) => {

@@ -122,7 +122,7 @@ describe('GET /photos/:file', () => {
     const folder = name.slice(0, 2);
     for (const file of [`${randomUUID()}.jpg`, folder, `${folder}%2F${name}`, `${name}%00`]) {
       const { status, headers } = await api.anonymous.get(`/photos/${file}`);
-      expect([status, headers['cache-control']]).toEqual([404, undefined]);
+      expect([status, headers['cache-control']]).toEqual([404, 'no-store']);
     }
     expect((await (await api.account()).get('/photos')).status).toBe(404);
   });

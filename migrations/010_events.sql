@@ -57,7 +57,7 @@ CREATE TABLE events (
   CONSTRAINT events_price_check CHECK (price_minor >= 0)
 );
 CREATE INDEX events_discover_idx ON events (grid_cell, starts_at, id)
-  INCLUDE (lat, lng, price_minor, venue_date, type, search_text)
+  INCLUDE (lat, lng, price_minor, venue_date, type, gender_limit, search_text)
   WHERE visibility = 'public' AND cancelled_at IS NULL;
 CREATE INDEX events_host_idx ON events (host_id, ends_at);
 CREATE INDEX events_remind_idx ON events (remind_at) WHERE remind_at IS NOT NULL;

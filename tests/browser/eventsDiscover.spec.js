@@ -21,6 +21,7 @@ test('should open the cached list after an offline start, with Join disabled', a
 
 test('should let a beginner with no handicap find and join a women-only round', async ({ api, events, openApp }) => {
   await events.createEvent({ title: 'Club medal', sameGenderOnly: true, handicapMax: 18 });
+  await events.createEvent({ title: 'Mixed scramble' });
   await events.createEvent({ title: 'First nine', sameGenderOnly: true });
   const golfer = await api.createGolfer({ gender: 'female', handicap: null, level: 'beginner' });
   const page = await openApp({ golfer, path: '/events' });
@@ -28,13 +29,25 @@ test('should let a beginner with no handicap find and join a women-only round', 
 
   await getButton(page, 'Filters').click();
   await page.getByRole('switch', { name: 'I can join' }).click();
+  await page.getByRole('switch', { name: 'Women only' }).click();
   await getButton(page, 'Show events').click();
   await expect(getEventCard(page, 'Club medal')).toBeHidden();
+  await expect(getEventCard(page, 'Mixed scramble')).toBeHidden();
 
   await getEventCard(page, /First nine.*Women only/).click();
   await expect(page.getByText('No handicap needed')).toBeVisible();
   await getButton(page, 'Join').click();
   await expect(page.getByText("You're going", { exact: true })).toBeVisible();
+});
+
+test('should open a chat with the host from an event', async ({ api, events, openApp }) => {
+  const event = await events.createEvent();
+  const page = await openApp({ golfer: await api.createGolfer(), path: event.path });
+
+  await page.getByText('Message host').click();
+
+  await expect(page).toHaveURL(/conversations/);
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
 test('should search by venue while typing', async ({ api, events, openApp }) => {

@@ -20,7 +20,7 @@ const isJoinable = (now) => sql`${isEligible('me')}
 
 // Each date filter also bounds `starts_at`, with a day's margin for any UTC offset.
 const selectCellEvents = (cell, query, now) => sql`(
-  SELECT id, starts_at, lat, lng, price_minor, venue_date, type, search_text FROM events e
+  SELECT id, starts_at, lat, lng, price_minor, venue_date, type, gender_limit, search_text FROM events e
   WHERE e.grid_cell = ${cell} AND e.visibility = 'public' AND e.cancelled_at IS NULL
     AND e.starts_at > ${now} AND ${SOONEST_FIRST.after(query)}
     ${query.from ? sql`AND e.venue_date >= ${query.from} AND e.starts_at > ${before(query.from, DAY)}` : empty}
@@ -43,6 +43,7 @@ export const selectNearbyEvents = (viewer, query, now) => {
     WHERE ${withinKm('e', origin, radiusKm)}
       ${query.type ? sql`AND e.type = ${query.type}` : empty}
       ${query.q ? sql`AND e.search_text LIKE ALL (${toLikePatterns(query.q)})` : empty}
+      ${query.sameGenderOnly ? sql`AND e.gender_limit = ${viewer.gender}` : empty}
       ${query.free ? sql`AND e.price_minor = 0` : empty})`;
 };
 

@@ -158,7 +158,7 @@ describe('input', () => {
   it.each([
     ['PUT /profile', 'photoUrl homeCountry ownGenderOnly'],
     ['GET /candidates', 'handicapMin handicapMax gender level radiusKm'],
-    ['GET /events', 'type lat lng radiusKm q from to free canJoin limit cursor'],
+    ['GET /events', 'type lat lng radiusKm q from to free canJoin sameGenderOnly limit cursor'],
     ['POST /events', 'handicapMin handicapMax description hostPlays venueAddress guests sameGenderOnly'],
     ['POST /events/:id/join', 'expectedTotalMinor'],
     ['POST /events/:id/leave', 'expectedRefundMinor'],

@@ -67,6 +67,7 @@ export const discoverQuery = pageQuery.extend({
   to: venueDate,
   free: queryFlag,
   canJoin: queryFlag,
+  sameGenderOnly: queryFlag,
   lat: queryNumber(latitude),
   lng: queryNumber(longitude),
   radiusKm: queryNumber(radiusKm),

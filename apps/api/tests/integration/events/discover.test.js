@@ -69,6 +69,13 @@ describe('discovering events', () => {
     expect(await listTitles(viewer, { canJoin: true })).toEqual(['Open']);
   });
 
+  it('should keep only same-gender events under sameGenderOnly', async () => {
+    const { viewer, add } = await createArea();
+    await add('Mixed');
+    await add('Women only', { sameGenderOnly: true });
+    expect(await listTitles(viewer, { sameGenderOnly: true })).toEqual(['Women only']);
+  });
+
   it('should browse another city', async () => {
     await createEvent({ title: 'Links day', lat: 55.95, lng: -3.2 });
     expect(await listTitles(await api.golfer(), { lat: 55.9, lng: -3.1 })).toEqual(['Links day']);

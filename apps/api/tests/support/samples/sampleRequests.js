@@ -42,7 +42,7 @@ const buildEventSamples = ({
   partner, candidate, events, venue,
 }) => {
   const filters = {
-    ...PAGE, ...venue, radiusKm: 40, type: 'casual', q: 'saguaro', from: '2030-05-01', to: '2030-06-01', free: true, canJoin: false,
+    ...PAGE, ...venue, radiusKm: 40, type: 'casual', q: 'saguaro', from: '2030-05-01', to: '2030-06-01', free: true, canJoin: false, sameGenderOnly: false,
   };
   const event = {
     ...venue,

@@ -8,7 +8,7 @@ let page;
 
 // A marker has no bounding box at the moment when the map re-renders, so callers poll.
 const getMarkerX = async (name) => (await getButton(page, name).boundingBox())?.x;
-const getMarkerDistance = async () => await getMarkerX('Early nine and 1 more') - await getMarkerX('Solo round');
+const getMarkerDistance = async () => await getMarkerX('2 events: Early nine and 1 more') - await getMarkerX('Solo round');
 
 test.beforeEach(async ({ api, events, openApp }) => {
   await events.createEvent({ title: 'Solo round', ...WEST_VENUE });
@@ -27,7 +27,7 @@ test('should open an event from its pin', async () => {
 });
 
 test('should list the events that share a pin', async () => {
-  await getButton(page, 'Early nine and 1 more').tap();
+  await getButton(page, '2 events: Early nine and 1 more').tap();
   await page.getByRole('dialog', { name: '2 events here' }).getByRole('button', { name: 'Late nine' }).click();
 
   await expect(page.getByRole('heading', { name: 'Late nine' })).toBeVisible();

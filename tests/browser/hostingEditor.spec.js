@@ -32,14 +32,14 @@ test('should save every optional field as typed', async ({ api, openApp }) => {
   await page.getByRole('textbox', { name: 'Guest 1' }).fill('Renée');
   await clickButton(page, 'Add a guest');
   await page.getByRole('radio', { name: 'Private' }).click();
-  await page.getByLabel('Min handicap').fill('+2,4');
-  await page.getByLabel('Max handicap').fill('18');
+  await page.getByLabel('Lowest handicap').fill('+2,4');
+  await page.getByLabel('Highest handicap').fill('18');
   await page.getByRole('switch', { name: 'Women only' }).click();
   await page.getByLabel('Price per player').fill('$ 12,5');
   await page.getByLabel('Description').fill('White tees.');
   await clickButton(page, 'Create event');
 
-  await expect(page.getByText('Your event is ready.')).toBeVisible();
+  await expect(page.getByText('Your event is ready')).toBeVisible();
   expect(await getLastHostedEvent(golfer)).toMatchObject({
     title: 'Club match',
     type: 'competitive',

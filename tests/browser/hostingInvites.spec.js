@@ -41,7 +41,7 @@ test('should invite from Connections to a private event, for the host to approve
   await clickButton(page, /^Invite Erin/);
   await page.getByRole('radio', { name: 'Saturday foursome' }).click();
   await clickButton(page, 'Send invite');
-  await expect(page.getByText('1 invite sent.')).toBeVisible();
+  await expect(page.getByText('1 invite sent')).toBeVisible();
   await friend.post(`${event.path}/join`).expect(200);
 
   const hostPage = await openApp({ golfer: host, path: `${event.path}/manage` });

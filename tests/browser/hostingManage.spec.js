@@ -68,7 +68,7 @@ test('should run a 72-player paid scramble', async ({ api, openApp }) => {
     await page.getByRole('switch', { name: "I'm playing" }).click();
     await page.getByLabel('Price per player').fill('95');
     await clickButton(page, 'Create event');
-    await expectText(page, 'Your event is ready.');
+    await expectText(page, 'Your event is ready');
     const event = await getLastHostedEvent(golfer);
     await Promise.all(players.map((player) => seatPlayer(event, player)));
     await clickButton(page, 'Manage');
@@ -79,7 +79,7 @@ test('should run a 72-player paid scramble', async ({ api, openApp }) => {
     await clickButton(page, 'Announce');
     await page.getByRole('textbox', { name: 'Announcement' }).fill('Shotgun start at 8.');
     await clickButton(page, 'Send announcement');
-    await expectText(page, 'Announcement sent.');
+    await expectText(page, 'Announcement sent');
     await expect.poll(async () => (
       (await api.getMails()).filter(({ text }) => text.includes('Shotgun start')).length
     )).toBe(72);

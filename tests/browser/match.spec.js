@@ -27,7 +27,7 @@ const dragCard = async (page, distance) => {
 };
 
 const setRadius = async (page, fraction) => {
-  const slider = page.getByRole('slider', { name: 'Radius' });
+  const slider = page.getByRole('slider', { name: 'Distance' });
   const { width, height } = await slider.boundingBox();
   await slider.click({ position: { x: width * fraction, y: height / 2 } });
 };

@@ -50,7 +50,7 @@ describe('Offering', () => {
 
   it('should disable Book while offline', async () => {
     const app = await renderOffering();
-    fireEvent.press(await screen.findByText('3 seats left'));
+    fireEvent.press(await screen.findByText('3 spots left'));
     expect(screen.getByRole('button', { name: 'Book' })).toBeEnabled();
 
     act(() => app.device.setOnline(false));
@@ -63,7 +63,7 @@ describe('BookingCheckout', () => {
   it('should show the refusal when the last seat has gone', async () => {
     const app = await renderOffering();
     app.endpoints.setError('POST /bookings', { status: 409, code: 'full', message: 'This lesson is full.' });
-    fireEvent.press(await screen.findByText('3 seats left'));
+    fireEvent.press(await screen.findByText('3 spots left'));
     fireEvent.press(screen.getByRole('button', { name: 'Book' }));
 
     expect(await screen.findByText("This lesson is full. You haven't been charged.")).toBeOnTheScreen();

@@ -74,6 +74,6 @@ describe('PayoutSetupScreen', () => {
     await typeText('Payout account ID', 'acct_4417');
     await pressButton('Save payout account');
 
-    expect(await screen.findByText('Set up')).toBeOnTheScreen();
+    expect(await screen.findByText('Ready for payouts')).toBeOnTheScreen();
   });
 });

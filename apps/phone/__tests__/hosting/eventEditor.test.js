@@ -49,7 +49,7 @@ describe('EventEditor', () => {
 
   it('should send only the changed fields of an edit', async () => {
     const app = await renderEditor('?id=event-1');
-    await typeInto('Max handicap', '+1,5');
+    await typeInto('Highest handicap', '+1,5');
 
     await pressButton('Save changes');
 

@@ -21,7 +21,6 @@ export const buildEventSummary = (overrides) => ({
   startsAt: '2038-05-08T07:40:00-07:00',
   endsAt: '2038-05-08T12:00:00-07:00',
   timeZone: 'America/Phoenix',
-  timeZoneName: 'Mountain Standard Time',
   capacity: 4,
   goingCount: 1,
   spotsLeft: 3,

@@ -11,7 +11,7 @@ export default function Notice({
   const { colors } = useTheme();
   const [background, foreground] = tones[tone];
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <Row align="flex-start" role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
       <Text variant="small" color={foreground} style={styles.text}>{children}</Text>
     </Row>

@@ -25,8 +25,8 @@ export default function SegmentedControl({
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radii.md, backgroundColor: colors.line },
+  track: { flexDirection: 'row', borderRadius: radii.md, backgroundColor: colors.segmentTrack },
   target: { flex: 1, padding: spacing.xs },
   segment: { minHeight: 36, flexGrow: 1, borderRadius: radii.sm },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.segmentSelected },
 }));

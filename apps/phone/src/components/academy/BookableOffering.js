@@ -8,7 +8,7 @@ import { getBookingKey } from '../../hooks/useAcademy';
 import useApiMutation from '../../hooks/useApiMutation';
 import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { ACADEMY_KEY, createBooking } from '../../services/academyService';
-import { formatLessonStart } from '../../utils/lessons';
+import { formatVenueTime } from '../../utils/venueTime';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
 import OfferingSummary from './OfferingSummary';
@@ -18,11 +18,11 @@ const isBookable = (session) => session.actions.includes('book');
 
 const getSeatsTag = ({ seatsLeft }) => (seatsLeft === 0
   ? { title: 'Full', tone: 'neutral' }
-  : { title: `${countOf(seatsLeft, 'seat')} left`, tone: seatsLeft === 1 ? 'flag' : 'primary' });
+  : { title: `${countOf(seatsLeft, 'spot')} left`, tone: seatsLeft === 1 ? 'flag' : 'primary' });
 
 const getActionNote = (offering, session) => {
   if (!offering.sessions) return null;
-  if (session) return formatLessonStart(session.startsAt);
+  if (session) return formatVenueTime(session.startsAt);
   return offering.sessions.some(isBookable) ? 'Choose a time' : 'No open times';
 };
 

@@ -3,8 +3,8 @@ import { formatPrice } from '@teeward/rules/money/format';
 import {
   Card, Column, Row, Text,
 } from '../../design-system';
-import { formatLessonStart, getForeignZoneName } from '../../utils/lessons';
 import { joinWithDots } from '../../utils/text';
+import { formatVenueTime, getForeignZoneName } from '../../utils/venueTime';
 import BookingTag from './BookingTag';
 
 export default function BookingCard({ booking }) {
@@ -13,7 +13,7 @@ export default function BookingCard({ booking }) {
     <Card onPress={() => navigation.push('Bookings', { id: booking.id })}>
       <Column>
         <Text variant="label" color="primary">
-          {joinWithDots(formatLessonStart(booking.startsAt), getForeignZoneName(booking))}
+          {joinWithDots(formatVenueTime(booking.startsAt), getForeignZoneName(booking))}
         </Text>
         <Text variant="subheading">{booking.title}</Text>
         <Text variant="small" color="muted">{joinWithDots(booking.instructor?.displayName, booking.venueName)}</Text>

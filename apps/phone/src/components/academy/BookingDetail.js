@@ -11,9 +11,10 @@ import HoldNotice from '../checkout/HoldNotice';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
 import ConfirmSheet from '../layout/ConfirmSheet';
+import VenueRow from '../places/VenueRow';
+import VenueTimeRow from '../places/VenueTimeRow';
 import BookingTag from './BookingTag';
 import InstructorRow from './InstructorRow';
-import { TimeRow, VenueRow } from './LessonFacts';
 
 const describePayment = (booking) => {
   if (booking.refundOwed) return 'On its way back to you';
@@ -54,8 +55,8 @@ export default function BookingDetail({ booking, query }) {
         </Column>
         {payAction && !booking.paymentPending && <HoldNotice until={booking.holdExpiresAt} />}
         <Card>
-          <TimeRow lesson={booking} />
-          <VenueRow lesson={booking} />
+          <VenueTimeRow activity={booking} />
+          <VenueRow activity={booking} />
           {instructor && <InstructorRow instructor={instructor} hasProfile={actions.includes('message')} />}
           {booking.totalMinor > 0 && <ListRow icon="card-outline" title={total} subtitle={describePayment(booking)} />}
         </Card>

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { OFFERING_KINDS } from '@teeward/rules/academy/labels';
-import { formatDistanceBand } from '@teeward/rules/golfers/distance';
 import { formatPrice } from '@teeward/rules/money/format';
 import {
   Avatar, Card, Column, Row, Tag, Text,
 } from '../../design-system';
-import { formatLessonStart } from '../../utils/lessons';
 import { joinWithDots } from '../../utils/text';
+import { formatVenueTime } from '../../utils/venueTime';
+import VenueAndDistance from '../places/VenueAndDistance';
 
 const getTagProps = ({ active, nextStartsAt }) => {
   if (!active) return { title: 'Hidden', tone: 'warning', icon: 'eye-off-outline' };
   if (!nextStartsAt) return { title: 'No open times', tone: 'neutral' };
-  return { title: formatLessonStart(nextStartsAt), icon: 'calendar-outline' };
+  return { title: formatVenueTime(nextStartsAt), icon: 'calendar-outline' };
 };
 
 export default function OfferingCard({ offering }) {
@@ -25,9 +25,7 @@ export default function OfferingCard({ offering }) {
           <Text variant="small" color="muted">
             {joinWithDots(OFFERING_KINDS[offering.kind], offering.instructor.displayName)}
           </Text>
-          <Text variant="small" color="muted">
-            {joinWithDots(offering.venueName, formatDistanceBand(offering.distanceBand))}
-          </Text>
+          <VenueAndDistance activity={offering} />
         </Column>
       </Row>
       <Row justify="space-between" wrap>

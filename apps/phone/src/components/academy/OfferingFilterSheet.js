@@ -4,20 +4,22 @@ import { optional } from '@teeward/rules/fields';
 import { radiusKm } from '@teeward/rules/golfers/schemas';
 import { typedAmount } from '@teeward/rules/money/amounts';
 import { decimalAmount } from '@teeward/rules/money/format';
-import { Button, Sheet } from '../../design-system';
+import { Button, Row, Sheet } from '../../design-system';
 import useAbout from '../../hooks/useAbout';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import AmountField from '../form/AmountField';
 import RadiusSlider from '../form/RadiusSlider';
 
-export default function OfferingFilterSheet({ filters, onApply, onClose }) {
+export default function OfferingFilterSheet({
+  filters, defaults, onApply, onClose,
+}) {
   const { currency } = useAbout();
   const schema = z.object({ radiusKm, maxPriceMinor: optional(typedAmount(currency)) });
   const form = useSchemaForm(schema, {
     radiusKm: filters.radiusKm,
     maxPriceMinor: filters.maxPriceMinor === null ? '' : decimalAmount(filters.maxPriceMinor, currency),
   });
-  const applyFilters = form.handleSubmit((values) => { onApply(values); onClose(); });
+  const applyFilters = (values) => { onApply(values); onClose(); };
 
   return (
     <Sheet title="Filters" onClose={onClose}>
@@ -27,7 +29,10 @@ export default function OfferingFilterSheet({ filters, onApply, onClose }) {
         render={({ field }) => <RadiusSlider label="Distance" value={field.value} onChange={field.onChange} />}
       />
       <AmountField form={form} name="maxPriceMinor" label="Highest price" currency={currency} placeholder="Any" hint="Type 0 to see only what's free." />
-      <Button title="Show lessons" onPress={applyFilters} />
+      <Row gap="md">
+        <Button grow variant="secondary" title="Reset" onPress={() => applyFilters(defaults)} />
+        <Button grow title="Show lessons" onPress={form.handleSubmit(applyFilters)} />
+      </Row>
     </Sheet>
   );
 }

@@ -3,10 +3,10 @@ import {
   Card, Column, Row, Skeleton, Tag, Text,
 } from '../../design-system';
 import { hasDeviceOffset } from '../../utils/dates';
-import { formatZoneName } from '../../utils/lessons';
 import { joinWithDots } from '../../utils/text';
+import { formatZoneName } from '../../utils/venueTime';
+import VenueRow from '../places/VenueRow';
 import InstructorRow from './InstructorRow';
-import { VenueRow } from './LessonFacts';
 
 /** The offering's details, then `renderSession` for each session, or `emptyText` without any. */
 export default function OfferingSummary({
@@ -25,7 +25,7 @@ export default function OfferingSummary({
       </Column>
       <Card>
         <InstructorRow instructor={offering.instructor} />
-        <VenueRow lesson={offering} />
+        <VenueRow activity={offering} />
       </Card>
       {offering.description ? <Text>{offering.description}</Text> : null}
       <Text variant="overline" color="muted" role="heading">

@@ -3,7 +3,7 @@ import {
   Card, Column, Icon, Row, Tag, Text,
 } from '../../design-system';
 import { formatDay, parseWallClock } from '../../utils/dates';
-import { formatLessonHours } from '../../utils/lessons';
+import { formatHours } from '../../utils/venueTime';
 
 /** With a boolean `isSelected` the card is a radio button; without it, a navigation button. */
 export default function SessionCard({
@@ -18,7 +18,7 @@ export default function SessionCard({
         <Row grow wrap gap="xs" justify="space-between">
           <Column>
             <Text variant="strong">{formatDay(parseWallClock(session.startsAt))}</Text>
-            <Text variant="small" color="muted">{formatLessonHours(session)}</Text>
+            <Text variant="small" color="muted">{formatHours(session)}</Text>
           </Column>
           <Tag {...tag} />
         </Row>

@@ -10,7 +10,7 @@ import { ACADEMY_KEY, cancelSession, listSessionBookings } from '../../services/
 import ActionBar from '../layout/ActionBar';
 import ConfirmSheet from '../layout/ConfirmSheet';
 import PagedList from '../layout/PagedList';
-import { TimeRow } from './LessonFacts';
+import VenueTimeRow from '../places/VenueTimeRow';
 import StudentCard from './StudentCard';
 
 const renderStudent = ({ item }) => <StudentCard booking={item} />;
@@ -40,7 +40,7 @@ export default function SessionRoster({ offering, session }) {
         ListHeaderComponent={(
           <Card>
             <Text variant="subheading">{offering.title}</Text>
-            <TimeRow lesson={{ ...offering, ...session }} />
+            <VenueTimeRow activity={{ ...offering, ...session }} />
             <ListRow
               icon="people-outline"
               title={`${session.seatsTaken} of ${session.seats} booked`}

@@ -3,10 +3,12 @@ import { declineInvite } from '../../services/eventsService';
 import ConfirmSheet from '../layout/ConfirmSheet';
 import useEventMutation from './useEventMutation';
 
-export default function DeclineInviteSheet({ event, onClose }) {
+/** The optional `onDeclined` receives the updated event. */
+export default function DeclineInviteSheet({ event, onDeclined, onClose }) {
   const showToast = useToast();
   const decline = useEventMutation(declineInvite, {
-    onSuccess: () => {
+    onSuccess: (response) => {
+      onDeclined?.(response.event);
       onClose();
       showToast('Invitation declined');
     },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeLimits } from '@teeward/rules/events/handicapLimits';
 import { GENDER_LIMITS } from '@teeward/rules/events/labels';
-import { formatDistanceBand } from '@teeward/rules/golfers/distance';
 import { formatPrice } from '@teeward/rules/money/format';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,8 @@ import {
 } from '../../design-system';
 import { parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
-import { getForeignTimeZoneName } from './eventText';
+import { getForeignZoneName } from '../../utils/venueTime';
+import VenueAndDistance from '../places/VenueAndDistance';
 import PlayerStack from './PlayerStack';
 import StatusTag from './StatusTag';
 
@@ -23,11 +23,7 @@ function EventCard({ event }) {
     GENDER_LIMITS[event.genderLimit],
     handicapLimits && `Handicap ${handicapLimits}`,
   );
-  const location = joinWithDots(
-    event.venueName,
-    formatDistanceBand(event.distanceBand),
-    getForeignTimeZoneName(event),
-  );
+  const zoneName = getForeignZoneName(event);
 
   return (
     <Card onPress={() => navigation.navigate('Event', { id: event.id })}>
@@ -39,7 +35,8 @@ function EventCard({ event }) {
         <Column grow gap="sm">
           <Column>
             <Text variant="subheading" numberOfLines={2}>{event.title}</Text>
-            <Text variant="small" color="muted">{location}</Text>
+            <VenueAndDistance activity={event} />
+            {zoneName ? <Text variant="small" color="muted">{zoneName}</Text> : null}
             {restrictions ? <Text variant="small" color="primary">{restrictions}</Text> : null}
           </Column>
           <Row wrap>

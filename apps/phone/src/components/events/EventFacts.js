@@ -1,8 +1,8 @@
 import { describeLimits } from '@teeward/rules/events/handicapLimits';
 import { Card, ListRow, Text } from '../../design-system';
 import { getCityName } from '../../utils/places';
+import VenueTimeRow from '../places/VenueTimeRow';
 import { describeEligibility } from './eventText';
-import EventTimeRow from './EventTimeRow';
 
 function HandicapRow({ event }) {
   const limits = describeLimits(event);
@@ -20,13 +20,14 @@ function HandicapRow({ event }) {
 export default function EventFacts({ event, onOpenMap }) {
   return (
     <Card>
-      <EventTimeRow event={event} />
+      <VenueTimeRow activity={event} />
       <ListRow
         icon="location-outline"
         title={event.venueName}
         subtitle={(
           <>
-            {`${getCityName(event.cityLabel)} · `}
+            {getCityName(event.cityLabel)}
+            &ensp;
             <Text variant="label" color="primary">Map&nbsp;and&nbsp;directions</Text>
           </>
         )}

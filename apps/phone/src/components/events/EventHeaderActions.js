@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../design-system';
 import useExternalApps from '../../hooks/useExternalApps';
+import { formatTimeAndVenue } from '../../utils/venueTime';
 import SafetyMenu from '../safety/SafetyMenu';
-import { formatTimeAndVenue } from './eventText';
 
 export default function EventHeaderActions({ event }) {
   const navigation = useNavigation();

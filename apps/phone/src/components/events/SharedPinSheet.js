@@ -2,7 +2,7 @@ import { formatPrice } from '@teeward/rules/money/format';
 import {
   Column, ListRow, Sheet, Text,
 } from '../../design-system';
-import { formatTimeAndVenue } from './eventText';
+import { formatTimeAndVenue } from '../../utils/venueTime';
 import SpotsTag from './SpotsTag';
 
 export default function SharedPinSheet({ pins, onSelect, onClose }) {

@@ -1,18 +1,8 @@
 import { formatHandicap } from '@teeward/rules/golfers/handicap';
 import { NO_HANDICAP_COUNTS_AS } from '@teeward/rules/golfers/limits';
-import { formatDayAndTime, hasDeviceOffset, parseWallClock } from '../../utils/dates';
 
 /** Returns the 'YYYY-MM-DD' part of a venue time from the API. */
 export const getVenueDate = (venueTime) => venueTime.slice(0, 10);
-
-/** Returns the venue's time zone name, or null if its offset equals the device's. */
-export const getForeignTimeZoneName = (event) => (
-  hasDeviceOffset(event.startsAt) ? null : event.timeZoneName
-);
-
-export const formatTimeAndVenue = (event) => (
-  `${formatDayAndTime(parseWallClock(event.startsAt))} at ${event.venueName}`
-);
 
 export const describeEligibility = ({ myHandicap, withinLimits }) => {
   if (myHandicap === null) {

@@ -5,7 +5,7 @@ import { useDevice } from '../../context/DeviceContext';
 import useApiQuery from '../../hooks/useApiQuery';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
-import { formatTimeAndVenue } from './eventText';
+import { formatTimeAndVenue } from '../../utils/venueTime';
 import useUpcomingEvents from './useUpcomingEvents';
 
 const ID_PREFIX = 'event-reminder:';

@@ -21,7 +21,7 @@ export default function AnnouncementSheet({ event, visible, onClose }) {
       onClose();
       form.reset();
       lastAttempt.current = null;
-      showToast('Announcement sent.');
+      showToast('Announcement sent');
     },
   });
   const submitForm = form.handleSubmit(({ text }) => {
@@ -37,7 +37,7 @@ export default function AnnouncementSheet({ event, visible, onClose }) {
         form={form}
         name="text"
         label="Announcement"
-        placeholder="Meet at the putting green at 7:15."
+        placeholder="e.g. Meet at the putting green at 7:15."
         hint="They get a notification and an e-mail, and it stays on the event."
       />
       <Button requiresNetwork title="Send announcement" busy={send.isPending} onPress={submitForm} />

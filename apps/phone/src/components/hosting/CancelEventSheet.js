@@ -36,7 +36,7 @@ export default function CancelEventSheet({
       }}
       onClose={onClose}
     >
-      <TextField form={form} name="reason" label="Reason (optional)" placeholder="The course is closed" />
+      <TextField form={form} name="reason" label="Reason (optional)" placeholder="e.g. The course is closed" />
     </ConfirmSheet>
   );
 }

@@ -22,8 +22,8 @@ export default function EligibilityFields({ form, event }) {
       <ChoiceField form={form} name="visibility" label="Visibility" options={VISIBILITIES} hint={VISIBILITY_HINTS[visibility]} />
       <Field hint={`Type +2 for better than scratch. No handicap yet counts as ${NO_HANDICAP_COUNTS_AS}.`}>
         <Row align="flex-start">
-          <HandicapField grow form={form} name="handicapMin" label="Min handicap" placeholder="Any" />
-          <HandicapField grow form={form} name="handicapMax" label="Max handicap" placeholder="Any" />
+          <HandicapField grow form={form} name="handicapMin" label="Lowest handicap" placeholder="Any" />
+          <HandicapField grow form={form} name="handicapMax" label="Highest handicap" placeholder="Any" />
         </Row>
       </Field>
       {!event && (genderLabel || sameGenderOnly) ? (

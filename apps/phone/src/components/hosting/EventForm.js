@@ -7,13 +7,13 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import { getFirstName } from '../../utils/golfers';
 import ChoiceField from '../form/ChoiceField';
 import DiscardGuard from '../form/DiscardGuard';
+import FormSection from '../form/FormSection';
 import TextField from '../form/TextField';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
 import VenuePointField from '../places/VenuePointField';
 import EligibilityFields from './EligibilityFields';
 import { createEventFormSchema, toFormValues } from './eventFormValues';
-import FormSection from './FormSection';
 import PlayerFields from './PlayerFields';
 import PriceFields from './PriceFields';
 import ScheduleFields from './ScheduleFields';
@@ -53,7 +53,7 @@ export default function EventForm({ event, draft, previousPlayers = [] }) {
             />
           </Card>
         )}
-        <TextField form={form} name="title" label="Title" placeholder="Saturday morning foursome" />
+        <TextField form={form} name="title" label="Title" placeholder="e.g. Saturday foursome" />
         <ChoiceField form={form} name="type" label="Type" options={EVENT_TYPES} />
         <FormSection title="When">
           <ScheduleFields form={form} />

@@ -50,10 +50,11 @@ function OpenInviteSheet({ event, onClose }) {
   ));
 
   const needsApproval = event.visibility === 'private' && event.myState !== 'hosting';
+  const prompt = invitees.some(({ canInvite }) => canInvite) ? 'Choose who to invite' : 'Nobody left to invite';
   const sendButton = (
     <Button
       requiresNetwork
-      title={toUserIds.length > 0 ? `Send ${countOf(toUserIds.length, 'invite')}` : 'Choose who to invite'}
+      title={toUserIds.length > 0 ? `Send ${countOf(toUserIds.length, 'invite')}` : prompt}
       disabled={toUserIds.length === 0}
       busy={send.isPending}
       onPress={() => send.mutate({ eventId: event.id, toUserIds })}

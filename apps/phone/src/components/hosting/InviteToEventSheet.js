@@ -4,9 +4,9 @@ import { Button, EmptyState, Sheet } from '../../design-system';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { listInvitableEvents } from '../../services/hostingService';
-import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { getFirstName } from '../../utils/golfers';
 import { joinWithDots } from '../../utils/text';
+import { formatVenueTime } from '../../utils/venueTime';
 import QueryFallback from '../layout/QueryFallback';
 import InviteOption from './InviteOption';
 import useAllPages from './useAllPages';
@@ -25,10 +25,11 @@ function OpenInviteToEventSheet({ golfer, onClose }) {
     onClose();
     navigation.navigate('EventEditor', {});
   };
+  const prompt = events.some(({ canInvite }) => canInvite) ? 'Choose an event' : 'No other event to offer';
   const sendButton = (
     <Button
       requiresNetwork
-      title={hasSelection ? 'Send invite' : 'Choose an event'}
+      title={hasSelection ? 'Send invite' : prompt}
       disabled={!hasSelection}
       busy={send.isPending}
       onPress={() => send.mutate({ eventId: checkedId, toUserIds: [golfer.id] })}
@@ -53,7 +54,7 @@ function OpenInviteToEventSheet({ golfer, onClose }) {
           role="radio"
           icon="golf-outline"
           title={event.title}
-          subtitle={joinWithDots(formatDayAndTime(parseWallClock(event.startsAt)), event.spotsLeft === 0 && 'Full')}
+          subtitle={joinWithDots(formatVenueTime(event.startsAt), event.spotsLeft === 0 && 'Full')}
           isSelected={event.id === checkedId}
           onPress={() => setCheckedId(event.id)}
         />

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import {
   Button, Column, Notice, Row, Text,
 } from '../../design-system';
-import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
+import { formatVenueTime } from '../../utils/venueTime';
 import AttendanceCard from './AttendanceCard';
 import FindPlayersCard from './FindPlayersCard';
 import Takings from './Takings';
@@ -16,7 +16,7 @@ export default function ManageOverview({ event, takings, onAnnounce }) {
       <Column gap="xs">
         <Text variant="title" role="heading">{event.title}</Text>
         <Text variant="small" color="muted">
-          {joinWithDots(formatDayAndTime(parseWallClock(event.startsAt)), event.venueName)}
+          {joinWithDots(formatVenueTime(event.startsAt), event.venueName)}
         </Text>
       </Column>
       {event.cancelReason ? <Notice tone="danger">{`Cancelled: ${event.cancelReason}`}</Notice> : null}

@@ -11,7 +11,7 @@ export default function RemovePlayerSheet({ event, entry, onClose }) {
   const { user, state, paidMinor } = entry;
   const removal = useApiMutation(decideOnAttendee, {
     invalidates: [EVENTS_KEY, ['earnings']],
-    onSuccess: () => { onClose(); showToast(`${user.displayName} was removed.`); },
+    onSuccess: () => { onClose(); showToast(`${user.displayName} was removed`); },
   });
   const refundText = state === 'going' && paidMinor > 0 ? `They'll get ${formatMoney(paidMinor, event.currency)} back. ` : '';
 

@@ -3,8 +3,8 @@ import { describeHandicap } from '@teeward/rules/golfers/handicap';
 import {
   Avatar, Card, Column, IconButton, ListRow, Row, spacing, Tag,
 } from '../../design-system';
-import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { describeSkill } from '../../utils/golfers';
+import { formatVenueTime } from '../../utils/venueTime';
 import RequestActions from './RequestActions';
 
 const CARD_STYLE = { padding: spacing.md };
@@ -17,7 +17,7 @@ const getTag = (event, { user, state, paidMinor }) => {
 };
 
 const getSubtitle = ({ user, state, holdExpiresAt }) => {
-  if (holdExpiresAt) return `Until ${formatDayAndTime(parseWallClock(holdExpiresAt))}`;
+  if (holdExpiresAt) return `Until ${formatVenueTime(holdExpiresAt)}`;
   return state === 'requested' ? describeSkill(user) : describeHandicap(user.handicap);
 };
 

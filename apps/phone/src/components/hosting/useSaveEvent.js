@@ -10,7 +10,7 @@ import { createEvent, sendInvites, updateEvent } from '../../services/hostingSer
 import { FORM_FIELD_BY_API_FIELD, getChangedFields } from './eventFormValues';
 
 const inviteToNewEvent = async (api, event, toUserIds) => {
-  if (toUserIds.length === 0) return { event, message: 'Your event is ready.' };
+  if (toUserIds.length === 0) return { event, message: 'Your event is ready' };
   // The event exists at this point, so a failed invite must not be reported as a failed save.
   return sendInvites(api, { eventId: event.id, toUserIds }).then(
     (invites) => ({ event, message: `Your event is ready. ${countOf(invites.length, 'invite')} sent.` }),
@@ -32,7 +32,7 @@ export default function useSaveEvent({ form, eventId, getInitialBody }) {
   const saveEvent = async (api, { body, toUserIds }) => {
     if (!eventId) return inviteToNewEvent(api, await saveNewEvent(api, body), toUserIds);
     const changes = getChangedFields(getInitialBody(), body);
-    return { event: await updateEvent(api, { ...changes, id: eventId }), message: 'Changes saved.' };
+    return { event: await updateEvent(api, { ...changes, id: eventId }), message: 'Changes saved' };
   };
 
   const mutation = useApiMutation(saveEvent, {

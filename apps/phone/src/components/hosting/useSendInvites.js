@@ -10,7 +10,7 @@ export default function useSendInvites(onSent) {
     invalidates: [EVENTS_KEY],
     onSuccess: (invites) => {
       onSent();
-      showToast(`${countOf(invites.length, 'invite')} sent.`);
+      showToast(`${countOf(invites.length, 'invite')} sent`);
     },
   });
 }

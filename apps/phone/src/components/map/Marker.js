@@ -7,8 +7,8 @@ import { MARKER_SIZE } from './clusterPins';
 // A square of this side, rotated by 45°, has its sharp corner on the marker's anchor.
 const HEAD_SIZE = 36;
 
-const describePins = ([firstPin, ...otherPins]) => (
-  otherPins.length > 0 ? `${firstPin.title} and ${otherPins.length} more` : firstPin.title
+const describePins = (pins) => (
+  pins.length > 1 ? `${pins.length} events: ${pins[0].title} and ${pins.length - 1} more` : pins[0].title
 );
 
 export default function Marker({

@@ -5,6 +5,7 @@ import {
 } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import AvailabilityGrid from '../golfers/AvailabilityGrid';
+import RoleTags from '../golfers/RoleTags';
 import GolferHero from './GolferHero';
 
 function GolferTags({ golfer }) {
@@ -13,8 +14,7 @@ function GolferTags({ golfer }) {
   const otherVibes = golfer.vibeTags.filter((vibe) => !myVibes.includes(vibe));
   return (
     <Row wrap>
-      {golfer.isInstructor && <Tag tone="warning" icon="school" title="Verified instructor" />}
-      {golfer.isShop && <Tag tone="warning" icon="storefront" title={golfer.shopName ?? 'Pro shop'} />}
+      <RoleTags golfer={golfer} />
       {sharedVibes.map((vibe) => <Tag key={vibe} icon="checkmark" title={VIBES[vibe]} />)}
       {otherVibes.map((vibe) => <Tag key={vibe} tone="neutral" title={VIBES[vibe]} />)}
     </Row>

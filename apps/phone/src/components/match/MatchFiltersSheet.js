@@ -62,7 +62,7 @@ export default function MatchFiltersSheet({ filters, onApply, onClose }) {
       <ChoiceField form={form} name="gender" label="Gender" options={GENDER_FILTERS} anyTitle="Any" />
       <ChoiceField form={form} name="level" label="Level" options={LEVELS} anyTitle="Any" />
       <Field hint={exceedsProfileRadius ? 'This also widens your travel radius.' : `Your travel radius is ${me.radiusKm} km.`}>
-        <RadiusSlider label="Radius" value={radius.value} onChange={radius.onChange} />
+        <RadiusSlider label="Distance" value={radius.value} onChange={radius.onChange} />
       </Field>
       <Row gap="md">
         <Button grow variant="secondary" title="Reset" onPress={() => { onApply(NO_FILTERS); onClose(); }} />

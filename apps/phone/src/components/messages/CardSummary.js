@@ -2,16 +2,15 @@ import { StyleSheet } from 'react-native';
 import { CARD_TYPES } from '@teeward/rules/chat/labels';
 import { formatPrice } from '@teeward/rules/money/format';
 import { ListRow, Photo, radii } from '../../design-system';
-import { formatDayAndTime, parseWallClock } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
-import { getForeignTimeZoneName } from '../events/eventText';
+import { formatVenueTime, getForeignZoneName } from '../../utils/venueTime';
 import { summarizeListing } from '../shop/listingText';
 
 const ICONS = { event: 'golf-outline', listing: 'pricetag-outline' };
 
 const describeEvent = (event) => [
-  formatDayAndTime(parseWallClock(event.startsAt)),
-  getForeignTimeZoneName(event),
+  formatVenueTime(event.startsAt),
+  getForeignZoneName(event),
   joinWithDots(event.venueName, formatPrice(event.priceMinor, event.currency)),
 ].filter(Boolean).join('\n');
 

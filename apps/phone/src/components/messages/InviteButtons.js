@@ -4,9 +4,9 @@ import { useToast } from '../../context/ToastContext';
 import { Button, Row } from '../../design-system';
 import useOpenSubject from '../../navigation/useOpenSubject';
 import { getCardKey } from '../../services/conversationsService';
-import { declineInvite, joinEvent } from '../../services/eventsService';
+import { joinEvent } from '../../services/eventsService';
+import DeclineInviteSheet from '../events/DeclineInviteSheet';
 import useEventMutation from '../events/useEventMutation';
-import ConfirmSheet from '../layout/ConfirmSheet';
 
 const RESULT_MESSAGES = { going: "You're going", requested: 'Request sent to the host' };
 
@@ -17,14 +17,15 @@ export default function InviteButtons({ card }) {
   const showToast = useToast();
   const [isDeclining, setIsDeclining] = useState(false);
 
-  const mutationOptions = {
+  const updateCard = (event) => queryClient.setQueryData(getCardKey(card), { ...card, event });
+  const accept = useEventMutation(joinEvent, {
     onSuccess: ({ event }) => {
-      queryClient.setQueryData(getCardKey(card), { ...card, event });
-      showToast(RESULT_MESSAGES[event.myState] ?? 'Invitation declined');
+      updateCard(event);
+      // The host can set a price after the card has loaded, in which case the seat is only held.
+      if (event.myState in RESULT_MESSAGES) showToast(RESULT_MESSAGES[event.myState]);
+      else openSubject(card);
     },
-  };
-  const accept = useEventMutation(joinEvent, mutationOptions);
-  const decline = useEventMutation(declineInvite, mutationOptions);
+  });
   const acceptInvite = () => (
     card.event.priceMinor > 0 ? openSubject(card) : accept.mutate(card.event)
   );
@@ -33,15 +34,13 @@ export default function InviteButtons({ card }) {
     <Row>
       <Button small grow requiresNetwork variant="secondary" title="Decline" onPress={() => setIsDeclining(true)} />
       <Button small grow requiresNetwork title="Accept" busy={accept.isPending} onPress={acceptInvite} />
-      <ConfirmSheet
-        visible={isDeclining}
-        title="Decline this invitation?"
-        body={`You can't be invited to ${card.event.title} again.`}
-        action={{
-          title: 'Decline invitation', variant: 'danger', busy: decline.isPending, onPress: () => decline.mutate(card.event),
-        }}
-        onClose={() => setIsDeclining(false)}
-      />
+      {isDeclining && (
+        <DeclineInviteSheet
+          event={card.event}
+          onDeclined={updateCard}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
     </Row>
   );
 }

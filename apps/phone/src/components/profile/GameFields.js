@@ -21,7 +21,7 @@ export default function GameFields({ form }) {
         value={hasNoHandicap}
         onChange={setHasNoHandicap}
       />
-      <ChoiceField form={form} name="level" label="Experience" options={LEVELS} />
+      <ChoiceField form={form} name="level" label="Level" options={LEVELS} />
       <ChoiceField
         form={form}
         name="vibeTags"

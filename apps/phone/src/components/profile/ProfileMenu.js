@@ -21,13 +21,13 @@ export default function ProfileMenu({ me }) {
         title="Buying and selling"
         items={[
           {
-            icon: 'cube-outline', title: 'Orders', screen: 'Orders', trailing: ordersBadge,
+            icon: 'receipt-outline', title: 'Orders', screen: 'Orders', trailing: ordersBadge,
           },
-          { icon: 'home-outline', title: 'Saved addresses', screen: 'Addresses' },
+          { icon: 'location-outline', title: 'Saved addresses', screen: 'Addresses' },
           { icon: 'pricetag-outline', title: 'My listings', screen: 'MyListings' },
           { icon: 'cash-outline', title: 'Earnings', screen: 'Earnings' },
           {
-            icon: 'wallet-outline', title: 'Payout account', subtitle: me.payoutAccountId ? 'Set up' : 'Not set up yet', screen: 'PayoutSetup',
+            icon: 'wallet-outline', title: 'Payout account', subtitle: me.payoutAccountId ? 'Ready for payouts' : 'Not set up yet', screen: 'PayoutSetup',
           },
           !me.isShop && {
             icon: 'storefront-outline', title: 'Apply as a pro shop', screen: 'Apply', params: { role: 'shop' },

@@ -5,6 +5,7 @@ import {
   Avatar, Card, Column, Divider, Row, Tag, Text,
 } from '../../design-system';
 import AvailabilityGrid from '../golfers/AvailabilityGrid';
+import RoleTags from '../golfers/RoleTags';
 
 function Statistic({ label, value }) {
   return (
@@ -25,8 +26,7 @@ export default function ProfileSummary({ me }) {
           <Text variant="small" color="muted">{me.homeLabel}</Text>
           {(me.isInstructor || me.isShop) && (
             <Row wrap>
-              {me.isInstructor && <Tag tone="flag" icon="school" title="Verified instructor" />}
-              {me.isShop && <Tag tone="flag" icon="storefront" title={me.shopName ?? 'Pro shop'} />}
+              <RoleTags golfer={me} />
             </Row>
           )}
         </Column>

@@ -63,7 +63,7 @@ export default function ListingForm({ listing }) {
     <>
       <Body gap="lg">
         <PhotosField hasCover form={form} name="photos" label="Photos" limit={MAX_LISTING_PHOTOS} />
-        <TextField form={form} name="title" label="Title" placeholder="Tour driver, 10.5°" />
+        <TextField form={form} name="title" label="Title" placeholder="e.g. Tour driver, 10.5°" />
         <ChoiceField form={form} name="category" label="Category" options={CATEGORIES} />
         <CategoryDetailFields form={form} />
         <ChoiceField form={form} name="condition" label="Condition" options={CONDITIONS} />

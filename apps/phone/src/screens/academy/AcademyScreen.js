@@ -12,12 +12,13 @@ import {
 } from '../../design-system';
 import useAbout from '../../hooks/useAbout';
 import useMe from '../../hooks/useMe';
+import { getCityName } from '../../utils/places';
 import { joinWithDots } from '../../utils/text';
 
 const VIEWS = { discover: 'Discover', bookings: 'My bookings' };
 
 const formatPriceFilter = (maxPriceMinor, currency) => {
-  if (maxPriceMinor === null) return 'Any price';
+  if (maxPriceMinor === null) return null;
   return maxPriceMinor === 0 ? 'Free' : `Up to ${formatPrice(maxPriceMinor, currency)}`;
 };
 
@@ -35,7 +36,7 @@ export default function AcademyScreen({ route }) {
   const updateFilters = (changes) => { setOverrides({ ...overrides, ...changes }); setView('discover'); };
   const scope = {
     label: 'Filters',
-    title: joinWithDots(`Within ${filters.radiusKm} km`, formatPriceFilter(filters.maxPriceMinor, currency)),
+    title: joinWithDots(getCityName(me.homeLabel), `${filters.radiusKm} km`, formatPriceFilter(filters.maxPriceMinor, currency)),
     onPress: () => setIsSheetOpen(true),
   };
 
@@ -56,6 +57,7 @@ export default function AcademyScreen({ route }) {
       {isSheetOpen && (
         <OfferingFilterSheet
           filters={filters}
+          defaults={defaults}
           onApply={updateFilters}
           onClose={() => setIsSheetOpen(false)}
         />

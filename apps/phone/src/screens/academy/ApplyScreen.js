@@ -45,7 +45,7 @@ export default function ApplyScreen({ navigation, route }) {
   ));
 
   return (
-    <Screen title={APPLICATION_ROLES[role]}>
+    <Screen title={`${APPLICATION_ROLES[role]} application`}>
       {isVerified
         ? <Body centered><EmptyState icon="checkmark-circle" {...verifiedProps} /></Body>
         : <QueryBoundary query={query}>{renderApplication}</QueryBoundary>}

@@ -1,13 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { OFFERING_KINDS } from '@teeward/rules/academy/labels';
-import { TimeRow, VenueRow } from '../../components/academy/LessonFacts';
 import Checkout from '../../components/checkout/Checkout';
+import VenueRow from '../../components/places/VenueRow';
+import VenueTimeRow from '../../components/places/VenueTimeRow';
 import { Card, Text } from '../../design-system';
 import { getBookingKey, useBookingQuery } from '../../hooks/useAcademy';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ACADEMY_KEY, createBooking } from '../../services/academyService';
-import { formatLessonStart } from '../../utils/lessons';
+import { formatTimeAndVenue } from '../../utils/venueTime';
 
 /** The `lesson` param has a booking's display fields, and is shown until the booking exists. */
 export default function BookingCheckoutScreen({ navigation, route }) {
@@ -50,14 +51,14 @@ export default function BookingCheckoutScreen({ navigation, route }) {
       onChange={() => queryClient.invalidateQueries({ queryKey: ACADEMY_KEY })}
       confirmation={{
         title: "You're booked",
-        body: `${formatLessonStart(lesson.startsAt)} at ${lesson.venueName}`,
+        body: `${formatTimeAndVenue(lesson)}.`,
         action: { title: 'View booking', onPress: () => navigation.popTo('Bookings', { id: bookingId }) },
       }}
     >
       <Card>
         <Text variant="subheading">{lesson.title}</Text>
-        <TimeRow lesson={lesson} />
-        <VenueRow lesson={lesson} />
+        <VenueTimeRow activity={lesson} />
+        <VenueRow activity={lesson} />
       </Card>
     </Checkout>
   );

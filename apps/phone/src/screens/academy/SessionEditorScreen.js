@@ -13,7 +13,7 @@ import useApiMutation from '../../hooks/useApiMutation';
 import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createSession, updateSession } from '../../services/academyService';
-import { formatZoneName } from '../../utils/lessons';
+import { formatZoneName } from '../../utils/venueTime';
 
 const DEFAULT_DURATION_MINUTES = 60;
 

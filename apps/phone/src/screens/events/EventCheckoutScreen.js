@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import Checkout from '../../components/checkout/Checkout';
-import { formatTimeAndVenue } from '../../components/events/eventText';
-import EventTimeRow from '../../components/events/EventTimeRow';
-import { Card, ListRow, Text } from '../../design-system';
+import VenueRow from '../../components/places/VenueRow';
+import VenueTimeRow from '../../components/places/VenueTimeRow';
+import { Card, Text } from '../../design-system';
 import useEvent from '../../hooks/useEvent';
 import { EVENTS_KEY } from '../../services/eventsService';
-import { getCityName } from '../../utils/places';
+import { formatTimeAndVenue } from '../../utils/venueTime';
 
 /** Opened from Event Detail, which has cached the event together with its open `payment`. */
 export default function EventCheckoutScreen({ navigation, route }) {
@@ -36,8 +36,8 @@ export default function EventCheckoutScreen({ navigation, route }) {
     >
       <Card>
         <Text variant="subheading">{event.title}</Text>
-        <EventTimeRow event={event} />
-        <ListRow icon="location-outline" title={event.venueName} subtitle={getCityName(event.cityLabel)} />
+        <VenueTimeRow activity={event} />
+        <VenueRow activity={event} />
       </Card>
     </Checkout>
   );

@@ -26,7 +26,7 @@ export default function OrdersScreen({ navigation, route }) {
     <Screen
       title="Orders"
       actions={role === 'seller'
-        ? <IconButton icon="wallet-outline" label="Earnings" onPress={() => navigation.navigate('Earnings')} />
+        ? <IconButton icon="cash-outline" label="Earnings" onPress={() => navigation.navigate('Earnings')} />
         : <IconButton icon="location-outline" label="Saved addresses" onPress={() => navigation.navigate('Addresses')} />}
     >
       <Column style={styles.roles}>

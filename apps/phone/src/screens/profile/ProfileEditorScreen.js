@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import DiscardGuard from '../../components/form/DiscardGuard';
+import FormSection from '../../components/form/FormSection';
 import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import GameFields from '../../components/profile/GameFields';
@@ -8,7 +9,6 @@ import { profileEditorSchema, toFormValues, toProfileChanges } from '../../compo
 import ProfileSubmitBar from '../../components/profile/ProfileSubmitBar';
 import ScheduleFields from '../../components/profile/ScheduleFields';
 import { useToast } from '../../context/ToastContext';
-import { Divider, Text } from '../../design-system';
 import { ALL_QUERIES } from '../../hooks/useApiMutation';
 import useMe from '../../hooks/useMe';
 import useProfileMutation from '../../hooks/useProfileMutation';
@@ -36,12 +36,8 @@ export default function ProfileEditorScreen({ navigation }) {
     <Screen title="Edit profile" isModal>
       <Body gap="lg">
         <IdentityFields form={form} />
-        <Divider />
-        <Text variant="heading" role="heading">Your game</Text>
-        <GameFields form={form} />
-        <Divider />
-        <Text variant="heading" role="heading">Where and when</Text>
-        <ScheduleFields form={form} />
+        <FormSection title="Your game"><GameFields form={form} /></FormSection>
+        <FormSection title="Where and when"><ScheduleFields form={form} /></FormSection>
       </Body>
       <ProfileSubmitBar form={form} title="Save profile" onSubmit={saveChanges} />
       <DiscardGuard isDirty={form.formState.isDirty} isSavedRef={isSavedRef} />

@@ -63,7 +63,7 @@ module.exports = {
       },
     },
     { files: ['apps/phone/{App,index}.js', 'apps/phone/src/**', 'packages/rules/src/**'], extends: ['./.eslintrc.hermes.cjs'] },
-    { files: ['dev/panel/**', 'dev/preview/src/**', 'tests/browser/**'], env: { browser: true } },
+    { files: ['dev/panel/**', 'dev/preview/src/**', 'tests/**'], env: { browser: true } },
     // Alerts stand in for the system share sheet, maps app and settings.
     { files: ['dev/preview/src/device/**'], rules: { 'no-alert': 'off' } },
     { files: ['apps/phone/__tests__/**'], env: { jest: true } },

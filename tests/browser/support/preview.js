@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import createPreviewApp, { serveFile } from '../../../dev/preview/previewApp.js';
+import { CREDENTIALS_KEY } from '../../../dev/preview/src/storageKeys.js';
+
+// Chromium logs these itself for every 4xx response and failed connection, handled or not.
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+const createStorageState = (origin, { id, accessToken, refreshToken }) => {
+  const value = JSON.stringify({ accountId: id, accessToken, refreshToken });
+  return { cookies: [], origins: [{ origin, localStorage: [{ name: CREDENTIALS_KEY, value }] }] };
+};
+
+/** Serves the prebuilt preview bundle against `apiUrl`. */
+export async function startPreviewServer(apiUrl) {
+  const serveBundle = serveFile(process.env.PREVIEW_BUNDLE_FILE);
+  const server = createPreviewApp({ apiUrl, serveBundle }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
+}
+
+/** Creates a browser context signed in as `golfer`. `onError` receives console and page errors. */
+export async function createAppContext(browser, {
+  previewUrl, golfer, onError, ...contextOptions
+}) {
+  const context = await browser.newContext({
+    baseURL: previewUrl,
+    permissions: ['clipboard-read', 'clipboard-write', 'notifications'],
+    storageState: golfer && createStorageState(previewUrl, golfer),
+    ...contextOptions,
+  });
+  context.on('weberror', (webError) => onError(webError.error().stack));
+  context.on('console', (message) => {
+    const text = message.text();
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(text)) onError(text);
+  });
+  return context;
+}

@@ -21,6 +21,7 @@ import { deleteAttendee, publishSeats, setAttendeeState } from './seats.js';
 import { getTicketActivity } from './tickets.js';
 import { lockForAction } from './viewerEvents.js';
 import { offerFreeSeats } from './waitlist.js';
+import { removeUninvitedWatchers } from './watchers.js';
 
 const createFieldConflict = (field, message) => (
   new ConflictError('wrong_state', message, { fields: { [field]: message } })
@@ -97,6 +98,9 @@ const updateUnderLock = async (tx, host, event, { sameGenderOnly, ...changes }) 
   if (!plan.hostPlays && event.hostPlays) await deleteAttendee(tx, event.id, host.id);
   if (mayAdmitMoreGolfers(event, plan) || hasNewStart(event, plan)) {
     await offerFreeSeats(tx, event.id);
+  }
+  if (event.visibility === 'public' && plan.visibility === 'private') {
+    await removeUninvitedWatchers(tx, event.id);
   }
   const updated = await publishSeats(tx, event.id);
 

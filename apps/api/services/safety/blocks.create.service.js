@@ -1,22 +1,12 @@
 import sql from 'sql-template-tag';
 import { invalidField } from '../../lib/errors.js';
-import { afterCommit, inTransaction } from '../../lib/transaction.js';
-import { userRoom } from '../../realtime/emit.js';
+import { inTransaction } from '../../lib/transaction.js';
 import applyBlockToAcademy from '../academy/academy.applyBlock.service.js';
 import applyBlockToEvents from '../events/events.applyBlock.service.js';
-import { getEventRoom } from '../events/seats.js';
+import { unwatchHostedEvents } from '../events/watchers.js';
 import { lockGolfersExclusively } from '../people/golferLocks.js';
 import { getVisibleGolfer } from '../people/visibility.js';
 import applyBlockToShop from '../shop/shop.applyBlock.service.js';
-
-/** Stops live seat updates to `userId` for the events that `hostId` hosts. */
-const unwatchHostedEvents = async (tx, userId, hostId) => {
-  const events = await tx.db.rows(sql`
-    SELECT id FROM events WHERE host_id = ${hostId} AND ends_at > ${tx.clock.now()}`);
-  if (events.length === 0) return;
-  const rooms = events.map(({ id }) => getEventRoom(id));
-  afterCommit(tx, () => tx.io.in(userRoom(userId)).socketsLeave(rooms));
-};
 
 /** Blocks `blockedId` and ends the pair's seats, holds and unpaid purchases. Idempotent. */
 export default async function createBlock(ctx, viewer, { blockedId }) {

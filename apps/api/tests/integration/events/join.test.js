@@ -5,7 +5,7 @@ import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
 const {
-  addPlayer, createEvent, getEvent, getNotificationTitles, startJoin,
+  addInvitee, addPlayer, createEvent, getEvent, getNotificationTitles, startJoin,
 } = createEventHelpers(api);
 
 const joinAsNewGolfer = async (event, profile) => (await api.golfer(profile)).post(`${event.path}/join`);
@@ -120,6 +120,19 @@ describe('live seat counts', () => {
     await addPlayer(event);
     const update = await socket.waitFor('event:updated', ({ event: { revision } }) => revision === 2);
     expect(update.event.goingCount).toBe(3);
+  });
+
+  it('should keep only invitees watching when the event becomes private', async () => {
+    const event = await createEvent();
+    const strangerSocket = await (await api.golfer()).socket();
+    const inviteeSocket = await (await addInvitee(event)).socket();
+    await strangerSocket.emitWithAck('event:watch', { eventId: event.id });
+    await inviteeSocket.emitWithAck('event:watch', { eventId: event.id });
+
+    await event.host.patch(event.path, { visibility: 'private' }).expect(200);
+
+    await expect.poll(() => api.ctx.io.sockets.adapter.rooms.get(`event:${event.id}`), { timeout: 10_000 })
+      .toEqual(new Set([inviteeSocket.id]));
   });
 
   it('should refuse to watch a private event without an invite', async () => {

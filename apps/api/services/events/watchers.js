@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import { afterCommit } from '../../lib/transaction.js';
+import { userRoom } from '../../realtime/emit.js';
+import { getEventRoom } from './seats.js';
+
+// `event:watch` checks visibility once, so whatever hides an event must also remove its watchers.
+
+/** Stops live seat updates to `userId` for the events that `hostId` hosts. */
+export const unwatchHostedEvents = async (tx, userId, hostId) => {
+  const events = await tx.db.rows(sql`
+    SELECT id FROM events WHERE host_id = ${hostId} AND ends_at > ${tx.clock.now()}`);
+  if (events.length === 0) return;
+  const rooms = events.map(({ id }) => getEventRoom(id));
+  afterCommit(tx, () => tx.io.in(userRoom(userId)).socketsLeave(rooms));
+};
+
+/** For an event that became private. Its host and participants get updates without watching. */
+export const removeUninvitedWatchers = async (tx, eventId) => {
+  const invites = await tx.db.rows(sql`SELECT to_user_id FROM event_invites WHERE event_id = ${eventId}`);
+  const inviteeRooms = invites.map(({ toUserId }) => userRoom(toUserId));
+  const room = getEventRoom(eventId);
+  afterCommit(tx, () => tx.io.in(room).except(inviteeRooms).socketsLeave(room));
+};

@@ -1,14 +1,10 @@
 import pg from 'pg';
+import memoize from './memoize.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
-
-const memoize = (compute) => {
-  const cache = new Map();
-  return (key) => cache.get(key) ?? cache.set(key, compute(key, cache.size)).get(key);
-};
 
 const camelCase = memoize((column) => (
   column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase())

@@ -1,6 +1,7 @@
 import { find } from 'geo-tz/all';
 import { DateTime } from 'luxon';
 import { invalidField } from '../../lib/errors.js';
+import memoize from '../../lib/memoize.js';
 
 const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
@@ -21,7 +22,12 @@ export const venueIso = (instant, timeZone) => (
   DateTime.fromJSDate(instant, { zone: timeZone }).toISO({ suppressMilliseconds: true })
 );
 
+// Constructing a formatter is slow and allocates native memory, so there is one per time zone.
+const getVenueFormatter = memoize((timeZone) => new Intl.DateTimeFormat('en-US', {
+  timeZone, weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit', timeZoneName: 'short',
+}));
+
 /** "Sat, May 8, 7:40 AM MST", for notifications and mail. */
 export const formatVenueTime = (instant, timeZone) => (
-  DateTime.fromJSDate(instant, { zone: timeZone, locale: 'en-US' }).toFormat('ccc, LLL d, h:mm a ZZZZ')
+  getVenueFormatter(timeZone).format(instant).replace(/\s/g, ' ')
 );

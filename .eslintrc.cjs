@@ -63,7 +63,9 @@ module.exports = {
       },
     },
     { files: ['apps/phone/{App,index}.js', 'apps/phone/src/**', 'packages/rules/src/**'], extends: ['./.eslintrc.hermes.cjs'] },
-    { files: ['dev/panel/**', 'dev/preview/src/**', 'tests/**'], env: { browser: true } },
+    { files: ['benchmarks/phone/inPage.js', 'dev/panel/**', 'dev/preview/src/**', 'tests/**'], env: { browser: true } },
+    // Screens are required on first use, which keeps them out of start-up.
+    { files: ['apps/phone/src/navigation/**'], rules: { 'global-require': 'off' } },
     // Alerts stand in for the system share sheet, maps app and settings.
     { files: ['dev/preview/src/device/**'], rules: { 'no-alert': 'off' } },
     { files: ['apps/phone/__tests__/**'], env: { jest: true } },

@@ -1,14 +1,9 @@
 import { once } from 'node:events';
 import createPreviewApp, { serveFile } from '../../../dev/preview/previewApp.js';
-import { CREDENTIALS_KEY } from '../../../dev/preview/src/storageKeys.js';
+import createStorageState from '../../../dev/preview/storageState.js';
 
 // Chromium logs these itself for every 4xx response and failed connection, handled or not.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
-
-const createStorageState = (origin, { id, accessToken, refreshToken }) => {
-  const value = JSON.stringify({ accountId: id, accessToken, refreshToken });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: CREDENTIALS_KEY, value }] }] };
-};
 
 /** Serves the prebuilt preview bundle against `apiUrl`. */
 export async function startPreviewServer(apiUrl) {

@@ -13,7 +13,7 @@ export { describeHandicap } from '@teeward/rules/golfers/handicap';
 export { LEVELS } from '@teeward/rules/golfers/labels';
 export { formatMoney, formatPrice } from '@teeward/rules/money/format';
 export { thumbnailUrlOf } from '@teeward/rules/photos';
-export { REPORT_TARGETS } from '@teeward/rules/safety/schemas';
+export { REPORT_TARGETS } from '@teeward/rules/safety/labels';
 export { addressLines } from '@teeward/rules/shop/addresses';
 export { trackingUrl } from '@teeward/rules/shop/carriers';
 export {

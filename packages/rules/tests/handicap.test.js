@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatHandicap, typedHandicap } from '../src/golfers/handicap.js';
+import { formatHandicap } from '../src/golfers/handicap.js';
+import { typedHandicap } from '../src/golfers/schemas.js';
 
 describe('typed handicaps', () => {
   it.each([

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { orderFeeMinor, readAmount } from '../src/money/amounts.js';
+import { readAmount } from '../src/money/amounts.js';
 import { decimalAmount, formatMoney, formatPrice } from '../src/money/format.js';
+import { orderFeeMinor } from '../src/shop/amounts.js';
 
 const anyMinor = fc.integer({ min: 0, max: 10_000_000 });
 

@@ -1,4 +1,4 @@
-import { REPORT_TARGETS } from '@teeward/rules/safety/schemas';
+import { REPORT_TARGETS } from '@teeward/rules/safety/labels';
 import cancelSessionAsAdmin from '../../services/academy/sessions.cancelAsAdmin.service.js';
 import { findEvent } from '../../services/admin/eventQueries.js';
 import { findLesson } from '../../services/admin/lessonQueries.js';

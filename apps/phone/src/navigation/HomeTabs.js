@@ -14,8 +14,8 @@ export default function HomeTabs() {
       screenLayout={ScreenErrorBoundary}
       tabBar={renderTabBar}
     >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {tabs.map(({ name, load }) => (
+        <Tabs.Screen key={name} name={name} getComponent={() => load().default} />
       ))}
     </Tabs.Navigator>
   );

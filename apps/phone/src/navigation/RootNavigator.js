@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { ErrorBoundary } from 'react-error-boundary';
 import Body from '../components/layout/Body';
 import QueryFallback from '../components/layout/QueryFallback';
@@ -8,12 +9,11 @@ import { useAboutQuery } from '../hooks/useAbout';
 import { useProfileQuery } from '../hooks/useMe';
 import { areas, areaScreens } from './areas';
 import { legalScreens, onboardingScreens, signedOutScreens } from './areas/signedOut';
-import HomeTabs from './HomeTabs';
 import ScreenStack from './ScreenStack';
 
 const SIGNED_OUT_SCREENS = [...signedOutScreens, ...legalScreens];
 const ONBOARDING_SCREENS = [...onboardingScreens, ...legalScreens];
-const SIGNED_IN_SCREENS = [{ name: 'Home', component: HomeTabs }, ...areaScreens, ...legalScreens];
+const SIGNED_IN_SCREENS = [{ name: 'Home', load: () => require('./HomeTabs') }, ...areaScreens, ...legalScreens];
 
 // Listeners render outside every screen, so an error in one would otherwise unmount the app.
 const listeners = Object.entries(areas).map(([name, { Listener }]) => (
@@ -21,8 +21,10 @@ const listeners = Object.entries(areas).map(([name, { Listener }]) => (
 ));
 
 function SignedInNavigator({ linking }) {
+  const isRestoringCache = useIsRestoring();
   const profile = useProfileQuery();
   const unloadedQuery = [profile, useAboutQuery()].find(({ data }) => data === undefined);
+  if (isRestoringCache) return <Screen header={null} />;
   if (unloadedQuery) {
     return (
       <Screen header={null}>

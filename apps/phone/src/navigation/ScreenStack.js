@@ -25,11 +25,11 @@ export default function ScreenStack({ screens, linking, children }) {
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={ScreenErrorBoundary}>
-          {screens.map(({ name, component, isEditor }) => (
+          {screens.map(({ name, load, isEditor }) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={() => load().default}
               options={isEditor ? EDITOR_OPTIONS : undefined}
             />
           ))}

@@ -3,8 +3,7 @@ import {
   choice, flag, id, latitude, longitude, optional, pageQuery, publicText, queryFlag, queryNumber,
   text, venueTime, wholeNumber,
 } from '../fields.js';
-import { handicap } from '../golfers/handicap.js';
-import { radiusKm } from '../golfers/schemas.js';
+import { handicap, radiusKm } from '../golfers/schemas.js';
 import { amountMinor, expectedTotalMinor } from '../money/amounts.js';
 import { venueShape } from '../places/schemas.js';
 import { EVENT_TYPES, MY_EVENT_LISTS, VISIBILITIES } from './labels.js';

@@ -1,9 +1,6 @@
-import { z } from 'zod';
-import { typed } from '../fields.js';
-import { HANDICAP, NO_HANDICAP_COUNTS_AS } from './limits.js';
+import { NO_HANDICAP_COUNTS_AS } from './limits.js';
 
-const OUT_OF_RANGE = `A handicap runs from +${-HANDICAP.min} to ${HANDICAP.max}.`;
-const TOO_PRECISE = 'A handicap has one decimal at most, like 14.2.';
+export const HANDICAP_PRECISION_HINT = 'A handicap has one decimal at most, like 14.2.';
 
 export const countedHandicap = (value) => value ?? NO_HANDICAP_COUNTS_AS;
 
@@ -20,14 +17,7 @@ export const readHandicap = (input) => {
   if (tidy === '') return { value: null };
   const [, sign, whole, decimals = ''] = /^([+−–-]?)(\d*)(?:[.,](\d*))?$/.exec(tidy) ?? [];
   if (!whole && !decimals) return { problem: 'Type a handicap like 14.2, or +2.4 for better than scratch.' };
-  if (!/^\d?0*$/.test(decimals)) return { problem: TOO_PRECISE };
+  if (!/^\d?0*$/.test(decimals)) return { problem: HANDICAP_PRECISION_HINT };
   const tenths = Number(whole) * 10 + Number(decimals[0] ?? 0);
   return { value: (sign && tenths ? -tenths : tenths) / 10 };
 };
-
-export const handicap = z.number({ error: OUT_OF_RANGE })
-  .min(HANDICAP.min)
-  .max(HANDICAP.max)
-  .refine((value) => Math.abs(value * 10 - Math.round(value * 10)) < 1e-6, TOO_PRECISE);
-
-export const typedHandicap = typed(readHandicap).pipe(handicap.nullable());

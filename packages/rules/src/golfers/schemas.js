@@ -1,20 +1,29 @@
 import { z } from 'zod';
 import {
-  choice, countryCode, flag, latitude, longitude, optional, photoUrl, publicText, text, wholeNumber,
+  choice, countryCode, flag, latitude, longitude, optional, photoUrl, publicText, text, typed,
+  wholeNumber,
 } from '../fields.js';
 import { DAY_PARTS, WEEKDAYS } from './availability.js';
-import { handicap } from './handicap.js';
+import { HANDICAP_PRECISION_HINT, readHandicap } from './handicap.js';
 import { GENDERS, LEVELS } from './labels.js';
 import {
-  DISPLAY_NAME_LENGTH, MAX_AGE, MIN_AGE, RADIUS_KM, VIBE_COUNT,
+  DISPLAY_NAME_LENGTH, HANDICAP, MAX_AGE, MIN_AGE, RADIUS_KM, VIBE_COUNT,
 } from './limits.js';
 import { VIBES } from './vibes.js';
 
+const HANDICAP_RANGE_HINT = `A handicap runs from +${-HANDICAP.min} to ${HANDICAP.max}.`;
 const YEAR_HINT = 'Type your birth year in four digits, like 1988.';
 const VIBE_HINT = `Pick ${VIBE_COUNT.min} to ${VIBE_COUNT.max} vibes.`;
 const GRID_HINT = { error: 'Availability has seven days of four times each.' };
 
 const ageThisYear = (birthYear) => new Date().getFullYear() - birthYear;
+
+export const handicap = z.number({ error: HANDICAP_RANGE_HINT })
+  .min(HANDICAP.min)
+  .max(HANDICAP.max)
+  .refine((value) => Math.abs(value * 10 - Math.round(value * 10)) < 1e-6, HANDICAP_PRECISION_HINT);
+
+export const typedHandicap = typed(readHandicap).pipe(handicap.nullable());
 
 export const gender = choice(GENDERS, 'Choose a gender.');
 export const level = choice(LEVELS, 'Choose your experience level.');

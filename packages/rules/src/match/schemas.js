@@ -2,10 +2,10 @@ import { z } from 'zod';
 import {
   choice, flag, id, optional, queryNumber,
 } from '../fields.js';
-import { handicap, typedHandicap } from '../golfers/handicap.js';
-import { gender, level, radiusKm } from '../golfers/schemas.js';
-
-export const SWIPE_ACTIONS = { pass: 'Pass', connect: 'Connect' };
+import {
+  gender, handicap, level, radiusKm, typedHandicap,
+} from '../golfers/schemas.js';
+import { SWIPE_ACTIONS } from './labels.js';
 
 const createFiltersSchema = (handicapLimit) => z.object({
   handicapMin: handicapLimit,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { typed, wholeNumber } from '../fields.js';
 import { currencyDecimals, currencySign, formatPrice } from './format.js';
-import { MAX_AMOUNT_MINOR, ORDER_FEE_PERCENT } from './limits.js';
+import { MAX_AMOUNT_MINOR } from './limits.js';
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 // Thousands split by one kind of mark, then decimals behind another.
@@ -49,8 +49,3 @@ export const amountMinor = (name, { min = 0 } = {}) => (
 
 /** The total that the golfer saw. A purchase is refused if the real one differs. */
 export const expectedTotalMinor = z.int({ error: "That total isn't valid." }).min(0).nullish();
-
-/** The platform's share of an order's items, rounded half up. */
-export const orderFeeMinor = (itemsMinor) => (
-  Number((BigInt(itemsMinor) * BigInt(ORDER_FEE_PERCENT) + 50n) / 100n)
-);

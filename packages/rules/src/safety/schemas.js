@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { choice, id, text } from '../fields.js';
-
-export const REPORT_TARGETS = {
-  user: 'golfer', listing: 'listing', event: 'event', message: 'message',
-};
+import { REPORT_TARGETS } from './labels.js';
 
 export const reportSchema = z.object({
   id: id.optional(),
@@ -11,5 +8,7 @@ export const reportSchema = z.object({
   targetId: id,
   reason: text('A reason', { max: 1000, multiline: true }),
 });
+
+export const reportFormSchema = reportSchema.pick({ reason: true });
 
 export const blockSchema = z.object({ blockedId: id });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { EVENT_DEFAULTS, eventFields } from '@teeward/rules/events/schemas';
 import { fromText, optional } from '@teeward/rules/fields';
-import { formatHandicap, typedHandicap } from '@teeward/rules/golfers/handicap';
+import { formatHandicap } from '@teeward/rules/golfers/handicap';
+import { typedHandicap } from '@teeward/rules/golfers/schemas';
 import { typedAmount } from '@teeward/rules/money/amounts';
 import { decimalAmount } from '@teeward/rules/money/format';
 

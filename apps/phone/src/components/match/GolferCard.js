@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { VIBES } from '@teeward/rules/golfers/vibes';
 import {
@@ -33,7 +34,7 @@ function SharedSlots({ slots }) {
 }
 
 /** `golfer` holds a user's public fields; `score`, `distanceBand`, `sharedSlots` are optional. */
-export default function GolferCard({ golfer }) {
+function GolferCard({ golfer }) {
   return (
     <Card flush style={styles.card}>
       <GolferHero golfer={golfer} />
@@ -44,6 +45,8 @@ export default function GolferCard({ golfer }) {
     </Card>
   );
 }
+
+export default memo(GolferCard);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radii.lg },

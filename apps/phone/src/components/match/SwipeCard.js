@@ -5,7 +5,7 @@ import Animated, {
   interpolate, useAnimatedStyle, useSharedValue, withSpring, withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { SWIPE_ACTIONS } from '@teeward/rules/match/schemas';
+import { SWIPE_ACTIONS } from '@teeward/rules/match/labels';
 import {
   makeStyles, motion, radii, spacing, Text,
 } from '../../design-system';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { SWIPE_ACTIONS } from '@teeward/rules/match/labels';
 import { LOW_STACK } from '@teeward/rules/match/limits';
-import { SWIPE_ACTIONS } from '@teeward/rules/match/schemas';
 import { useAuth } from '../../context/AuthContext';
 import { useToast } from '../../context/ToastContext';
 import useApiQuery from '../../hooks/useApiQuery';
@@ -33,7 +33,10 @@ export default function useCandidates(filters) {
   const { addMatch } = useMatchQueue();
   // Ids stay here after the request succeeds, because a refetch in flight can still return them.
   const [swipedIds, setSwipedIds] = useState([]);
-  const query = useApiQuery([...CANDIDATES_KEY, filters], () => listCandidates(api, filters));
+  const query = useApiQuery([...CANDIDATES_KEY, filters], () => listCandidates(api, filters), {
+    // Sharing compares by index, so it would copy every candidate after the one that is removed.
+    structuralSharing: false,
+  });
 
   const submitSwipe = async (candidate, action) => {
     setSwipedIds((ids) => [...ids, candidate.id]);

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { fromText } from '@teeward/rules/fields';
 import { availabilityGrid } from '@teeward/rules/golfers/availability';
-import { formatHandicap, typedHandicap } from '@teeward/rules/golfers/handicap';
+import { formatHandicap } from '@teeward/rules/golfers/handicap';
 import { DEFAULT_RADIUS_KM } from '@teeward/rules/golfers/limits';
-import { isVisibilityValid, OWN_GENDER_HINT, profileSchema } from '@teeward/rules/golfers/schemas';
+import {
+  isVisibilityValid, OWN_GENDER_HINT, profileSchema, typedHandicap,
+} from '@teeward/rules/golfers/schemas';
 
 const { shape } = profileSchema;
 

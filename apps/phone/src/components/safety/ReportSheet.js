@@ -1,4 +1,5 @@
-import { REPORT_TARGETS, reportSchema } from '@teeward/rules/safety/schemas';
+import { REPORT_TARGETS } from '@teeward/rules/safety/labels';
+import { reportFormSchema } from '@teeward/rules/safety/schemas';
 import { useToast } from '../../context/ToastContext';
 import { Button, Sheet } from '../../design-system';
 import useClientId from '../../hooks/useClientId';
@@ -7,13 +8,11 @@ import useApiMutation from '../../hooks/useApiMutation';
 import { sendReport } from '../../services/safetyService';
 import TextField from '../form/TextField';
 
-const schema = reportSchema.pick({ reason: true });
-
 /** The report form for `target` (`{ type, id }`), visible while mounted. */
 export default function ReportSheet({ target, onClose }) {
   const id = useClientId();
   const showToast = useToast();
-  const form = useSchemaForm(schema, { reason: '' });
+  const form = useSchemaForm(reportFormSchema, { reason: '' });
   const report = useApiMutation(sendReport, {
     form,
     onSuccess: () => { onClose(); showToast("Report sent. We'll look into it."); },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { REPORT_TARGETS } from '@teeward/rules/safety/schemas';
+import { REPORT_TARGETS } from '@teeward/rules/safety/labels';
 import { IconButton } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import MenuSheet from '../layout/MenuSheet';

@@ -1,27 +1,18 @@
 import AcademyListener from '../../components/academy/AcademyListener';
-import AcademyScreen from '../../screens/academy/AcademyScreen';
-import ApplyScreen from '../../screens/academy/ApplyScreen';
-import BookingCheckoutScreen from '../../screens/academy/BookingCheckoutScreen';
-import BookingsScreen from '../../screens/academy/BookingsScreen';
-import OfferingEditorScreen from '../../screens/academy/OfferingEditorScreen';
-import OfferingScreen from '../../screens/academy/OfferingScreen';
-import SessionBookingsScreen from '../../screens/academy/SessionBookingsScreen';
-import SessionEditorScreen from '../../screens/academy/SessionEditorScreen';
-import StudioScreen from '../../screens/academy/StudioScreen';
 
 export default {
   tab: {
-    name: 'Academy', icon: 'school', path: 'academy', component: AcademyScreen,
+    name: 'Academy', icon: 'school', path: 'academy', load: () => require('../../screens/academy/AcademyScreen'),
   },
   screens: [
-    { name: 'Offering', component: OfferingScreen, path: 'offerings/:id' },
-    { name: 'BookingCheckout', component: BookingCheckoutScreen },
-    { name: 'Bookings', component: BookingsScreen, path: 'bookings/:id?' },
-    { name: 'Studio', component: StudioScreen, path: 'studio' },
-    { name: 'OfferingEditor', component: OfferingEditorScreen, isEditor: true },
-    { name: 'SessionEditor', component: SessionEditorScreen, isEditor: true },
-    { name: 'SessionBookings', component: SessionBookingsScreen },
-    { name: 'Apply', component: ApplyScreen, path: 'apply/:role' },
+    { name: 'Offering', path: 'offerings/:id', load: () => require('../../screens/academy/OfferingScreen') },
+    { name: 'BookingCheckout', load: () => require('../../screens/academy/BookingCheckoutScreen') },
+    { name: 'Bookings', path: 'bookings/:id?', load: () => require('../../screens/academy/BookingsScreen') },
+    { name: 'Studio', path: 'studio', load: () => require('../../screens/academy/StudioScreen') },
+    { name: 'OfferingEditor', isEditor: true, load: () => require('../../screens/academy/OfferingEditorScreen') },
+    { name: 'SessionEditor', isEditor: true, load: () => require('../../screens/academy/SessionEditorScreen') },
+    { name: 'SessionBookings', load: () => require('../../screens/academy/SessionBookingsScreen') },
+    { name: 'Apply', path: 'apply/:role', load: () => require('../../screens/academy/ApplyScreen') },
   ],
   Listener: AcademyListener,
 };

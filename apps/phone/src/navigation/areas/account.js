@@ -1,27 +1,18 @@
 import NotificationListener from '../../components/notifications/NotificationListener';
-import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
-import NotificationsScreen from '../../screens/notifications/NotificationsScreen';
-import BlockedGolfersScreen from '../../screens/profile/BlockedGolfersScreen';
-import ChangePasswordScreen from '../../screens/profile/ChangePasswordScreen';
-import DeleteAccountScreen from '../../screens/profile/DeleteAccountScreen';
-import PayoutSetupScreen from '../../screens/profile/PayoutSetupScreen';
-import ProfileEditorScreen from '../../screens/profile/ProfileEditorScreen';
-import ProfileScreen from '../../screens/profile/ProfileScreen';
-import SettingsScreen from '../../screens/profile/SettingsScreen';
 
 export default {
   Listener: NotificationListener,
   screens: [
-    { name: 'Profile', path: 'profile', component: ProfileScreen },
+    { name: 'Profile', path: 'profile', load: () => require('../../screens/profile/ProfileScreen') },
     {
-      name: 'ProfileEditor', path: 'profile/edit', component: ProfileEditorScreen, isEditor: true,
+      name: 'ProfileEditor', path: 'profile/edit', isEditor: true, load: () => require('../../screens/profile/ProfileEditorScreen'),
     },
-    { name: 'PayoutSetup', path: 'profile/payout', component: PayoutSetupScreen },
-    { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
-    { name: 'Settings', path: 'settings', component: SettingsScreen },
-    { name: 'NotificationSettings', path: 'settings/notifications', component: NotificationSettingsScreen },
-    { name: 'BlockedGolfers', path: 'settings/blocked', component: BlockedGolfersScreen },
-    { name: 'ChangePassword', path: 'settings/password', component: ChangePasswordScreen },
-    { name: 'DeleteAccount', path: 'settings/delete', component: DeleteAccountScreen },
+    { name: 'PayoutSetup', path: 'profile/payout', load: () => require('../../screens/profile/PayoutSetupScreen') },
+    { name: 'Notifications', path: 'notifications', load: () => require('../../screens/notifications/NotificationsScreen') },
+    { name: 'Settings', path: 'settings', load: () => require('../../screens/profile/SettingsScreen') },
+    { name: 'NotificationSettings', path: 'settings/notifications', load: () => require('../../screens/notifications/NotificationSettingsScreen') },
+    { name: 'BlockedGolfers', path: 'settings/blocked', load: () => require('../../screens/profile/BlockedGolfersScreen') },
+    { name: 'ChangePassword', path: 'settings/password', load: () => require('../../screens/profile/ChangePasswordScreen') },
+    { name: 'DeleteAccount', path: 'settings/delete', load: () => require('../../screens/profile/DeleteAccountScreen') },
   ],
 };

@@ -1,16 +1,13 @@
 import EventsListener from '../../components/events/EventsListener';
 import { useUnansweredCount } from '../../components/events/useUpcomingEvents';
-import EventCheckoutScreen from '../../screens/events/EventCheckoutScreen';
-import EventScreen from '../../screens/events/EventScreen';
-import EventsScreen from '../../screens/events/EventsScreen';
 
 export default {
   tab: {
-    name: 'Events', icon: 'golf', path: 'events', component: EventsScreen, useBadge: useUnansweredCount,
+    name: 'Events', icon: 'golf', path: 'events', useBadge: useUnansweredCount, load: () => require('../../screens/events/EventsScreen'),
   },
   screens: [
-    { name: 'Event', path: 'events/:id', component: EventScreen },
-    { name: 'EventCheckout', component: EventCheckoutScreen },
+    { name: 'Event', path: 'events/:id', load: () => require('../../screens/events/EventScreen') },
+    { name: 'EventCheckout', load: () => require('../../screens/events/EventCheckoutScreen') },
   ],
   Listener: EventsListener,
 };

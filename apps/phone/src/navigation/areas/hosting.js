@@ -1,11 +1,8 @@
-import EventEditorScreen from '../../screens/hosting/EventEditorScreen';
-import ManageEventScreen from '../../screens/hosting/ManageEventScreen';
-
 export default {
   screens: [
     {
-      name: 'EventEditor', component: EventEditorScreen, path: 'event-editor', isEditor: true,
+      name: 'EventEditor', path: 'event-editor', isEditor: true, load: () => require('../../screens/hosting/EventEditorScreen'),
     },
-    { name: 'ManageEvent', component: ManageEventScreen, path: 'events/:id/manage' },
+    { name: 'ManageEvent', path: 'events/:id/manage', load: () => require('../../screens/hosting/ManageEventScreen') },
   ],
 };

@@ -11,10 +11,11 @@ import shop from './shop';
  * Each area's part of the signed-in app, in tab order.
  *
  * @type {Object<string, {
- *   tab?: { name: string, icon: string, path: string, component, useBadge?: () => number },
- *   screens: Array<{ name: string, component, path?: string, isEditor?: boolean }>,
+ *   tab?: { name: string, icon: string, path: string, load: Function, useBadge?: () => number },
+ *   screens: Array<{ name: string, load: Function, path?: string, isEditor?: boolean }>,
  *   Listener?: Function,
  * }>} `path` is the deep-link path. `Listener` stays mounted to subscribe to socket events.
+ * `load` returns the screen's module: Metro would evaluate a default import at start-up.
  */
 export const areas = {
   match, events, hosting, academy, shop, orders, messages, account,

@@ -1,15 +1,12 @@
 import MatchListener from '../../components/match/MatchListener';
-import ConnectionsScreen from '../../screens/match/ConnectionsScreen';
-import GolferScreen from '../../screens/match/GolferScreen';
-import MatchScreen from '../../screens/match/MatchScreen';
 
 export default {
   tab: {
-    name: 'Match', icon: 'people', path: 'match', component: MatchScreen,
+    name: 'Match', icon: 'people', path: 'match', load: () => require('../../screens/match/MatchScreen'),
   },
   screens: [
-    { name: 'Connections', path: 'connections', component: ConnectionsScreen },
-    { name: 'Golfer', path: 'golfers/:id', component: GolferScreen },
+    { name: 'Connections', path: 'connections', load: () => require('../../screens/match/ConnectionsScreen') },
+    { name: 'Golfer', path: 'golfers/:id', load: () => require('../../screens/match/GolferScreen') },
   ],
   Listener: MatchListener,
 };

@@ -1,12 +1,10 @@
 import MessagesListener from '../../components/messages/MessagesListener';
 import useUnreadCount from '../../components/messages/useUnreadCount';
-import ChatScreen from '../../screens/messages/ChatScreen';
-import MessagesScreen from '../../screens/messages/MessagesScreen';
 
 export default {
   tab: {
-    name: 'Messages', icon: 'chatbubbles', path: 'messages', component: MessagesScreen, useBadge: useUnreadCount,
+    name: 'Messages', icon: 'chatbubbles', path: 'messages', useBadge: useUnreadCount, load: () => require('../../screens/messages/MessagesScreen'),
   },
-  screens: [{ name: 'Chat', path: 'conversations/:id', component: ChatScreen }],
+  screens: [{ name: 'Chat', path: 'conversations/:id', load: () => require('../../screens/messages/ChatScreen') }],
   Listener: MessagesListener,
 };

@@ -1,31 +1,20 @@
-import RedeemCodeScreen from '../../screens/auth/RedeemCodeScreen';
-import RequestCodeScreen from '../../screens/auth/RequestCodeScreen';
-import SignInScreen from '../../screens/auth/SignInScreen';
-import WelcomeScreen from '../../screens/auth/WelcomeScreen';
-import AboutScreen from '../../screens/legal/AboutScreen';
-import PrivacyScreen from '../../screens/legal/PrivacyScreen';
-import SupportScreen from '../../screens/legal/SupportScreen';
-import TermsScreen from '../../screens/legal/TermsScreen';
-import OnboardingScreen from '../../screens/onboarding/OnboardingScreen';
-import DeleteAccountScreen from '../../screens/profile/DeleteAccountScreen';
-
 export const signedOutScreens = [
-  { name: 'Welcome', component: WelcomeScreen },
-  { name: 'SignIn', component: SignInScreen },
-  { name: 'SignUp', component: RequestCodeScreen },
-  { name: 'ResetPassword', component: RequestCodeScreen },
-  { name: 'RedeemCode', component: RedeemCodeScreen },
+  { name: 'Welcome', load: () => require('../../screens/auth/WelcomeScreen') },
+  { name: 'SignIn', load: () => require('../../screens/auth/SignInScreen') },
+  { name: 'SignUp', load: () => require('../../screens/auth/RequestCodeScreen') },
+  { name: 'ResetPassword', load: () => require('../../screens/auth/RequestCodeScreen') },
+  { name: 'RedeemCode', load: () => require('../../screens/auth/RedeemCodeScreen') },
 ];
 
 export const onboardingScreens = [
-  { name: 'Onboarding', component: OnboardingScreen },
-  { name: 'DeleteAccount', component: DeleteAccountScreen },
+  { name: 'Onboarding', load: () => require('../../screens/onboarding/OnboardingScreen') },
+  { name: 'DeleteAccount', load: () => require('../../screens/profile/DeleteAccountScreen') },
 ];
 
 /** Available both signed in and signed out. */
 export const legalScreens = [
-  { name: 'Terms', path: 'terms', component: TermsScreen },
-  { name: 'Privacy', path: 'privacy', component: PrivacyScreen },
-  { name: 'Support', path: 'support', component: SupportScreen },
-  { name: 'About', path: 'about', component: AboutScreen },
+  { name: 'Terms', path: 'terms', load: () => require('../../screens/legal/TermsScreen') },
+  { name: 'Privacy', path: 'privacy', load: () => require('../../screens/legal/PrivacyScreen') },
+  { name: 'Support', path: 'support', load: () => require('../../screens/legal/SupportScreen') },
+  { name: 'About', path: 'about', load: () => require('../../screens/legal/AboutScreen') },
 ];

@@ -1,0 +1,1 @@
+export const SWIPE_ACTIONS = { pass: 'Pass', connect: 'Connect' };

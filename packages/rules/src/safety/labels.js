@@ -1,0 +1,3 @@
+export const REPORT_TARGETS = {
+  user: 'golfer', listing: 'listing', event: 'event', message: 'message',
+};

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   CountBadge, Icon, makeStyles, spacing, Text, Touchable,
@@ -5,12 +6,18 @@ import {
 
 const useNoBadge = () => 0;
 
-function TabButton({ tab: { name, icon, useBadge = useNoBadge }, selected, onPress }) {
+function TabButton({
+  tab: { name, icon, useBadge = useNoBadge }, routeKey, selected, navigation,
+}) {
   const styles = useStyles();
   const count = useBadge();
   const color = selected ? 'primary' : 'muted';
+  const selectTab = () => {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  };
   return (
-    <Touchable role="tab" label={count ? `${name}, ${count} waiting` : name} aria-selected={selected} onPress={onPress} style={styles.tab}>
+    <Touchable role="tab" label={count ? `${name}, ${count} waiting` : name} aria-selected={selected} onPress={selectTab} style={styles.tab}>
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
       <Text variant={selected ? 'tag' : 'caption'} color={color} numberOfLines={1} allowFontScaling={false}>{name}</Text>
       <CountBadge count={count} style={styles.count} />
@@ -18,22 +25,21 @@ function TabButton({ tab: { name, icon, useBadge = useNoBadge }, selected, onPre
   );
 }
 
+const MemoizedTabButton = memo(TabButton);
+
 export default function TabBar({
   tabs, state, navigation, insets,
 }) {
   const styles = useStyles();
-  const selectTab = (route) => {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
-        <TabButton
+        <MemoizedTabButton
           key={route.key}
           tab={tabs[index]}
+          routeKey={route.key}
           selected={index === state.index}
-          onPress={() => selectTab(route)}
+          navigation={navigation}
         />
       ))}
     </View>

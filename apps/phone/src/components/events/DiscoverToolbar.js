@@ -1,8 +1,9 @@
 import { EVENT_TYPES } from '@teeward/rules/events/labels';
 import { useState } from 'react';
 import {
-  ChipGroup, Column, IconButton, Row, SearchInput,
+  ChipGroup, Column, IconButton, Row,
 } from '../../design-system';
+import DebouncedSearch from '../form/DebouncedSearch';
 import FilterSheet, { countActiveFilters } from './FilterSheet';
 
 /** `onChange` receives only the fields of `criteria` that changed. */
@@ -15,7 +16,7 @@ export default function DiscoverToolbar({
     <Column gap="xs">
       <Row>
         <Column grow>
-          <SearchInput label="Search events" placeholder="Title or venue" value={criteria.searchText} onChangeText={(searchText) => onChange({ searchText })} />
+          <DebouncedSearch label="Search events" placeholder="Title or venue" initialText={criteria.q} onSearch={(q) => onChange({ q })} />
         </Column>
         <IconButton
           boxed

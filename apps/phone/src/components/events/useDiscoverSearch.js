@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import useMe from '../../hooks/useMe';
 import { DEFAULT_FILTERS } from './FilterSheet';
 
-const DEBOUNCE_MS = 250;
-const DEFAULT_CRITERIA = { ...DEFAULT_FILTERS, searchText: '', type: null };
+const DEFAULT_CRITERIA = { ...DEFAULT_FILTERS, q: '', type: null };
 
 const omitUnset = (params) => Object.fromEntries(
   Object.entries(params).filter(([, value]) => value),
@@ -15,8 +13,7 @@ export default function useDiscoverSearch() {
   const me = useMe();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const [customArea, setCustomArea] = useState(null);
-  const { searchText, ...filters } = criteria;
-  const [q] = useDebounce(searchText.trim(), DEBOUNCE_MS);
+  const [clearCount, setClearCount] = useState(0);
 
   const home = { label: me.homeLabel, lat: me.homeLat, lng: me.homeLng };
   const area = customArea ?? { place: home, radiusKm: me.radiusKm };
@@ -24,14 +21,18 @@ export default function useDiscoverSearch() {
   // The server defaults to the home point, which therefore never has to appear in a URL.
   const pointParams = lat === home.lat && lng === home.lng ? {} : { lat, lng };
   const areaParams = customArea ? { ...pointParams, radiusKm: area.radiusKm } : {};
-  const criteriaParams = omitUnset({ ...filters, q });
+  const criteriaParams = omitUnset(criteria);
 
   return {
     params: { ...criteriaParams, ...areaParams },
     criteria,
     hasCriteria: Object.keys(criteriaParams).length > 0,
     changeCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
-    clearCriteria: () => setCriteria(DEFAULT_CRITERIA),
+    clearCriteria: () => {
+      setCriteria(DEFAULT_CRITERIA);
+      setClearCount(clearCount + 1);
+    },
+    clearCount,
     area,
     isHomeArea: customArea === null,
     setArea: setCustomArea,

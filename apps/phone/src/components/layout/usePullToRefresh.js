@@ -12,6 +12,7 @@ export default function usePullToRefresh(query) {
 
   const refetchQuery = () => {
     setIsRefreshing(true);
+    if (online) query.trimPages?.();
     query.refetch().finally(() => setIsRefreshing(false));
   };
   return (

@@ -13,13 +13,6 @@ export function refreshConversationList(queryClient) {
   restartQueries(queryClient, UNREAD_COUNT_KEY);
 }
 
-/** Keeps only the newest page, because a refetch requests every cached page in sequence. */
-export function trimThread(queryClient, conversationId) {
-  queryClient.setQueryData(getThreadKey(conversationId), (thread) => (
-    thread && { pages: thread.pages.slice(0, 1), pageParams: thread.pageParams.slice(0, 1) }
-  ));
-}
-
 /** Returns false, without inserting, if `message` would leave a gap in the cached `seq` values. */
 function insertMessage(queryClient, message) {
   const queryKey = getThreadKey(message.conversationId);

@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import useMe from '../../hooks/useMe';
-import usePagedQuery from '../../hooks/usePagedQuery';
+import usePagedQuery, { trimPages } from '../../hooks/usePagedQuery';
 import { getThreadKey, listMessages } from '../../services/conversationsService';
-import { trimThread } from './threadCache';
 import useMarkRead from './useMarkRead';
 import useOutbox from './useOutbox';
 
@@ -15,7 +14,9 @@ export default function useThread(conversationId) {
   const query = usePagedQuery(getThreadKey(conversationId), 'messages', (api, cursor) => (
     listMessages(api, conversationId, cursor)
   ), { staleTime: 0 });
-  useEffect(() => () => trimThread(queryClient, conversationId), [conversationId, queryClient]);
+  useEffect(() => () => {
+    trimPages(queryClient, getThreadKey(conversationId));
+  }, [conversationId, queryClient]);
   useMarkRead(conversationId, query.data?.find(({ senderId }) => senderId !== myId)?.seq);
 
   const messages = useMemo(() => {

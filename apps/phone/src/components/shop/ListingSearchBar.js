@@ -1,33 +1,23 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 import { CATEGORIES } from '@teeward/rules/shop/labels';
 import {
-  Chip, ChipGroup, Column, IconButton, Row, SearchInput, spacing,
+  Chip, ChipGroup, Column, IconButton, Row, spacing,
 } from '../../design-system';
 import useAbout from '../../hooks/useAbout';
+import DebouncedSearch from '../form/DebouncedSearch';
 import { applyCategory, listActiveFilters } from './listingFilters';
 import ListingFilterSheet from './ListingFilterSheet';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
-/** Holds the search text itself, so that a keystroke does not re-render the grid. */
 export default function ListingSearchBar({ filters, onChangeFilters, onSearch }) {
   const { currency } = useAbout();
-  const [text, setText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const debouncedSearch = useDebouncedCallback(onSearch, SEARCH_DEBOUNCE_MS);
   const activeFilters = listActiveFilters(filters, currency);
-
-  const changeText = (nextText) => {
-    setText(nextText);
-    debouncedSearch(nextText.trim());
-  };
 
   return (
     <Column style={styles.container}>
       <Row style={styles.searchRow}>
-        <SearchInput label="Search clubs, apparel, brands" placeholder="Search gear or brands" value={text} onChangeText={changeText} style={styles.input} />
+        <DebouncedSearch label="Search clubs, apparel, brands" placeholder="Search gear or brands" onSearch={onSearch} style={styles.input} />
         <IconButton
           boxed
           icon="options-outline"

@@ -18,6 +18,7 @@ function Discover({ search, onChangeArea }) {
   const [isMapShown, setIsMapShown] = useState(false);
   const toolbar = (
     <DiscoverToolbar
+      key={search.clearCount}
       criteria={search.criteria}
       onChange={search.changeCriteria}
       isMapShown={isMapShown}

@@ -52,3 +52,9 @@ export default function keyset(direction, columns) {
     },
   };
 }
+
+/** Runs `select`, which must end in a WHERE clause, and returns `{ rows, pagination }`. */
+export const fetchPage = async (ctx, paging, query, select) => {
+  const rows = await ctx.db.rows(sql`${select} AND ${paging.after(query)} ${paging.orderAndLimit(query)}`);
+  return paging.page(rows, query);
+};

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import keyset, { fetchPage } from '../../lib/paging.js';
 import { selectOwnBookings, toBookingResponse } from './bookingResponse.js';
 
 const SORT_COLUMNS = [['s.starts_at', 'startsAt', 'timestamptz'], ['b.id', 'id', 'uuid']];
@@ -16,8 +16,7 @@ const getPeriodCondition = (period, now) => {
 export default async function listBookings(ctx, viewer, query) {
   const now = ctx.clock.now();
   const order = query.period === 'upcoming' ? soonestFirst : latestFirst;
-  const { rows, pagination } = order.page(await ctx.db.rows(sql`
-    ${selectOwnBookings(viewer.id, now)} AND ${getPeriodCondition(query.period, now)} AND ${order.after(query)}
-    ${order.orderAndLimit(query)}`), query);
+  const { rows, pagination } = await fetchPage(ctx, order, query, sql`
+    ${selectOwnBookings(viewer.id, now)} AND ${getPeriodCondition(query.period, now)}`);
   return { bookings: rows.map((row) => toBookingResponse(row, now)), pagination };
 }

@@ -21,7 +21,7 @@ export default async function fetchOfferingPage(ctx, viewer, { filter, visibilit
     ) AS next_starts_at
     FROM (
       SELECT * FROM offerings o WHERE ${filter} AND ${newestFirst.after(query)}
-      ORDER BY o.created_at DESC, o.id DESC
+      ${newestFirst.orderBy}
     ) o JOIN users u ON u.id = o.instructor_id
     WHERE ${visibility ?? sql`TRUE`}
     ${newestFirst.orderAndLimit(query)}`), query);

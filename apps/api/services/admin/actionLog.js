@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { insertValues } from '../../lib/columns.js';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
 
@@ -14,7 +14,7 @@ export const logAdminAction = async (tx, entry) => {
 
 export const findAdminAction = (ctx, id) => ctx.db.row(sql`SELECT * FROM admin_actions WHERE id = ${id}`);
 
-export const listAdminActions = (ctx, query) => fetchPage(ctx, paging, query, {
+export const listAdminActions = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
   select: sql`
     SELECT l.*, a.email AS admin_email, u.display_name AS user_name
     FROM admin_actions l JOIN admins a ON a.id = l.admin_id LEFT JOIN users u ON u.id = l.user_id`,

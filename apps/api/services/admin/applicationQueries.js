@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const PAGING_COLUMNS = [['p.created_at', 'createdAt', 'timestamptz'], ['p.id', 'id', 'uuid']];
 const oldestFirst = keyset('ASC', PAGING_COLUMNS);
@@ -14,5 +14,5 @@ export const findApplication = (ctx, id) => ctx.db.row(sql`${select} WHERE p.id 
 
 export const listApplications = (ctx, query) => {
   const paging = query.state === 'pending' ? oldestFirst : newestFirst;
-  return fetchPage(ctx, paging, query, { select, filters: [sql`p.state = ${query.state}`] });
+  return fetchFilteredPage(ctx, paging, query, { select, filters: [sql`p.state = ${query.state}`] });
 };

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('ASC', [['d.opened_at', 'openedAt', 'timestamptz'], ['d.id', 'id', 'uuid']]);
 
@@ -12,7 +12,7 @@ const select = sql`
 
 export const findDispute = (ctx, id) => ctx.db.row(sql`${select} WHERE d.id = ${id}`);
 
-export const listOpenDisputes = (ctx, query) => fetchPage(ctx, paging, query, {
+export const listOpenDisputes = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
   select, filters: [sql`d.closed_at IS NULL`],
 });
 

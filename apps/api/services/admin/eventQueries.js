@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 import selectMatchingIds from './selectMatchingIds.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
@@ -10,7 +10,7 @@ const select = sql`
 
 export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id}`);
 
-export const listEvents = (ctx, query) => fetchPage(ctx, paging, query, {
+export const listEvents = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
   select,
   filters: [
     query.userId && sql`e.host_id = ${query.userId}`,

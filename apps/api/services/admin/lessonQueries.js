@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 import selectMatchingIds from './selectMatchingIds.js';
 
 const paging = keyset('ASC', [['s.earnings_due_at', 'earningsDueAt', 'timestamptz'], ['s.id', 'id', 'uuid']]);
@@ -13,7 +13,7 @@ const select = sql`
 export const findLesson = (ctx, id) => ctx.db.row(sql`${select} WHERE s.id = ${id}`);
 
 /** Lists the sessions that can still be refunded. `query.q` matches the instructor's name. */
-export const listLessons = (ctx, query) => fetchPage(ctx, paging, query, {
+export const listLessons = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
   select,
   filters: [
     sql`s.earnings_due_at > ${ctx.clock.now()}`,

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import { buildSearchQuery } from '../shop/searchTerms.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
 
@@ -16,7 +16,7 @@ export const findListing = (ctx, id) => ctx.db.row(sql`${select} WHERE l.id = ${
 export const listListings = async (ctx, query) => {
   const searchQuery = await buildSearchQuery(ctx, query);
   const scope = query.userId ? sql`l.seller_id = ${query.userId} AND l.status <> 'draft'` : sql`l.status = 'active'`;
-  return fetchPage(ctx, paging, query, {
+  return fetchFilteredPage(ctx, paging, query, {
     select,
     filters: [
       scope,

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('DESC', [['b.number', 'number', 'bigint']]);
 
@@ -16,7 +16,7 @@ export const findPayoutBatch = (ctx, id) => ctx.db.row(sql`${select} WHERE b.id 
 
 /** Returns a page of batches, and as `dueTotals` the available earnings that are in no batch. */
 export const listPayouts = async (ctx, query) => ({
-  ...await fetchPage(ctx, paging, query, { select }),
+  ...await fetchFilteredPage(ctx, paging, query, { select }),
   dueTotals: await ctx.db.rows(sql`
     SELECT currency, sum(net_minor) AS net_minor FROM earnings
     WHERE status = 'available' AND payout_batch_id IS NULL GROUP BY currency`),

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 
 const PAGING_COLUMNS = [['r.created_at', 'createdAt', 'timestamptz'], ['r.id', 'id', 'uuid']];
 const PAGING_BY_STATE = { open: keyset('ASC', PAGING_COLUMNS), resolved: keyset('DESC', PAGING_COLUMNS) };
@@ -16,6 +16,6 @@ const select = sql`
 
 export const findReport = (ctx, id) => ctx.db.row(sql`${select} WHERE r.id = ${id}`);
 
-export const listReports = (ctx, query) => fetchPage(ctx, PAGING_BY_STATE[query.state], query, {
-  select, filters: [sql`r.state = ${query.state}`],
-});
+export const listReports = (ctx, query) => (
+  fetchFilteredPage(ctx, PAGING_BY_STATE[query.state], query, { select, filters: [sql`r.state = ${query.state}`] })
+);

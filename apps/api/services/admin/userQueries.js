@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import fetchPage from './fetchPage.js';
+import fetchFilteredPage from './fetchFilteredPage.js';
 import selectMatchingIds from './selectMatchingIds.js';
 
 const paging = keyset('DESC', [['u.created_at', 'createdAt', 'timestamptz'], ['u.id', 'id', 'uuid']]);
@@ -18,6 +18,6 @@ const buildUserFilter = (text) => (
 
 export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}`);
 
-export const listUsers = (ctx, query) => fetchPage(ctx, paging, query, {
+export const listUsers = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
   select, filters: [query.q && buildUserFilter(query.q)],
 });

@@ -5,7 +5,7 @@ import { getHomePoint } from '../people/golfers.js';
 import getGridCells from '../places/gridCells.js';
 import withinKm from '../places/nearby.js';
 import { countHeldSeats, isEligible, MY_STATE } from './eventSql.js';
-import { SOONEST_FIRST } from './eventSummary.js';
+import { soonestFirst } from './eventSummary.js';
 
 export const getSearchOrigin = (viewer, { lat, lng }) => (
   lat === undefined ? getHomePoint(viewer) : { lat, lng }
@@ -22,10 +22,10 @@ const isJoinable = (now) => sql`${isEligible('me')}
 const selectCellEvents = (cell, query, now) => sql`(
   SELECT id, starts_at, lat, lng, price_minor, venue_date, type, gender_limit, search_text FROM events e
   WHERE e.grid_cell = ${cell} AND e.visibility = 'public' AND e.cancelled_at IS NULL
-    AND e.starts_at > ${now} AND ${SOONEST_FIRST.after(query)}
+    AND e.starts_at > ${now} AND ${soonestFirst.after(query)}
     ${query.from ? sql`AND e.venue_date >= ${query.from} AND e.starts_at > ${before(query.from, DAY)}` : empty}
     ${query.to ? sql`AND e.venue_date <= ${query.to} AND e.starts_at < ${after(query.to, 2 * DAY)}` : empty}
-  ${SOONEST_FIRST.orderBy})`;
+  ${soonestFirst.orderBy})`;
 
 /**
  * A subquery of the events that match a `discoverQuery`, soonest first. It merges one index-only
@@ -38,7 +38,7 @@ export const selectNearbyEvents = (viewer, query, now) => {
     .map((cell) => selectCellEvents(cell, query, now));
   return sql`(
     SELECT event.* FROM (
-      SELECT * FROM (${join(cellScans, ' UNION ALL ')}) e ${SOONEST_FIRST.orderBy} OFFSET 0
+      SELECT * FROM (${join(cellScans, ' UNION ALL ')}) e ${soonestFirst.orderBy} OFFSET 0
     ) e JOIN events event ON event.id = e.id AND event.starts_at = e.starts_at
     WHERE ${withinKm('e', origin, radiusKm)}
       ${query.type ? sql`AND e.type = ${query.type}` : empty}

@@ -10,8 +10,8 @@ import {
 } from './eventSql.js';
 
 const SORT_COLUMNS = [['e.starts_at', 'startsAt', 'timestamptz'], ['e.id', 'id', 'uuid']];
-export const SOONEST_FIRST = keyset('ASC', SORT_COLUMNS);
-export const LATEST_FIRST = keyset('DESC', SORT_COLUMNS);
+export const soonestFirst = keyset('ASC', SORT_COLUMNS);
+export const latestFirst = keyset('DESC', SORT_COLUMNS);
 
 export const REQUEST_COUNT = raw(`CASE WHEN e.host_id = me.id THEN (
   SELECT count(*) FROM event_attendees WHERE event_id = e.id AND state = 'requested') ELSE 0 END`);

@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
+import { fetchPage } from '../../lib/paging.js';
 import { getHomePoint } from '../people/golfers.js';
 import { IS_HOST_OR_GOING, MY_STATE, selectRelatedEventIds } from './eventSql.js';
 import {
-  LATEST_FIRST, selectSummaries, SOONEST_FIRST, toEventSummary,
+  latestFirst, selectSummaries, soonestFirst, toEventSummary,
 } from './eventSummary.js';
 
 const STATES_BY_LIST = {
@@ -23,10 +24,9 @@ const buildListFilter = (list, now) => {
 
 export default async function listOwnEvents(ctx, viewer, query) {
   const now = ctx.clock.now();
-  const order = query.state === 'past' ? LATEST_FIRST : SOONEST_FIRST;
-  const { rows, pagination } = order.page(await ctx.db.rows(sql`
+  const order = query.state === 'past' ? latestFirst : soonestFirst;
+  const { rows, pagination } = await fetchPage(ctx, order, query, sql`
     ${selectSummaries(viewer.id, now)} AND e.id = ANY(${selectRelatedEventIds(viewer.id)})
-      AND ${buildListFilter(query.state, now)} AND ${order.after(query)}
-    ${order.orderAndLimit(query)}`), query);
+      AND ${buildListFilter(query.state, now)}`);
   return { events: rows.map((row) => toEventSummary(row, getHomePoint(viewer), now)), pagination };
 }

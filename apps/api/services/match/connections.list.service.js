@@ -1,14 +1,13 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import keyset, { fetchPage } from '../../lib/paging.js';
 import { visibleTo } from '../people/visibility.js';
 import { selectConnections } from './connections.js';
 
 const newestFirst = keyset('DESC', [['c.created_at', 'createdAt', 'timestamptz'], ['c.id', 'id', 'uuid']]);
 
 export default async function listConnections(ctx, viewer, query) {
-  const { rows, pagination } = newestFirst.page(await ctx.db.rows(sql`
+  const { rows, pagination } = await fetchPage(ctx, newestFirst, query, sql`
     ${selectConnections}
-    WHERE c.user_id = ${viewer.id} AND ${visibleTo(viewer.id, 'u')} AND ${newestFirst.after(query)}
-    ${newestFirst.orderAndLimit(query)}`), query);
+    WHERE c.user_id = ${viewer.id} AND ${visibleTo(viewer.id, 'u')}`);
   return { connections: rows, pagination };
 }

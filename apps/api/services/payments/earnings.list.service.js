@@ -1,19 +1,18 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import keyset, { fetchPage } from '../../lib/paging.js';
 import { selectEarnings } from './earningsQueries.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
 export default async function listEarnings(ctx, viewer, query) {
   const { currency } = ctx.config;
-  const [fetched, balance] = await Promise.all([
-    ctx.db.rows(sql`${selectEarnings(viewer.id)} AND ${paging.after(query)} ${paging.orderAndLimit(query)}`),
+  const [{ rows, pagination }, balance] = await Promise.all([
+    fetchPage(ctx, paging, query, selectEarnings(viewer.id)),
     ctx.db.row(sql`
       SELECT coalesce(sum(net_minor) FILTER (WHERE status = 'held'), 0) AS held_minor,
         coalesce(sum(net_minor) FILTER (WHERE status = 'available'), 0) AS available_minor,
         coalesce(sum(net_minor) FILTER (WHERE status = 'paid_out'), 0) AS paid_out_minor
       FROM earnings WHERE user_id = ${viewer.id} AND currency = ${currency}`),
   ]);
-  const { rows, pagination } = paging.page(fetched, query);
   return { earnings: rows, pagination, balance: { ...balance, currency } };
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import keyset, { fetchPage } from '../../lib/paging.js';
 import {
   getSellerActions, joinVisibleSeller, LISTING_SUMMARY, toListingSummary,
 } from './listingQueries.js';
@@ -8,11 +8,10 @@ const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
 
 export default async function listOwnListings(ctx, viewer, query) {
   const statuses = query.status ? [query.status] : ['draft', 'active', 'sold_out'];
-  const { rows, pagination } = paging.page(await ctx.db.rows(sql`
+  const { rows, pagination } = await fetchPage(ctx, paging, query, sql`
     SELECT l.position, ${LISTING_SUMMARY} AS summary, seller
     FROM listings l ${joinVisibleSeller(viewer.id)}
-    WHERE l.seller_id = ${viewer.id} AND l.status = ANY(${statuses}) AND ${paging.after(query)}
-    ${paging.orderAndLimit(query)}`), query);
+    WHERE l.seller_id = ${viewer.id} AND l.status = ANY(${statuses})`);
   const listings = rows
     .map((row) => ({ ...toListingSummary(row), actions: getSellerActions(row.summary, viewer) }));
   return { listings, pagination };

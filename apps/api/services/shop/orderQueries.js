@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { fetchPage } from '../../lib/paging.js';
 import { publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { toOrderResponse } from './orderResponse.js';
@@ -20,9 +21,9 @@ export const selectOrders = (ctx, viewerId, extraColumns = empty) => sql`
   JOIN users seller ON seller.id = o.seller_id`;
 
 export const fetchOrderPage = async (ctx, viewer, { condition, paging, query }) => {
-  const { rows, pagination } = paging.page(await ctx.db.rows(sql`
+  const { rows, pagination } = await fetchPage(ctx, paging, query, sql`
     ${selectOrders(ctx, viewer.id)}
-    WHERE ${condition} AND ${paging.after(query)} ${paging.orderAndLimit(query)}`), query);
+    WHERE ${condition}`);
   const now = ctx.clock.now();
   return { orders: rows.map((row) => toOrderResponse(row, viewer.id, now)), pagination };
 };

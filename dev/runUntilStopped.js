@@ -10,11 +10,11 @@ const STOP_TIMEOUT = 5 * SECOND;
  */
 export default async function runUntilStopped(start) {
   const stops = [];
-  let stopping = false;
+  let isStopping = false;
   const exit = async (code) => {
     // npm passes Ctrl-C on, so the signal arrives twice.
-    if (stopping) return;
-    stopping = true;
+    if (isStopping) return;
+    isStopping = true;
     await Promise.race([Promise.allSettled(stops.map((stop) => stop())), sleep(STOP_TIMEOUT)]);
     process.exit(code);
   };
@@ -23,7 +23,7 @@ export default async function runUntilStopped(start) {
   try {
     await start((stop) => stops.push(stop));
   } catch (error) {
-    if (!stopping) console.error(getAdvice(error) ?? error);
+    if (!isStopping) console.error(getAdvice(error) ?? error);
     await exit(1);
   }
 }

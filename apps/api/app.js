@@ -38,11 +38,11 @@ export default function createApp(ctx) {
   app.use(requestLog);
 
   const golferLimit = perMinute(600);
-  const mount = (routers, ...guards) => Object.entries(routers)
+  const mountRouters = (routers, ...guards) => Object.entries(routers)
     .forEach(([path, router]) => app.use(path, ...guards, parseJson, router));
-  mount(golferRoutes, signedIn, golferLimit, onboarded);
-  mount(signedInRoutes, signedIn, golferLimit);
-  mount(publicRoutes, perMinute(300));
+  mountRouters(golferRoutes, signedIn, golferLimit, onboarded);
+  mountRouters(signedInRoutes, signedIn, golferLimit);
+  mountRouters(publicRoutes, perMinute(300));
   app.use('/admin', perMinute(300), adminConsole);
 
   app.use((_req, _res, next) => next(new NotFoundError()));

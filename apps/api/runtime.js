@@ -15,8 +15,8 @@ import { createViewerLoader } from './services/auth/viewer.js';
 const BACKGROUND_POOL_SIZE = 4;
 
 /**
- * Migrates the database and serves the API and its sockets from the parts an entry point hands
- * in. The entry point starts the workers, and stops them before it calls `stop`.
+ * Migrates the database and serves the API and its sockets with the dependencies that an entry
+ * point injects. The entry point starts the workers, and stops them before it calls `stop`.
  */
 export default async function startApi({
   config, clock, mailer, gateway, log, createHandler = createApp,
@@ -47,10 +47,10 @@ export default async function startApi({
   acceptSockets(ctx);
 
   const stop = async () => {
-    // Requests under way finish; their connections are closed as they fall idle.
-    const reaper = setInterval(() => server.closeIdleConnections(), 50);
+    // In-flight requests finish, and each connection is closed once it is idle.
+    const idleCloseTimer = setInterval(() => server.closeIdleConnections(), 50);
     await io.close();
-    clearInterval(reaper);
+    clearInterval(idleCloseTimer);
     await disconnect();
   };
   return { ctx, port: server.address().port, stop };

@@ -13,7 +13,7 @@ const sendMail = async (ctx, mail) => {
   }
 };
 
-/** Each queue, and what working one of its jobs means. */
+/** The job handler of each queue. */
 export default {
   mail: sendMail,
   refund: (ctx, { paymentId }) => sendRefund(ctx, paymentId),

@@ -6,9 +6,9 @@ import { afterCommit, inTransaction } from '../lib/transaction.js';
 
 const BATCH_SIZE = 20;
 
-// Mail and refunds are never given up. A job whose node died is taken up again once it expires.
+// Jobs are retried without limit. A job whose node crashed is retried once it expires.
 // The delay is fixed because pg-boss's backoff cannot be capped below 18 hours.
-const UNTIL_DONE = {
+const QUEUE_OPTIONS = {
   retryLimit: 2 ** 31 - 1,
   retryDelay: 15,
   expireInSeconds: 60,
@@ -26,7 +26,7 @@ export default async function startQueue(pool, names, log) {
     // Concurrent `createQueue` calls deadlock, so nodes that start together are serialised.
     await acquireLock(tx, 'queue-setup');
     await boss.start();
-    for (const name of names) await boss.createQueue(name, UNTIL_DONE);
+    for (const name of names) await boss.createQueue(name, QUEUE_OPTIONS);
   });
   const arrivals = new EventEmitter();
 
@@ -35,7 +35,7 @@ export default async function startQueue(pool, names, log) {
 
     /** Adds one job per item, in the transaction that `ctx` has open, if any. */
     async enqueue(ctx, name, items) {
-      if (!names.includes(name)) throw new Error(`There is no "${name}" queue.`);
+      if (!names.includes(name)) throw new Error(`Unknown queue "${name}". Expected one of ${names.join(', ')}.`);
       if (items.length === 0) return;
       const jobs = items.map((data) => ({ name, data }));
       const executeSql = async (text, values) => ({ rows: await ctx.db.rows({ text, values }) });
@@ -44,10 +44,10 @@ export default async function startQueue(pool, names, log) {
     },
 
     /**
-     * Works one batch of due jobs and says how many there were. pg-boss's own `work` fails a
+     * Runs one batch of due jobs and returns the job count. pg-boss's own `work` fails a
      * batch as a whole, and leaves a rejection unhandled when the database drops mid-job.
      */
-    async workBatch(name, handle) {
+    async runBatch(name, handle) {
       const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE });
       const completedIds = [];
       await Promise.all(jobs.map(async (job) => {
@@ -55,7 +55,7 @@ export default async function startQueue(pool, names, log) {
           await handle(job.data);
           completedIds.push(job.id);
         } catch (err) {
-          log.warn({ err, queue: name }, 'job failed and will be tried again');
+          log.warn({ err, queue: name }, 'job failed and will be retried');
           await boss.fail(name, job.id, { message: err.message });
         }
       }));

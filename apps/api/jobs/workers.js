@@ -6,12 +6,12 @@ import sweep from './sweep.js';
 const QUEUE_POLL = 2 * SECOND;
 const SWEEP_INTERVAL = MINUTE;
 
-const workBatch = (ctx, name) => ctx.jobs.workBatch(name, (data) => handlers[name](ctx, data));
+const runBatch = (ctx, name) => ctx.jobs.runBatch(name, (data) => handlers[name](ctx, data));
 
 /** Works every job that is due now. */
 export const drainQueues = async (ctx) => {
   let worked = 0;
-  for (const name of Object.keys(handlers)) worked += await workBatch(ctx, name);
+  for (const name of Object.keys(handlers)) worked += await runBatch(ctx, name);
   if (worked > 0) await drainQueues(ctx);
 };
 
@@ -19,7 +19,7 @@ export const drainQueues = async (ctx) => {
 export const startWorkers = (ctx) => {
   const loops = Object.keys(handlers).map((name) => {
     const loop = repeat(async () => {
-      if (await workBatch(ctx, name) > 0) loop.wake();
+      if (await runBatch(ctx, name) > 0) loop.wake();
     }, QUEUE_POLL, ctx.log);
     ctx.jobs.arrivals.on(name, loop.wake);
     return loop;

@@ -6,7 +6,7 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-const camelCase = memoize((column) => (
+const toCamelCase = memoize((column) => (
   column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase())
 ));
 // Each distinct text is prepared once per connection, so lists go in as arrays: `= ANY(${ids})`.
@@ -39,21 +39,21 @@ export const createPool = (connectionString, max, log) => {
     idle_in_transaction_session_timeout: 30_000,
   });
   // Without both listeners, a dropped connection would end the process.
-  const report = (err) => log.warn({ err }, 'database connection lost');
-  pool.on('error', report);
-  pool.on('connect', (client) => client.on('error', report));
+  const logConnectionError = (err) => log.warn({ err }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
 };
 
-/** Runs `sql` templates on a pool or a client, and gives rows with camelCase keys. */
+/** Runs `sql` templates on a pool or a client, and returns rows with camelCase keys. */
 export const createDb = (connection) => {
-  const query = ({ text, values }) => connection.query({
+  const runQuery = ({ text, values }) => connection.query({
     name: getStatementName(text), text, values, rowMode: 'array',
   }).catch(flagOutage);
 
   const rows = async (statement) => {
-    const result = await query(statement);
-    const keys = result.fields.map((field) => camelCase(field.name));
+    const result = await runQuery(statement);
+    const keys = result.fields.map((field) => toCamelCase(field.name));
     return result.rows.map((values) => {
       const row = {};
       for (let index = 0; index < keys.length; index += 1) row[keys[index]] = values[index];
@@ -65,7 +65,7 @@ export const createDb = (connection) => {
     connection,
     rows,
     row: async (statement) => (await rows(statement))[0] ?? null,
-    /** Gives the number of rows changed. */
-    run: async (statement) => (await query(statement)).rowCount,
+    /** Returns the affected row count. */
+    run: async (statement) => (await runQuery(statement)).rowCount,
   };
 };

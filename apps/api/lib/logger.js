@@ -4,12 +4,12 @@ import pino from 'pino';
 const redactEmails = (text) => text?.replace(/[\w.+'-]{1,64}@[\w-]+(\.[\w-]+)+/g, '[email]');
 
 // PostgreSQL errors carry row values in their other fields, so only these are logged.
-const err = ({
+const serializeError = ({
   name, code, message, stack,
 }) => ({
   name, code, message: redactEmails(message), stack: redactEmails(stack),
 });
 
 export default function createLogger(level, destination) {
-  return pino({ level, serializers: { err } }, destination);
+  return pino({ level, serializers: { err: serializeError } }, destination);
 }

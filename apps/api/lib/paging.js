@@ -23,12 +23,12 @@ const getFetchLimit = (limit) => (
  */
 export default function keyset(direction, columns) {
   const tuple = raw(`(${columns.map(([expression]) => expression).join(', ')})`);
-  const beyond = raw(direction === 'ASC' ? '>' : '<');
+  const comparison = raw(direction === 'ASC' ? '>' : '<');
   const order = raw(columns.map(([expression]) => `${expression} ${direction}`).join(', '));
   const cursorShape = z.tuple(columns.map(([, , type]) => CURSOR_PARTS[type]));
 
-  const encode = (row) => Buffer.from(JSON.stringify(columns.map(([, key]) => row[key]))).toString('base64url');
-  const decode = (cursor) => {
+  const encodeCursor = (row) => Buffer.from(JSON.stringify(columns.map(([, key]) => row[key]))).toString('base64url');
+  const decodeCursor = (cursor) => {
     try {
       return cursorShape.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
     } catch {
@@ -40,15 +40,15 @@ export default function keyset(direction, columns) {
     /** A WHERE condition for the rows past the cursor. */
     after: ({ cursor }) => {
       if (!cursor) return sql`TRUE`;
-      const values = decode(cursor).map((value, index) => sql`${value}::${raw(columns[index][2])}`);
-      return sql`${tuple} ${beyond} (${join(values)})`;
+      const values = decodeCursor(cursor).map((value, index) => sql`${value}::${raw(columns[index][2])}`);
+      return sql`${tuple} ${comparison} (${join(values)})`;
     },
     orderBy: sql`ORDER BY ${order}`,
     orderAndLimit: ({ limit }) => sql`ORDER BY ${order} LIMIT ${raw(String(getFetchLimit(limit)))}`,
     page: (fetched, { limit }) => {
       const rows = fetched.slice(0, limit);
       const hasMore = fetched.length > limit;
-      return { rows, pagination: { nextCursor: hasMore ? encode(rows.at(-1)) : null, hasMore } };
+      return { rows, pagination: { nextCursor: hasMore ? encodeCursor(rows.at(-1)) : null, hasMore } };
     },
   };
 }

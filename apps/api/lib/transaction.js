@@ -11,24 +11,24 @@ const flushBatches = async (tx) => {
   }
 };
 
-const runOnce = async (ctx, work) => {
+const runTransaction = async (ctx, work) => {
   const client = await ctx.db.connection.connect().catch(flagOutage);
   const tx = {
     ...ctx, db: createDb(client), batches: new Map(), onCommit: [],
   };
   let result;
-  let broken;
+  let isConnectionBroken;
   try {
     await client.query('BEGIN').catch(flagOutage);
     result = await work(tx);
     await flushBatches(tx);
     await client.query('COMMIT').catch(flagOutage);
   } catch (error) {
-    broken = error.databaseUnreachable;
-    await client.query('ROLLBACK').catch((failure) => { broken = failure; });
+    isConnectionBroken = error.databaseUnreachable;
+    await client.query('ROLLBACK').catch(() => { isConnectionBroken = true; });
     throw error;
   } finally {
-    client.release(broken);
+    client.release(isConnectionBroken);
   }
   tx.onCommit.forEach((effect) => effect());
   return result;
@@ -44,7 +44,7 @@ export const isInTransaction = (ctx) => Boolean(ctx.onCommit);
 export const inTransaction = async (ctx, work, triesLeft = MAX_TRIES) => {
   if (isInTransaction(ctx)) return work(ctx);
   try {
-    return await runOnce(ctx, work);
+    return await runTransaction(ctx, work);
   } catch (error) {
     if (error.code !== DEADLOCK || triesLeft === 1) throw error;
     ctx.log.warn({ err: error }, 'deadlock, trying again');

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import getGroupFit from '../src/events/fit.js';
-import { describeLimits, getLimitsRefusal, isWithinLimits } from '../src/events/handicapLimits.js';
+import { formatHandicapLimits, getLimitsRefusal, isWithinLimits } from '../src/events/handicapLimits.js';
 import { getDayPartIndex, getNextReminderAt, validatePlan } from '../src/events/plan.js';
 import { getLeaveTerms, formatRefundTerms } from '../src/events/refunds.js';
 import { getEventActions, getJoinRefusal } from '../src/events/refusals.js';
@@ -34,7 +34,7 @@ describe('handicap limits', () => {
   it.each([
     [null, null, null], [null, 0, '0.0 or better'], [10, null, '10.0 or higher'], [-2, 8, '+2.0 to 8.0'],
   ])('should describe %s to %s as %s', (handicapMin, handicapMax, expected) => {
-    expect(describeLimits({ handicapMin, handicapMax })).toBe(expected);
+    expect(formatHandicapLimits({ handicapMin, handicapMax })).toBe(expected);
   });
 
   it.each([[-0.1, true], [0, true], [0.1, false], [null, false]])('should treat a maximum of 0 as a limit (%s: %s)', (handicap, expected) => {

@@ -9,7 +9,7 @@ import { conversationView, selectConversations } from './conversationView.js';
 
 const isDue = (ctx) => sql`unread_since <= ${before(ctx.clock.now(), MAIL_UNREAD_AFTER)} AND NOT unread_mailed`;
 
-const mailReader = async (tx, { conversationId, userId }) => {
+const notifyUnreadMember = async (tx, { conversationId, userId }) => {
   const claimed = await tx.db.run(sql`
     UPDATE conversation_members SET unread_mailed = true
     WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND ${isDue(tx)}`);
@@ -31,5 +31,5 @@ const mailReader = async (tx, { conversationId, userId }) => {
 export default async function mailUnreadChats(ctx) {
   const due = await ctx.db.rows(sql`
     SELECT conversation_id, user_id FROM conversation_members WHERE ${isDue(ctx)}`);
-  await forEachDue(due, (member) => inTransaction(ctx, (tx) => mailReader(tx, member)));
+  await forEachDue(due, (member) => inTransaction(ctx, (tx) => notifyUnreadMember(tx, member)));
 }

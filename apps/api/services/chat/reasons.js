@@ -12,7 +12,7 @@ const hasBookedWith = (instructorId, userId) => sql`EXISTS (
   SELECT FROM bookings b JOIN sessions s ON s.id = b.session_id JOIN offerings o ON o.id = s.offering_id
   WHERE b.user_id = ${userId} AND o.instructor_id = ${instructorId})`;
 
-const haveDealings = async (ctx, viewerId, otherId) => {
+const hasPriorInteraction = async (ctx, viewerId, otherId) => {
   const [userA, userB] = [viewerId, otherId].sort();
   return Boolean(await ctx.db.row(sql`
     SELECT 1 WHERE EXISTS (SELECT FROM conversations WHERE user_a = ${userA} AND user_b = ${userB})
@@ -38,5 +38,5 @@ const hostsVisibleEvent = async (ctx, viewer, hostId) => {
  * golfer has put something in front of the viewer that invites questions.
  */
 export default async function hasReasonToMessage(ctx, viewer, otherId) {
-  return await haveDealings(ctx, viewer.id, otherId) || hostsVisibleEvent(ctx, viewer, otherId);
+  return await hasPriorInteraction(ctx, viewer.id, otherId) || hostsVisibleEvent(ctx, viewer, otherId);
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { describeLimits } from '@teeward/rules/events/handicapLimits';
+import { formatHandicapLimits } from '@teeward/rules/events/handicapLimits';
 import { EVENT_TYPES } from '@teeward/rules/events/labels';
 import { getSpotsLeft } from '@teeward/rules/events/viewerEvent';
 import { formatPrice } from '@teeward/rules/money/format';
@@ -31,7 +31,7 @@ export default async function findSharedEvent(ctx, eventId) {
     facts: {
       When: formatVenueTime(event.startsAt, event.timeZone),
       Where: formatLocation(event),
-      Handicap: describeLimits(event) ?? 'Any',
+      Handicap: formatHandicapLimits(event) ?? 'Any',
       Price: formatPrice(event.priceMinor, event.currency),
       Seats: describeAvailability(event, now),
     },

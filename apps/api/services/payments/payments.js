@@ -55,7 +55,7 @@ export const openPayment = async (tx, fields) => {
   const {
     purpose, subjectId, payerId, amountMinor,
   } = fields;
-  // One that was given up with its attempt under way is taken up again: a second could charge too.
+  // A closed payment with a pending attempt is reopened, because a second one could charge too.
   const unsettled = await tx.db.row(sql`
     UPDATE payments SET closed_at = NULL
     WHERE subject_id = ${subjectId} AND purpose = ${purpose} AND payer_id = ${payerId}

@@ -30,7 +30,7 @@ const toColumns = (profile) => ({
   ownGenderOnly: profile.ownGenderOnly ?? false,
 });
 
-/** Creates the profile at onboarding, or lays `changes` over the one there is. */
+/** Creates the profile at onboarding, or applies `changes` to the existing one. */
 export default function saveProfile(ctx, userId, changes) {
   return inTransaction(ctx, async (tx) => {
     const account = await tx.db.row(sql`

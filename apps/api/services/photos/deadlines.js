@@ -6,14 +6,14 @@ import { queueFileRemoval } from './photoFiles.js';
 
 const BATCH_SIZE = 1000;
 
-// The trigger that flags a photo cannot read the handed-in clock, so its wait starts here.
-const startWaits = (ctx) => ctx.db.run(sql`
+// The trigger that flags a photo cannot read `ctx.clock`, so `idle_since` is set here.
+const startIdleTimers = (ctx) => ctx.db.run(sql`
   UPDATE photos SET idle_since = ${ctx.clock.now()}
   WHERE id = ANY(ARRAY(
     SELECT id FROM photos WHERE maybe_unused AND idle_since IS NULL FOR NO KEY UPDATE SKIP LOCKED
   ))`);
 
-const removeUnused = (ctx) => inTransaction(ctx, async (tx) => {
+const removeUnusedPhotos = (ctx) => inTransaction(ctx, async (tx) => {
   const due = await tx.db.rows(sql`
     SELECT id FROM photos
     WHERE maybe_unused AND idle_since <= ${before(tx.clock.now(), UNUSED_PHOTO_LIFETIME)}
@@ -30,4 +30,4 @@ const removeUnused = (ctx) => inTransaction(ctx, async (tx) => {
     DELETE FROM photos WHERE id = ANY(${ids}) AND id NOT IN (SELECT id FROM shown) RETURNING id`));
 });
 
-export default [startWaits, removeUnused];
+export default [startIdleTimers, removeUnusedPhotos];

@@ -35,7 +35,7 @@ const addSocketFactory = ({ url }, account) => (
 );
 
 /**
- * Gives a test file the real API on a database of its own. Nothing runs in the background: the
+ * Starts the real API on a new database for one test file. Nothing runs in the background: the
  * sweep and the queues run when a test calls `advance` or `mailsTo`.
  */
 export default function useTestApi({ gateway = createGateway(), config, log = createLogger('error') } = {}) {

@@ -1,6 +1,6 @@
 import { isWithinLimits } from './handicapLimits.js';
 
-/** How the other players suit a golfer. Each player has `isConnection`. */
+/** Compares `golfer` with the other `players`, each of which has `isConnection`. */
 export default function getGroupFit(event, players, golfer) {
   const others = players.filter(({ id }) => id !== golfer.id);
   const handicaps = others.map(({ handicap }) => handicap).filter((value) => value !== null);

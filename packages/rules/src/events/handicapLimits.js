@@ -7,7 +7,7 @@ export const isWithinLimits = ({ handicapMin, handicapMax }, handicap) => {
 };
 
 /** "20.0 or better", "10.0 or higher" or "+2.0 to 8.0". Null with no limits. */
-export const describeLimits = ({ handicapMin, handicapMax }) => {
+export const formatHandicapLimits = ({ handicapMin, handicapMax }) => {
   if (handicapMin === null) return handicapMax === null ? null : `${formatHandicap(handicapMax)} or better`;
   if (handicapMax === null) return `${formatHandicap(handicapMin)} or higher`;
   return `${formatHandicap(handicapMin)} to ${formatHandicap(handicapMax)}`;
@@ -19,5 +19,5 @@ export const getLimitsRefusal = (event, handicap, whose = 'Yours') => {
   const actual = handicap === null
     ? `No handicap yet counts as ${NO_HANDICAP_COUNTS_AS}.`
     : `${whose} is ${formatHandicap(handicap)}.`;
-  return { code: 'handicap_limit', message: `This event is for handicaps of ${describeLimits(event)}. ${actual}` };
+  return { code: 'handicap_limit', message: `This event is for handicaps of ${formatHandicapLimits(event)}. ${actual}` };
 };

@@ -12,10 +12,10 @@ export const TOO_FAR_AHEAD_MESSAGE = `Choose a start within the next ${MAX_YEARS
 export const isTooFarAhead = (startsAt, now) => startsAt - now > MAX_YEARS_AHEAD * 365.25 * DAY;
 
 /**
- * The rules between an event's fields, as `{ field: message }`. Times are Dates.
- * @param {number} otherSeats seats taken or held by golfers other than the host
+ * Returns the cross-field errors of `plan`, as `{ field: message }`. Times are Dates.
+ * @param {number} otherSeatCount seats taken or held by golfers other than the host
  */
-export const validatePlan = (plan, now, otherSeats = 0) => {
+export const validatePlan = (plan, now, otherSeatCount = 0) => {
   const errors = {};
   if (plan.startsAt <= now) errors.startsAt = 'Choose a start that is still ahead.';
   if (isTooFarAhead(plan.startsAt, now)) errors.startsAt = TOO_FAR_AHEAD_MESSAGE;
@@ -26,7 +26,7 @@ export const validatePlan = (plan, now, otherSeats = 0) => {
   if ((plan.handicapMin ?? -Infinity) > (plan.handicapMax ?? Infinity)) {
     errors.handicapMax = "The highest handicap can't be below the lowest.";
   }
-  const taken = getHostPartySize(plan) + otherSeats;
+  const taken = getHostPartySize(plan) + otherSeatCount;
   if (taken > plan.capacity) {
     errors.capacity = `${taken} seats are taken or held, so allow at least ${taken} players.`;
   }
@@ -35,7 +35,7 @@ export const validatePlan = (plan, now, otherSeats = 0) => {
 
 export const isShortNotice = (startsAt, now) => startsAt - now < SHORT_NOTICE;
 
-/** Why an event with paid seats cannot move to `startsAt`, if it cannot. */
+/** Returns the error message if an event with paid seats cannot move to `startsAt`, else null. */
 export const validateAdvance = (promisedStart, startsAt, now) => (
   isShortNotice(startsAt, now) && promisedStart - startsAt > MAX_SHORT_NOTICE_ADVANCE
     ? `Players have paid, so with under ${SHORT_NOTICE / HOUR} hours' notice the start can come forward by ${countOf(MAX_SHORT_NOTICE_ADVANCE / HOUR, 'hour')} at most.`

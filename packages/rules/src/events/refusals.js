@@ -36,7 +36,7 @@ export const getJoinRefusal = (event, now) => (
   checkJoinable(event, now) ?? checkLimits(event) ?? checkSeatAvailable(event)
 );
 
-/** What is checked again once a golfer has been charged. */
+/** The checks that are repeated after a successful charge. */
 export const getPaidSeatRefusal = (event, now) => (
   checkJoinable(event, now) ?? checkSeatAvailable(event)
 );

@@ -16,7 +16,7 @@ const eventType = choice(EVENT_TYPES, 'Choose a type of event.');
 const search = optional(text('The search', SEARCH_LENGTH));
 const venueDate = optional(z.iso.date({ error: 'Choose a date.' }).regex(/^2/, 'Choose a date.'));
 
-/** What a new event is unless its host says otherwise: a free, public foursome. */
+/** The defaults of a new event: a free, public foursome. */
 export const EVENT_DEFAULTS = {
   type: 'casual',
   visibility: 'public',
@@ -31,7 +31,7 @@ export const EVENT_DEFAULTS = {
   sameGenderOnly: false,
 };
 
-/** Each field alone. `validatePlan` holds the rules between fields. */
+/** The per-field rules. `validatePlan` has the cross-field rules. */
 export const eventFields = z.object({
   title: publicText('The title', TITLE_LENGTH),
   type: eventType,

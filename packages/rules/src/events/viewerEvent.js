@@ -11,8 +11,7 @@
  * @property {?string} paymentId what paid for the golfer's seat
  */
 
-/** The states in which a golfer has something to give up. */
-export const PARTICIPANT_STATES = ['going', 'held', 'requested', 'waitlisted'];
+const PARTICIPANT_STATES = ['going', 'held', 'requested', 'waitlisted'];
 
 export const isParticipant = (event) => PARTICIPANT_STATES.includes(event.myState);
 

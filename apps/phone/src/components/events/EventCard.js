@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeLimits } from '@teeward/rules/events/handicapLimits';
+import { formatHandicapLimits } from '@teeward/rules/events/handicapLimits';
 import { GENDER_LIMITS } from '@teeward/rules/events/labels';
 import { formatPrice } from '@teeward/rules/money/format';
 import { memo } from 'react';
@@ -17,7 +17,7 @@ import StatusTag from './StatusTag';
 function EventCard({ event }) {
   const navigation = useNavigation();
   const start = parseWallClock(event.startsAt);
-  const handicapLimits = describeLimits(event);
+  const handicapLimits = formatHandicapLimits(event);
   const restrictions = joinWithDots(
     event.visibility === 'private' && 'Private',
     GENDER_LIMITS[event.genderLimit],

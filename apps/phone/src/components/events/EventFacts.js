@@ -1,11 +1,11 @@
-import { describeLimits } from '@teeward/rules/events/handicapLimits';
+import { formatHandicapLimits } from '@teeward/rules/events/handicapLimits';
 import { Card, ListRow, Text } from '../../design-system';
 import { getCityName } from '../../utils/places';
 import VenueTimeRow from '../places/VenueTimeRow';
 import { describeEligibility } from './eventText';
 
 function HandicapRow({ event }) {
-  const limits = describeLimits(event);
+  const limits = formatHandicapLimits(event);
   if (!limits) return <ListRow icon="golf-outline" title="All levels welcome" subtitle="No handicap needed" />;
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import { describeLimits } from '@teeward/rules/events/handicapLimits';
+import { formatHandicapLimits } from '@teeward/rules/events/handicapLimits';
 import { formatMoney, formatPrice } from '@teeward/rules/money/format';
 import { countOf } from '@teeward/rules/text';
 import dayjs from 'dayjs';
@@ -44,7 +44,7 @@ const getJoinState = (event) => {
     secondary: event.actions?.declineInvite.allowed ? 'decline' : null,
   };
   if (code === 'handicap_limit') {
-    const note = joinWithDots(describeLimits(event), describeEligibility(event.fit));
+    const note = joinWithDots(formatHandicapLimits(event), describeEligibility(event.fit));
     return { title: 'Handicap limit', note, ...buttons };
   }
   if (event.spotsLeft === 0) {

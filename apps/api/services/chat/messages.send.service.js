@@ -1,3 +1,4 @@
+import { CLOSED_CHAT_MESSAGE } from '@teeward/rules/chat/labels';
 import sql from 'sql-template-tag';
 import isRepeatedCreate from '../../lib/clientIds.js';
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
@@ -9,7 +10,7 @@ import { fillCard, withCardsFilled } from './cards.js';
 import { getMembership } from './membership.js';
 import messageView from './messageView.js';
 
-const store = async (tx, viewer, input) => {
+const storeMessage = async (tx, viewer, input) => {
   const { id, imageUrl, card } = input;
   await lockGolfer(tx, viewer.id);
   const isRepeat = await isRepeatedCreate(tx, {
@@ -20,7 +21,7 @@ const store = async (tx, viewer, input) => {
     return messageView(await tx.db.row(sql`SELECT * FROM messages WHERE id = ${id}`), viewer, membership);
   }
 
-  if (membership.closed) throw new ConflictError('wrong_state', 'This golfer has left Teeward, so the chat is closed.');
+  if (membership.closed) throw new ConflictError('wrong_state', CLOSED_CHAT_MESSAGE);
   if (card && !(await fillCard(tx, viewer, card)).available) throw new NotFoundError(card.type);
   if (imageUrl) {
     await attachPhotos(tx, { type: 'message', id }, { ownerId: viewer.id, urls: [imageUrl], field: 'imageUrl' });
@@ -29,7 +30,7 @@ const store = async (tx, viewer, input) => {
 };
 
 export default async function sendMessage(ctx, viewer, input) {
-  const stored = await inTransaction(ctx, (tx) => store(tx, viewer, input));
+  const stored = await inTransaction(ctx, (tx) => storeMessage(tx, viewer, input));
   const [message] = await withCardsFilled(ctx, viewer, [stored]);
   return message;
 }

@@ -1,5 +1,5 @@
 import { ROSTER_STATES } from '@teeward/rules/events/labels';
-import { formatHandicap } from '@teeward/rules/golfers/handicap';
+import { formatOptionalHandicap } from '@teeward/rules/golfers/handicap';
 import { LEVELS } from '@teeward/rules/golfers/labels';
 import { decimalAmount } from '@teeward/rules/money/format';
 import getRoster from './roster.get.service.js';
@@ -10,7 +10,7 @@ export default async function exportRoster(ctx, viewer, eventId) {
   const golferRows = golfers.map(({ user, state, paidMinor }) => [
     user.displayName,
     ROSTER_STATES[state],
-    user.handicap === null ? '' : formatHandicap(user.handicap),
+    formatOptionalHandicap(user.handicap),
     LEVELS[user.level],
     decimalAmount(paidMinor, currency),
   ]);

@@ -1,10 +1,11 @@
+import { DELETED_GOLFER } from '@teeward/rules/chat/labels';
 import sql from 'sql-template-tag';
 import { RADIUS_KM } from '@teeward/rules/golfers/limits';
 import { assignments } from '../../lib/columns.js';
 
 // The row remains because messages and money records reference it.
 const ERASED_PROFILE = {
-  displayName: 'Deleted golfer',
+  displayName: DELETED_GOLFER,
   searchText: '',
   photoUrl: null,
   gender: 'undisclosed',

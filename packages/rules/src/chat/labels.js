@@ -3,6 +3,7 @@ import { PREVIEW_LENGTH } from './limits.js';
 export const CARD_TYPES = { event: 'Event', listing: 'Listing' };
 
 export const DELETED_GOLFER = 'Deleted golfer';
+export const CLOSED_CHAT_MESSAGE = 'This golfer has left Teeward, so the chat is closed.';
 
 /** A message in one short line, for a list row, a banner or a mail. */
 export const formatPreview = ({ text, imageUrl, card }) => {

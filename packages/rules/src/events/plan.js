@@ -1,3 +1,4 @@
+import { HANDICAP_RANGE_ERROR, isHandicapRangeValid } from '../golfers/handicap.js';
 import { countOf } from '../text.js';
 import { before, DAY, HOUR } from '../time.js';
 import {
@@ -23,9 +24,7 @@ export const validatePlan = (plan, now, otherSeatCount = 0) => {
   if (plan.endsAt - plan.startsAt > MAX_DURATION) {
     errors.endsAt = `An event can last ${MAX_DURATION / DAY} days at most.`;
   }
-  if ((plan.handicapMin ?? -Infinity) > (plan.handicapMax ?? Infinity)) {
-    errors.handicapMax = "The highest handicap can't be below the lowest.";
-  }
+  if (!isHandicapRangeValid(plan)) errors.handicapMax = HANDICAP_RANGE_ERROR;
   const taken = getHostPartySize(plan) + otherSeatCount;
   if (taken > plan.capacity) {
     errors.capacity = `${taken} seats are taken or held, so allow at least ${taken} players.`;

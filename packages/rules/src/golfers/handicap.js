@@ -7,6 +7,9 @@ export const countedHandicap = (value) => value ?? NO_HANDICAP_COUNTS_AS;
 /** Better than scratch is stored negative and read with a plus. */
 export const formatHandicap = (value) => (value < 0 ? `+${(-value).toFixed(1)}` : value.toFixed(1));
 
+/** The text for a form field or a spreadsheet cell, which is blank for no handicap. */
+export const formatOptionalHandicap = (value) => (value === null ? '' : formatHandicap(value));
+
 export const describeHandicap = (value) => (
   value === null ? 'No handicap yet' : `Handicap ${formatHandicap(value)}`
 );
@@ -21,3 +24,9 @@ export const readHandicap = (input) => {
   const tenths = Number(whole) * 10 + Number(decimals[0] ?? 0);
   return { value: (sign && tenths ? -tenths : tenths) / 10 };
 };
+
+export const HANDICAP_RANGE_ERROR = "The highest handicap can't be below the lowest.";
+
+export const isHandicapRangeValid = ({ handicapMin, handicapMax }) => (
+  (handicapMin ?? -Infinity) <= (handicapMax ?? Infinity)
+);

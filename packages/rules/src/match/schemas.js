@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   choice, flag, id, optional, queryNumber,
 } from '../fields.js';
+import { HANDICAP_RANGE_ERROR, isHandicapRangeValid } from '../golfers/handicap.js';
 import {
   gender, handicap, level, radiusKm, typedHandicap,
 } from '../golfers/schemas.js';
@@ -13,10 +14,7 @@ const createFiltersSchema = (handicapLimit) => z.object({
   gender: optional(gender),
   level: optional(level),
   radiusKm: queryNumber(radiusKm),
-}).refine(
-  ({ handicapMin, handicapMax }) => (handicapMin ?? -Infinity) <= (handicapMax ?? Infinity),
-  { path: ['handicapMax'], error: "The highest handicap can't be below the lowest." },
-);
+}).refine(isHandicapRangeValid, { path: ['handicapMax'], error: HANDICAP_RANGE_ERROR });
 
 export const candidateFiltersSchema = createFiltersSchema(queryNumber(handicap));
 

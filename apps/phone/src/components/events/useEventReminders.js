@@ -1,4 +1,5 @@
 import { REMINDERS_BEFORE_START } from '@teeward/rules/events/limits';
+import { isHostOrGoing } from '@teeward/rules/events/viewerEvent';
 import { before } from '@teeward/rules/time';
 import { useEffect, useMemo } from 'react';
 import { useDevice } from '../../context/DeviceContext';
@@ -11,7 +12,7 @@ import useUpcomingEvents from './useUpcomingEvents';
 const ID_PREFIX = 'event-reminder:';
 
 const buildReminders = (events) => events
-  .filter(({ myState }) => myState === 'going' || myState === 'hosting')
+  .filter(isHostOrGoing)
   .flatMap((event) => REMINDERS_BEFORE_START.map((leadTimeMs) => ({
     id: `${ID_PREFIX}${event.id}:${leadTimeMs}`,
     title: `Coming up: ${event.title}`,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EVENT_DEFAULTS, eventFields } from '@teeward/rules/events/schemas';
 import { fromText, optional } from '@teeward/rules/fields';
-import { formatHandicap } from '@teeward/rules/golfers/handicap';
+import { formatOptionalHandicap } from '@teeward/rules/golfers/handicap';
 import { typedHandicap } from '@teeward/rules/golfers/schemas';
 import { typedAmount } from '@teeward/rules/money/amounts';
 import { decimalAmount } from '@teeward/rules/money/format';
@@ -47,8 +47,6 @@ export const createEventFormSchema = (currency) => eventFields
   })
   .transform(toRequestBody);
 
-const formatLimit = (handicap) => (handicap === null ? '' : formatHandicap(handicap));
-
 /** `source` is an event, a Host again draft, or undefined for a new event. */
 export const toFormValues = (source, currency) => {
   const event = { ...EVENT_DEFAULTS, ...source };
@@ -67,8 +65,8 @@ export const toFormValues = (source, currency) => {
     hostPlays: event.hostPlays,
     guestRows: event.guests.map((name) => ({ name })),
     sameGenderOnly: event.sameGenderOnly,
-    handicapMin: formatLimit(event.handicapMin),
-    handicapMax: formatLimit(event.handicapMax),
+    handicapMin: formatOptionalHandicap(event.handicapMin),
+    handicapMax: formatOptionalHandicap(event.handicapMax),
     priceMinor: event.priceMinor > 0 ? decimalAmount(event.priceMinor, currency) : '',
     description: event.description ?? '',
   };

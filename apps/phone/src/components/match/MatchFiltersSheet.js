@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { formatHandicap } from '@teeward/rules/golfers/handicap';
+import { formatOptionalHandicap } from '@teeward/rules/golfers/handicap';
 import { LEVELS } from '@teeward/rules/golfers/labels';
 import { NO_HANDICAP_COUNTS_AS } from '@teeward/rules/golfers/limits';
 import { candidateFiltersFormSchema } from '@teeward/rules/match/schemas';
@@ -24,15 +24,13 @@ export const NO_FILTERS = {
 
 export const getSearchRadius = (filters, me) => Math.min(filters.radiusKm ?? Infinity, me.radiusKm);
 
-const toHandicapText = (handicap) => (handicap === null ? '' : formatHandicap(handicap));
-
 /** The filter form, visible while mounted. `onApply` receives the new filters. */
 export default function MatchFiltersSheet({ filters, onApply, onClose }) {
   const me = useMe();
   const form = useSchemaForm(candidateFiltersFormSchema, {
     ...filters,
-    handicapMin: toHandicapText(filters.handicapMin),
-    handicapMax: toHandicapText(filters.handicapMax),
+    handicapMin: formatOptionalHandicap(filters.handicapMin),
+    handicapMax: formatOptionalHandicap(filters.handicapMax),
     radiusKm: getSearchRadius(filters, me),
   });
   const { field: radius } = useController({ control: form.control, name: 'radiusKm' });

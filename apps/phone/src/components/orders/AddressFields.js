@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { addressOf, addressRules, COUNTRIES } from '@teeward/rules/shop/addresses';
+import {
+  addressOf, addressRules, COUNTRIES, shipsToCountry,
+} from '@teeward/rules/shop/addresses';
 import { addressSchema } from '@teeward/rules/shop/addressSchemas';
 import { Column } from '../../design-system';
 import useMe from '../../hooks/useMe';
@@ -10,8 +12,7 @@ import TextField from '../form/TextField';
 /** A form for `address`, or for a new address in one of the `shipsTo` countries (empty: any). */
 export function useAddressForm({ address, shipsTo = [] }) {
   const { homeCountry } = useMe();
-  const isHomeAllowed = shipsTo.length === 0 || shipsTo.includes(homeCountry);
-  const shipCountry = isHomeAllowed ? homeCountry : shipsTo[0];
+  const shipCountry = shipsToCountry({ shipsTo }, homeCountry) ? homeCountry : shipsTo[0];
   return useSchemaForm(addressSchema, addressOf(address ?? { shipCountry }));
 }
 

@@ -11,12 +11,12 @@ export default function SellerProceeds({ form, currency }) {
   const shippingMinor = readAmount(shippingText || '0', currency).value;
   if (!priceMinor || shippingMinor === undefined) return null;
 
-  const { feeMinor, netMinor } = orderAmounts({ priceMinor, shippingMinor });
+  const { totalMinor, feeMinor, netMinor } = orderAmounts({ priceMinor, shippingMinor });
   return (
     <PriceBreakdown
       currency={currency}
       lines={[
-        { label: 'Buyer pays', minor: priceMinor + shippingMinor },
+        { label: 'Buyer pays', minor: totalMinor },
         { label: `Fee, ${ORDER_FEE_PERCENT}% of the price`, minor: feeMinor, deducted: true },
       ]}
       totalLabel="You receive"

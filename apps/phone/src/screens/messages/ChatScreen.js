@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { CLOSED_CHAT_MESSAGE } from '@teeward/rules/chat/labels';
 import ActionBar from '../../components/layout/ActionBar';
 import Body from '../../components/layout/Body';
 import QueryFallback from '../../components/layout/QueryFallback';
@@ -33,7 +34,7 @@ export default function ChatScreen({ navigation, route: { params: { id, card } }
   return (
     <Screen key={id} header={<ChatHeader golfer={conversation.user} />}>
       <MessageList query={thread.query} messages={thread.messages} />
-      {conversation.closed ? <ActionBar note="This golfer has left Teeward, so the chat is closed." /> : (
+      {conversation.closed ? <ActionBar note={CLOSED_CHAT_MESSAGE} /> : (
         <Composer
           conversationId={id}
           card={card}

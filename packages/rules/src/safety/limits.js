@@ -1,0 +1,1 @@
+export const REPORT_REASON_LENGTH = { max: 1000 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { io } from 'socket.io-client';
 import { MINUTE, SECOND } from '@teeward/rules/time';
 import { issueAccessToken, readAccessToken } from '../../apps/api/services/auth/accessTokens.js';
+import connectSocket from '../../apps/api/tests/support/connectSocket.js';
 import { connectGolfers, createGolfer } from '../../apps/api/tests/support/golfers.js';
 import createHttpClient from '../../apps/api/tests/support/httpClient.js';
 import { SIMULATED_PROFILE } from '../../apps/api/tests/support/simulation/operations.js';
@@ -21,13 +21,8 @@ export default function createClients({ ctx, nodes }, chance) {
   const getToken = (golfer) => issueAccessToken(ctx, { id: golfer.signInId, accountId: golfer.id });
 
   const withSocket = async (node, golfer, work) => {
-    const socket = io(node.url, {
-      transports: ['websocket'], auth: { token: getToken(golfer) }, reconnection: false, forceNew: true,
-    });
+    const socket = await connectSocket(node.url, getToken(golfer));
     try {
-      await new Promise((resolve, reject) => {
-        socket.on('connect', resolve).on('connect_error', reject).io.on('close', reject);
-      });
       return await work(socket);
     } finally {
       socket.close();

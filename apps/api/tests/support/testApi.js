@@ -13,7 +13,7 @@ import readConfig from '../../lib/config.js';
 import createLogger from '../../lib/logger.js';
 import startApi from '../../runtime.js';
 import sendOwedRefunds from '../../services/payments/payments.sendOwedRefunds.service.js';
-import { openSocket } from './client.js';
+import { openSocket } from './recordingSocket.js';
 import {
   blockGolfer, connectGolfers, createGolfer, createSignedInAccount,
 } from './golfers.js';

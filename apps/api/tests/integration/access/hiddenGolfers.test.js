@@ -4,7 +4,7 @@ import {
 } from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
 import suspendAccount from '../../../services/safety/account.suspend.service.js';
-import { connectSocket } from '../../support/client.js';
+import { connectRecordingSocket } from '../../support/recordingSocket.js';
 import { PASSWORD } from '../../support/profiles.js';
 import buildSampleRequests from '../../support/samples/sampleRequests.js';
 import createScenario from '../../support/samples/scenario.js';
@@ -66,7 +66,7 @@ const findAppearances = async (hideGolfer) => {
   } = scenario;
   for (const golfer of [partner, candidate]) await hideGolfer(scenario, golfer);
   const earlierMailCount = (await api.mailsTo(caller.email)).length;
-  const socket = await connectSocket(api.url, caller.accessToken);
+  const socket = await connectRecordingSocket(api.url, caller.accessToken);
 
   await contactCaller(scenario);
   const { 'DELETE /account': deletion, ...samples } = buildSampleRequests(scenario);

@@ -4,7 +4,7 @@ import {
 } from 'vitest';
 import createLogger from '../../../lib/logger.js';
 import { createSignedInAdmin } from '../../support/adminConsole.js';
-import { connectSocket } from '../../support/client.js';
+import { connectRecordingSocket } from '../../support/recordingSocket.js';
 import { PASSWORD } from '../../support/profiles.js';
 import buildSampleRequests, { NEW_PASSWORD } from '../../support/samples/sampleRequests.js';
 import createScenario from '../../support/samples/scenario.js';
@@ -22,7 +22,7 @@ describe('after a request to every route', () => {
 
   beforeAll(async () => {
     scenario = await createScenario(api);
-    const socket = await connectSocket(api.url, scenario.caller.accessToken);
+    const socket = await connectRecordingSocket(api.url, scenario.caller.accessToken);
     responses = await sendRequests(api, scenario.caller, buildSampleRequests(scenario));
     socketEvents = { text: JSON.stringify(socket.eventLog) };
     socket.close();

@@ -1,7 +1,7 @@
 import jwt from 'jsonwebtoken';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { openSocket } from '../../support/client.js';
+import { openSocket } from '../../support/recordingSocket.js';
 import createHttpClient from '../../support/httpClient.js';
 import { PASSWORD } from '../../support/profiles.js';
 import useTestApi from '../../support/testApi.js';

@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { createConsoleClient, createSignedInAdmin } from '../../support/adminConsole.js';
 import { PASSWORD } from '../../support/profiles.js';
 import { CONSOLE_ROUTES } from '../../support/routes.js';
+import { REQUIRED_SETTINGS } from '../../support/settings.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
@@ -14,14 +15,7 @@ const ROUTES = CONSOLE_ROUTES.map(({ method, routerPath }) => ({ method, path: r
 const fillId = (path) => path.replace(':id', randomUUID());
 
 const runAdminCommand = (...args) => promisify(execFile)(process.execPath, ['apps/api/commands/admin.js', ...args], {
-  env: {
-    ...process.env,
-    DATABASE_URL: api.ctx.config.databaseUrl,
-    JWT_SECRET: 'x'.repeat(32),
-    SMTP_URL: 'smtp://127.0.0.1',
-    MAIL_FROM: 'hello@teeward.example',
-    PUBLIC_URL: api.url,
-  },
+  env: { ...process.env, ...REQUIRED_SETTINGS, DATABASE_URL: api.ctx.config.databaseUrl },
 });
 
 describe('console access', () => {

@@ -1,4 +1,4 @@
-import { connectSocket } from '../client.js';
+import connectSocket from '../connectSocket.js';
 import createHttpClient from '../httpClient.js';
 
 /** Replaces each `:parameter` of `path` with the next of `params`. */

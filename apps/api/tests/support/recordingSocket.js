@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 
 /** Returns a connected socket that records each received event in `eventLog`. */
-export const connectSocket = async (url, token) => {
+export const connectRecordingSocket = async (url, token) => {
   const socket = io(url, {
     transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true,
   });
@@ -19,9 +19,9 @@ export const connectSocket = async (url, token) => {
   return Object.assign(socket, { eventLog, received, waitFor });
 };
 
-/** `connectSocket`, closed when the current test finishes. */
+/** `connectRecordingSocket`, closed when the current test finishes. */
 export const openSocket = async (url, token) => {
-  const socket = await connectSocket(url, token);
+  const socket = await connectRecordingSocket(url, token);
   onTestFinished(() => socket.close());
   return socket;
 };

@@ -2,15 +2,12 @@ import { HOUR } from '@teeward/rules/time';
 import {
   createHeldLesson, createInstructor, createLesson, createOffering, createPaidLesson, fetchSession,
 } from '../../apps/api/tests/support/academy.js';
-import { clickButton, getVisibleText, toFactoryApi } from './support/academy.js';
+import { toFactoryApi } from './support/academy.js';
 import { expect, test } from './support/fixtures.js';
+import { clickButton, getVisibleText } from './support/locators.js';
+import { payTotal } from './support/orders.js';
 
 const selectTime = (page) => page.getByRole('radio', { name: /left/ }).click();
-
-const payTotal = async (page, total = '$95.00') => {
-  await clickButton(page, `Pay ${total}`);
-  await clickButton(page, `Confirm and pay ${total}`);
-};
 
 const getConfirmation = (page) => page.getByRole('heading', { name: "You're booked" });
 
@@ -25,7 +22,7 @@ test('should confirm exactly one booking when two golfers book one seat at once 
     await clickButton(page, 'Book');
     const message = await page.getByText(/^(Held for you|This lesson is full)/).textContent();
     if (message.includes('full')) return 'full';
-    await payTotal(page);
+    await payTotal(page, '$95.00');
     await expect(getConfirmation(page)).toBeVisible();
     return 'booked';
   }));
@@ -71,7 +68,7 @@ test('should release the seat after a decline and take it again on retry', async
   const page = await openApp({ golfer: lesson.student, path: `/bookings/${lesson.booking.id}` });
   await clickButton(page, 'Finish paying');
   await api.setGatewayBehaviour({ confirm: 'fail', message: 'Insufficient funds.' });
-  await payTotal(page);
+  await payTotal(page, '$95.00');
   await expect(page.getByText('Insufficient funds.')).toBeVisible();
   expect((await fetchSession(lesson)).seatsLeft).toBe(1);
 
@@ -86,7 +83,7 @@ test('should confirm a pending payment once the gateway answers', async ({ api, 
   const page = await openApp({ golfer: student, path: `/bookings/${booking.id}` });
   await clickButton(page, 'Finish paying');
   await api.setGatewayBehaviour({ confirm: 'pending' });
-  await payTotal(page);
+  await payTotal(page, '$95.00');
   await expect(page.getByRole('heading', { name: 'Payment pending' })).toBeVisible();
 
   await api.setGatewayBehaviour({ confirm: 'succeed' });

@@ -1,7 +1,8 @@
 import decideApplication from '../../apps/api/services/academy/applications.decide.service.js';
 import { createInstructor, createPaidLesson, fetchBooking } from '../../apps/api/tests/support/academy.js';
-import { clickButton, getVisibleText, toFactoryApi } from './support/academy.js';
+import { toFactoryApi } from './support/academy.js';
 import { expect, test } from './support/fixtures.js';
+import { clickButton, getVisibleText } from './support/locators.js';
 
 const pickValue = async (page, label, value) => {
   await page.getByRole('button', { name: `${label}:` }).click();

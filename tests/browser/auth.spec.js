@@ -1,8 +1,7 @@
 import { PASSWORD } from '../../apps/api/tests/support/profiles.js';
-import {
-  expectHome, expectWelcome, getAlert, getButton, getTextbox, signIn,
-} from './support/account.js';
+import { expectHome, expectWelcome, signIn } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
+import { getAlert, getButton, getTextbox } from './support/locators.js';
 
 const NEW_PASSWORD = 'draw-over-the-bunker';
 

@@ -1,8 +1,7 @@
 import { buyListing, getListing, placeOrder } from '../../apps/api/tests/support/shop.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  clickButton, createMarket, expectHeading, expectText, listIntentStatuses, payTotal,
-} from './support/orders.js';
+import { clickButton, expectHeading, expectText } from './support/locators.js';
+import { createMarket, listIntentStatuses, payTotal } from './support/orders.js';
 
 const CONFIRM_ROUTE = '**/payments/*/confirm';
 

@@ -1,7 +1,6 @@
-import {
-  getButton, getDateIn, getEventCard, test,
-} from './support/events.js';
+import { getDateIn, getEventCard, test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 test('should open the cached list after an offline start, with Join disabled', async ({ api, events, openApp }) => {
   await events.createEvent();

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { SCHEDULED_NOTIFICATIONS_KEY } from '../../dev/preview/src/storageKeys.js';
-import {
-  getButton, getDateIn, getEventCard, test,
-} from './support/events.js';
+import { getDateIn, getEventCard, test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 test('should seat a fourth golfer and tell a fifth that the event is full', async ({ api, events, openApp }) => {
   const event = await events.createEvent({ capacity: 4 });

@@ -1,5 +1,6 @@
-import { getButton, getEventCard, test } from './support/events.js';
+import { getEventCard, test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 test('should show a change made before the socket first connected', async ({ events, openApp }) => {
   const event = await events.createEvent();

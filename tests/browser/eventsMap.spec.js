@@ -1,5 +1,6 @@
-import { getButton, test } from './support/events.js';
+import { test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 const WEST_VENUE = { lat: 33.51, lng: -112.05 };
 const EAST_VENUE = { lat: 33.51, lng: -111.8 };

@@ -1,5 +1,6 @@
-import { getButton, test } from './support/events.js';
+import { test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 test('should save the point that the host taps on the map', async ({ events, openApp }) => {
   const event = await events.createEvent({ lat: 33.51, lng: -111.9 });

@@ -1,9 +1,9 @@
 import { DAY } from '@teeward/rules/time';
 import { expect, test } from './support/fixtures.js';
 import {
-  clickButton, fillRequiredFields, getLastHostedEvent, hostEvent, pickDateOrTime, SATURDAY,
-  seatPlayer,
+  fillRequiredFields, getLastHostedEvent, hostEvent, pickDateOrTime, SATURDAY, seatPlayer,
 } from './support/hosting.js';
+import { clickButton } from './support/locators.js';
 
 test('should create a foursome from a title, a venue and a time in the venue zone', async ({ api, openApp }) => {
   const golfer = await api.createGolfer();
@@ -78,7 +78,7 @@ test('should host again a week later and invite the same players', async ({ api,
   const page = await openApp({ golfer, path: `${event.path}/manage` });
 
   await clickButton(page, 'Event options');
-  await clickButton(page, 'Host again');
+  await clickButton(page, /Host again/);
   await expect(page.getByRole('switch', { name: 'Invite the same players' })).toBeChecked();
   await clickButton(page, 'Create event');
 

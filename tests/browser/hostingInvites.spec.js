@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
-import { clickButton, hostEvent, seatPlayer } from './support/hosting.js';
+import { hostEvent, seatPlayer } from './support/hosting.js';
+import { clickButton } from './support/locators.js';
 
 const createConnection = async (api, golfer, displayName) => {
   const friend = await api.createGolfer({ displayName });
@@ -26,7 +27,7 @@ test('should let an attendee invite a connection once', async ({ api, openApp })
   await clickButton(friendPage, /^Notifications/);
   await expect(friendPage.getByText('Cara Cole invited you to Saturday foursome')).toBeVisible();
   await clickButton(friendPage, 'Back');
-  await clickButton(friendPage, 'Cara Cole');
+  await clickButton(friendPage, /Cara Cole/);
   await expect(friendPage.getByRole('button', { name: 'Saturday foursome' })).toBeVisible();
 });
 

@@ -1,12 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures.js';
 import {
-  clickButton, fillRequiredFields, getLastHostedEvent, hostEvent, seatPlayer,
+  fillRequiredFields, getLastHostedEvent, hostEvent, seatPlayer,
 } from './support/hosting.js';
-
-const expectText = (page, text) => (
-  expect(page.getByText(text).filter({ visible: true })).toBeVisible()
-);
+import { clickButton, expectText } from './support/locators.js';
 
 test('should refund both players of a cancelled event, after a gateway outage', async ({ api, openApp }) => {
   const golfer = await api.createGolfer({ payout: true });
@@ -87,7 +84,7 @@ test('should run a 72-player paid scramble', async ({ api, openApp }) => {
 
   await test.step('export the roster', async () => {
     await clickButton(page, 'Event options');
-    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Export roster')]);
+    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, /Export roster/)]);
     const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
     expect([lines[0], lines.length]).toEqual(['\ufeffName,Status,Handicap,Level,Paid (USD)', 73]);
   });

@@ -1,9 +1,8 @@
 import { expect, test } from './support/fixtures.js';
+import { getButton, getHeading } from './support/locators.js';
 
 const EMPTY_STATE = 'No golfers fit your filters nearby. Widen your radius or handicap range.';
 
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getMatchedSheet = (page) => page.getByRole('dialog', { name: 'Matched' });
 
 const listCandidateNames = async (golfer) => (

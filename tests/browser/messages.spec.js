@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import createChat from './support/chats.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import choosePhotos from './support/photos.js';
 
 const getThread = (page) => page.getByRole('log', { name: 'Messages' });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 
 /** The list is inverted, so the bubbles are in newest-first order. */

@@ -1,6 +1,6 @@
 import decideApplication from '../../apps/api/services/academy/applications.decide.service.js';
-import { getButton } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 const waitForSocket = (api) => expect.poll(() => api.ctx.io.of('/').sockets.size).toBe(1);
 

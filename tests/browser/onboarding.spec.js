@@ -1,8 +1,7 @@
 import { PASSWORD } from '../../apps/api/tests/support/profiles.js';
-import {
-  expectHome, getAlert, getButton, getTextbox, selectCity, signIn,
-} from './support/account.js';
+import { expectHome, selectCity, signIn } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
+import { getAlert, getButton, getTextbox } from './support/locators.js';
 import choosePhotos from './support/photos.js';
 
 const SCOTTSDALE_LABEL = 'Scottsdale, Arizona, United States';

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { buyListing, ORDER_REQUESTS } from '../../apps/api/tests/support/shop.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  clickButton, createMarket, expectHeading, expectText, listIntentStatuses,
-} from './support/orders.js';
+import { clickButton, expectHeading, expectText } from './support/locators.js';
+import { createMarket, listIntentStatuses } from './support/orders.js';
 import choosePhotos from './support/photos.js';
 
 const createPaidOrder = async (api) => {

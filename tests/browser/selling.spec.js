@@ -1,8 +1,7 @@
 import { buyListing, getListing } from '../../apps/api/tests/support/shop.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  clickButton, createMarket, expectHeading, expectText,
-} from './support/orders.js';
+import { clickButton, expectHeading, expectText } from './support/locators.js';
+import { createMarket } from './support/orders.js';
 import choosePhotos from './support/photos.js';
 
 const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);

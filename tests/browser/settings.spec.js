@@ -1,9 +1,8 @@
 import { PASSWORD } from '../../apps/api/tests/support/profiles.js';
 import { buyListing, createListing } from '../../apps/api/tests/support/shop.js';
-import {
-  expectWelcome, getAlert, getButton, getTextbox, signIn,
-} from './support/account.js';
+import { expectWelcome, signIn } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
+import { getAlert, getButton, getTextbox } from './support/locators.js';
 
 async function signOut(page) {
   await page.getByRole('button', { name: /^Sign out/ }).click();

@@ -1,5 +1,6 @@
-import { getButton, getTextbox, selectCity } from './support/account.js';
+import { selectCity } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 test('should save edits to the profile fields', async ({ api, openApp }) => {
   const golfer = await api.createGolfer();

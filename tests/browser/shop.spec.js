@@ -1,8 +1,7 @@
 import { buyListing, createListing, placeOrder } from '../../apps/api/tests/support/shop.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  clickButton, createMarket, expectHeading, expectText,
-} from './support/orders.js';
+import { clickButton, expectHeading, expectText } from './support/locators.js';
+import { createMarket } from './support/orders.js';
 
 const CATALOGUE = [
   {

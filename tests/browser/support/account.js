@@ -1,10 +1,5 @@
 import { expect } from './fixtures.js';
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
+import { getButton, getTextbox } from './locators.js';
 
 export const expectHome = (page) => expect(page.getByRole('tab', { name: 'Match', exact: true })).toBeVisible();
 

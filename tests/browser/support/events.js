@@ -16,6 +16,4 @@ export const getDateIn = (dayCount) => (
   after(new Date(), dayCount * DAY).toLocaleDateString('en-CA', { timeZone: 'America/Phoenix' })
 );
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
 export const getEventCard = (page, title) => page.getByRole('button', { name: title });

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { SCOTTSDALE } from '../../../apps/api/tests/support/profiles.js';
 import { expect } from './fixtures.js';
+import { clickButton } from './locators.js';
 
 /** The ISO date of next week's Saturday, which is always more than 24 hours ahead. */
 export const SATURDAY = DateTime.now().plus({ weeks: 1 }).set({ weekday: 6 }).toISODate();
@@ -24,8 +25,6 @@ export const getLastHostedEvent = async (host) => {
   const path = `/events/${(await host.get('/events/mine', { state: 'hosting' })).body.events.at(-1).id}`;
   return { ...(await host.get(path)).body.event, path };
 };
-
-export const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 export const pickDateOrTime = async (page, label, value) => {
   await clickButton(page, new RegExp(`^${label}:`));

@@ -1,5 +1,5 @@
 import { ADDRESS, createListing } from '../../../apps/api/tests/support/shop.js';
-import { expect } from './fixtures.js';
+import { clickButton } from './locators.js';
 
 /** Creates a pro shop with one listing, and a buyer who has a saved address unless `isNewBuyer`. */
 export const createMarket = async (api, { isNewBuyer = false, ...listingOverrides } = {}) => {
@@ -9,15 +9,6 @@ export const createMarket = async (api, { isNewBuyer = false, ...listingOverride
   if (!isNewBuyer) await buyer.post('/addresses', ADDRESS).expect(201);
   return { seller, buyer, listing: await createListing(seller, { photos, ...listingOverrides }) };
 };
-
-export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const expectHeading = (page, name) => expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-
-/** Ignores the screens that are mounted under the top one. */
-export const expectText = (page, text) => (
-  expect(page.getByText(text).filter({ visible: true })).toBeVisible()
-);
 
 export const payTotal = async (page, total = '$112.50') => {
   await clickButton(page, `Pay ${total}`);

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
-import { pressButton } from './account/interactions';
 import { buildEventDetail } from './support/eventFixtures';
-import { buildOrder } from './support/orders';
+import { pressButton } from './support/interactions';
+import { buildOrder } from './support/orderFixtures';
 import createTestApp from './support/testApp';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../src');

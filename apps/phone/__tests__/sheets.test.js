@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from './account/interactions';
+import { pressButton } from './support/interactions';
 import createTestApp from './support/testApp';
 
 const openFilterSheet = async () => {

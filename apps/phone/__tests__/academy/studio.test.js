@@ -1,11 +1,10 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildOffering, buildSession } from '../support/academyFixtures';
+import { pressText } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const SESSION_PATH = '/offerings/offering-1/sessions/session-1';
-
-const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
 
 const renderAsInstructor = async (path) => {
   const app = createTestApp({ user: { isInstructor: true } });

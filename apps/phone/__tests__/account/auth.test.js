@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FIXED_CREDENTIALS } from '../../../../dev/stand-ins/signIn';
 import createTestApp from '../support/testApp';
-import { findAlert, pressButton, typeText } from './interactions';
+import { findAlert, pressButton, typeText } from '../support/interactions';
 
 async function renderSignedOut(options) {
   const app = createTestApp({ isSignedIn: false, ...options });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
-import { pressButton } from './interactions';
 
 describe('legal screens', () => {
   it.each(['Terms', 'Privacy', 'Support'])("should show the operator's name and address on %s while signed out", async (title) => {

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildEventDetail, buildEventSummary } from '../support/eventFixtures';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
-import { pressButton } from './interactions';
 
 /** Opens a joinable event without the permission. The user already has a seat in another event. */
 const renderWithoutPermission = async () => {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import createTestApp from '../support/testApp';
-import { pressButton, pressByRole } from './interactions';
+import { pressButton, pressByRole } from '../support/interactions';
 
 const NOTIFICATION = {
   id: 'notification-2',

@@ -3,7 +3,7 @@ import { FIXED_USER } from '../../../../dev/stand-ins/signIn';
 import createTestApp from '../support/testApp';
 import {
   findAlert, pressButton, pressByRole, typeText,
-} from './interactions';
+} from '../support/interactions';
 
 const SCOTTSDALE = {
   name: 'Scottsdale', label: 'Scottsdale, Arizona, United States', lat: 33.50921, lng: -111.89903, country: 'US',

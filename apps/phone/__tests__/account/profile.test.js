@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { FIXED_USER } from '../../../../dev/stand-ins/signIn';
 import createTestApp from '../support/testApp';
-import { pressButton, typeText } from './interactions';
+import { pressButton, typeText } from '../support/interactions';
 
 describe('ProfileScreen', () => {
   it.each([[-2.4, '+2.4'], [0, '0.0'], [null, 'None yet']])('should show handicap %p as %p', async (handicap, expected) => {

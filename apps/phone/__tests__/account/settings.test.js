@@ -3,7 +3,7 @@ import { createPage } from '../../../../dev/stand-ins/endpoints';
 import createTestApp from '../support/testApp';
 import {
   findAlert, pressButton, pressByRole, typeText,
-} from './interactions';
+} from '../support/interactions';
 
 describe('SettingsScreen', () => {
   it('should apply the selected theme', async () => {

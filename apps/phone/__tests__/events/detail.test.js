@@ -2,13 +2,12 @@ import {
   act, fireEvent, screen, waitFor, within,
 } from '@testing-library/react-native';
 import { buildEventDetail } from '../support/eventFixtures';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const PAYMENT = {
   id: 'payment-1', purpose: 'event', amountMinor: 9500, currency: 'USD', status: 'created', payable: true,
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const renderEvent = async (overrides) => {
   const app = createTestApp();

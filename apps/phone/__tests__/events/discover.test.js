@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildEventSummary } from '../support/eventFixtures';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const TUCSON = {
   name: 'Tucson', label: 'Tucson, Arizona, United States', lat: 32.22174, lng: -110.92648,
 };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getLastQuery = (app, route) => app.endpoints.getRequests(route).at(-1)?.query;
 
 const renderEvents = async (events = [buildEventSummary()]) => {

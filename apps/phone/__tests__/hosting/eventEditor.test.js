@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import createHostingApp, { HOSTED_EVENT, pressButton, typeInto } from '../support/hostingApp';
+import createHostingApp, { HOSTED_EVENT } from '../support/hostingApp';
+import { pressButton, typeText } from '../support/interactions';
 
 const UPDATE_ROUTE = 'PATCH /events/event-1';
 
@@ -24,14 +25,14 @@ describe('EventEditor', () => {
   it('should offer payout setup once a price is typed', async () => {
     await renderEditor();
 
-    await typeInto('Price per player', '25');
+    await typeText('Price per player', '25');
 
     expect(await screen.findByText('Set up payouts')).toBeOnTheScreen();
   });
 
   it('should ask before discarding typed text', async () => {
     await renderEditor();
-    await typeInto('Title', 'Dawn nine');
+    await typeText('Title', 'Dawn nine');
 
     await pressButton('Close');
 
@@ -49,7 +50,7 @@ describe('EventEditor', () => {
 
   it('should send only the changed fields of an edit', async () => {
     const app = await renderEditor('?id=event-1');
-    await typeInto('Highest handicap', '+1,5');
+    await typeText('Highest handicap', '+1,5');
 
     await pressButton('Save changes');
 
@@ -59,7 +60,7 @@ describe('EventEditor', () => {
   it('should keep the duration when a new start moves the end past midnight', async () => {
     const app = await renderEditor('?id=event-1');
     await pressButton(/^Start time:/);
-    await typeInto('Start time picker', '22:30');
+    await typeText('Start time picker', '22:30');
     await pressButton('Done');
 
     await pressButton('Save changes');

@@ -1,8 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
-import createHostingApp, {
-  ALLOWED, buildUser, pressButton, typeInto,
-} from '../support/hostingApp';
+import createHostingApp, { ALLOWED, buildUser } from '../support/hostingApp';
+import { pressButton, typeText } from '../support/interactions';
 
 const renderManage = async (options) => {
   const app = createHostingApp(options);
@@ -51,7 +50,7 @@ describe('ManageEvent', () => {
   it('should keep a draft announcement when its sheet is closed', async () => {
     await renderManage();
     await pressButton('Announce');
-    await typeInto('Announcement', 'Frost delay.');
+    await typeText('Announcement', 'Frost delay.');
 
     await pressButton('Close');
     await pressButton('Announce');
@@ -64,12 +63,12 @@ describe('ManageEvent', () => {
     const app = await renderManage();
     app.endpoints.setTimeoutError(route);
     await pressButton('Announce');
-    await typeInto('Announcement', 'Frost delay.');
+    await typeText('Announcement', 'Frost delay.');
     await pressButton('Send announcement');
     await screen.findByRole('button', { name: 'Retry' });
     await screen.findByRole('button', { name: 'Send announcement', disabled: false });
 
-    await typeInto('Announcement', text);
+    await typeText('Announcement', text);
     await pressButton('Send announcement');
 
     await waitFor(() => expect(app.getBodies(route)).toHaveLength(2));

@@ -2,11 +2,11 @@ import {
   act, fireEvent, fireEventAsync, screen,
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
-import { CONNECTION, TESS } from '../support/chatData';
+import { CONNECTION, TESS } from '../support/chatFixtures';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEventAsync.press(await findButton(name));
 
 const renderMatch = async (candidates = [{ ...TESS, distanceBand: '5-15' }]) => {
   const app = createTestApp();

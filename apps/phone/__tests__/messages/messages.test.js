@@ -3,13 +3,13 @@ import {
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { FIXED_USER } from '../../../../dev/stand-ins/signIn';
-import { CONVERSATION, createMessage } from '../support/chatData';
+import { CONVERSATION, createMessage } from '../support/chatFixtures';
+import { pressButton } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const MESSAGES_ROUTE = 'GET /conversations/chat-1/messages';
 
 const createThreadPage = (seqs) => createPage('messages', seqs.map((seq) => createMessage(seq)));
-const pressButton = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
 const typeDraft = async (text) => fireEvent.changeText(await screen.findByLabelText('Message'), text);
 const getBubbleTexts = () => screen.getAllByText(/^Text \d/).map(({ props }) => props.children);
 
@@ -88,7 +88,7 @@ describe('ChatScreen', () => {
       return { success: true, message };
     });
 
-    await pressButton('Retry sending');
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Retry sending' }))[0]);
 
     await waitFor(() => expect(screen.queryAllByText(/^(Not sent|Sending)/).length).toBe(0));
     expect(storedTexts).toEqual(['First', 'Second']);

@@ -2,14 +2,13 @@ import {
   act, fireEventAsync, screen, waitFor,
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
-import { ADDRESS, buildOrder, PAYMENT } from '../support/orders';
+import { pressButton } from '../support/interactions';
+import { ADDRESS, buildOrder, PAYMENT } from '../support/orderFixtures';
 import createTestApp from '../support/testApp';
 
 const SALE = {
   role: 'seller', payment: null, needsAction: true, actions: ['ship', 'cancel'],
 };
-
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 const renderOrder = async (overrides, path = 'orders/order-1') => {
   const app = createTestApp();

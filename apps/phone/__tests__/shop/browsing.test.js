@@ -2,10 +2,9 @@ import {
   act, fireEventAsync, screen, waitFor,
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
+import { pressLabel } from '../support/interactions';
 import { buildListing, buildOwnListing } from '../support/listingFixtures';
 import createTestApp from '../support/testApp';
-
-const pressLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 
 const renderWithListing = async (path, listing = buildListing()) => {
   const app = createTestApp();

@@ -1,16 +1,11 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
+import { pressLabel, pressText, typeText } from '../support/interactions';
 import { buildOwnListing, buildPhotoUrl } from '../support/listingFixtures';
 import createTestApp from '../support/testApp';
 
 const EDITOR_PATH = 'sell?id=listing-1';
 const UPDATE_ROUTE = 'PATCH /listings/listing-1';
-
-const pressLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
-const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
-const typeText = async (label, text) => (
-  fireEventAsync.changeText(await screen.findByLabelText(label), text)
-);
 
 const renderAsSeller = async (path, overrides) => {
   const app = createTestApp({ user: { payoutAccountId: 'acct_12345678' } });

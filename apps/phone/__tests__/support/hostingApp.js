@@ -1,4 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { EVENT_DEFAULTS } from '@teeward/rules/events/schemas';
 import { FIXED_USER } from '../../../../dev/stand-ins/signIn';
 import createTestApp from './testApp';
@@ -34,12 +33,6 @@ const TAKINGS = {
 export const buildUser = (displayName) => ({
   id: displayName.toLowerCase(), displayName, handicap: 14.2, level: 'intermediate',
 });
-
-export const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-
-export const typeInto = async (label, text) => (
-  fireEventAsync.changeText(await screen.findByLabelText(label), text)
-);
 
 /** Creates a test app whose user hosts HOSTED_EVENT, with the roster entries in `golfers`. */
 export default function createHostingApp({ golfers = [], ...options } = {}) {

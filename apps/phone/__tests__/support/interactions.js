@@ -11,3 +11,9 @@ export const typeText = async (label, text) => (
 );
 
 export const findAlert = (name) => screen.findByRole('alert', { name });
+
+export const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
+
+export const pressLabel = async (label) => (
+  fireEventAsync.press(await screen.findByLabelText(label))
+);

@@ -1,8 +1,8 @@
 import { HOUR } from '@teeward/rules/time';
-import { getAbout } from '../services/profileService';
+import { ABOUT_KEY, getAbout } from '../services/profileService';
 import useApiQuery from './useApiQuery';
 
-export const useAboutQuery = () => useApiQuery(['about'], getAbout, { staleTime: HOUR, meta: { persist: 'always' } });
+export const useAboutQuery = () => useApiQuery(ABOUT_KEY, getAbout, { staleTime: HOUR, meta: { persist: 'always' } });
 
 /** Returns `{ currency, publicUrl, operatorName, supportEmail }`; defined once signed in. */
 export default function useAbout() {

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ACADEMY_KEY, getBooking, getOffering } from '../services/academyService';
+import {
+  ACADEMY_KEY, getBooking, getBookingKey, getOffering,
+} from '../services/academyService';
 import useApiQuery from './useApiQuery';
 import { findCachedRow } from './usePagedQuery';
-
-export const getBookingKey = (id) => [...ACADEMY_KEY, 'booking', id];
 
 /** The placeholder is a list row, which has no `sessions`. */
 export const useOfferingQuery = (id) => {

@@ -1,15 +1,15 @@
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
-import { getListing, listListings, listOwnListings } from '../services/listingsService';
+import {
+  getListing, getListingKey, LISTING_DETAILS_KEY, LISTINGS_KEY, listListings, listOwnListings,
+} from '../services/listingsService';
 import useApiMutation from './useApiMutation';
 import useApiQuery from './useApiQuery';
 import useOnline from './useOnline';
 import usePagedQuery, { findCachedRow } from './usePagedQuery';
 
-const DETAIL_KEY = ['listings', 'detail'];
-
 const findListingRow = (queryClient, id) => (
-  findCachedRow(queryClient, ['listings'], 'listings', id)
-  ?? queryClient.getQueriesData({ queryKey: DETAIL_KEY })
+  findCachedRow(queryClient, LISTINGS_KEY, 'listings', id)
+  ?? queryClient.getQueriesData({ queryKey: LISTING_DETAILS_KEY })
     .flatMap(([, listing]) => listing?.otherListings ?? [])
     .find((row) => row.id === id)
 );
@@ -22,7 +22,7 @@ const getPersistence = (params) => {
 /** `filters` are the query parameters of `GET /listings`; null values are omitted. */
 export function useListingsQuery(filters) {
   const params = Object.fromEntries(Object.entries(filters).filter(([, value]) => value !== null));
-  return usePagedQuery(['listings', 'list', params], 'listings', (api, cursor) => listListings(api, { ...params, cursor }), {
+  return usePagedQuery([...LISTINGS_KEY, 'list', params], 'listings', (api, cursor) => listListings(api, { ...params, cursor }), {
     // Offline, the previous rows would stay on screen as if they matched the new filters.
     placeholderData: useOnline() ? keepPreviousData : undefined,
     meta: { persist: getPersistence(params) },
@@ -30,13 +30,13 @@ export function useListingsQuery(filters) {
 }
 
 export function useOwnListingsQuery(status) {
-  return usePagedQuery(['listings', 'mine', status], 'listings', (api, cursor) => listOwnListings(api, { status, cursor }));
+  return usePagedQuery([...LISTINGS_KEY, 'mine', status], 'listings', (api, cursor) => listOwnListings(api, { status, cursor }));
 }
 
 /** With `allowsPlaceholder`, `data` is a cached list row until the full listing has loaded. */
 export function useListingQuery(id, { allowsPlaceholder = false } = {}) {
   const queryClient = useQueryClient();
-  return useApiQuery([...DETAIL_KEY, id], (api) => getListing(api, id), {
+  return useApiQuery(getListingKey(id), (api) => getListing(api, id), {
     enabled: Boolean(id),
     placeholderData: allowsPlaceholder ? () => findListingRow(queryClient, id) : undefined,
   });
@@ -50,9 +50,9 @@ export function useListingMutation(sendRequest, { form, onSuccess }) {
   const queryClient = useQueryClient();
   return useApiMutation(sendRequest, {
     form,
-    invalidates: [['listings']],
+    invalidates: [LISTINGS_KEY],
     onSuccess: (listing) => {
-      queryClient.setQueryData([...DETAIL_KEY, listing.id], listing);
+      queryClient.setQueryData(getListingKey(listing.id), listing);
       onSuccess(listing);
     },
     onError: ({ body }) => {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAuth } from '../context/AuthContext';
-import { markNotificationsRead, NOTIFICATION_KEYS } from '../services/notificationsService';
+import { markNotificationsRead, NOTIFICATION_LIST_KEY, UNREAD_NOTIFICATIONS_KEY } from '../services/notificationsService';
 import useOnline from './useOnline';
 
 /** Marks the inbox read up to `newestNotification` while the screen is focused and online. */
@@ -15,9 +15,9 @@ export default function useMarkNotificationsRead(newestNotification) {
   const { mutate } = useMutation({
     mutationFn: (upToId) => markNotificationsRead(api, upToId),
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.unreadCount });
+      queryClient.invalidateQueries({ queryKey: UNREAD_NOTIFICATIONS_KEY });
       // Without a refetch, the rows keep their "New" tag until the next visit.
-      queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.list, refetchType: 'none' });
+      queryClient.invalidateQueries({ queryKey: NOTIFICATION_LIST_KEY, refetchType: 'none' });
     },
   });
 

@@ -1,8 +1,6 @@
 import { MINUTE } from '@teeward/rules/time';
-import { getProfile } from '../services/profileService';
+import { getProfile, PROFILE_KEY } from '../services/profileService';
 import useApiQuery from './useApiQuery';
-
-export const PROFILE_KEY = ['profile'];
 
 export const useProfileQuery = () => (
   useApiQuery(PROFILE_KEY, getProfile, { staleTime: MINUTE, meta: { persist: 'always' } })

@@ -1,37 +1,37 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { ADDRESSES_KEY } from '../services/addressesService';
+import { EARNINGS_KEY } from '../services/earningsService';
+import { LISTINGS_KEY } from '../services/listingsService';
 import {
-  getOrder, getOrderCounts, listOrders, listOrdersToShip, sendOrderAction,
+  getOrder, getOrderCounts, getOrderKey, listOrders, listOrdersToShip, ORDER_COUNTS_KEY,
+  ORDER_DETAILS_KEY, ORDER_LISTS_KEY, sendOrderAction,
 } from '../services/ordersService';
-import { ADDRESSES_KEY } from './useAddresses';
 import useApiMutation from './useApiMutation';
 import useApiQuery from './useApiQuery';
 import usePagedQuery, { findCachedRow } from './usePagedQuery';
 
-const LISTS_KEY = ['orders', 'list'];
-const COUNTS_KEY = ['orders', 'counts'];
-const DETAILS_KEY = ['orders', 'detail'];
-const getOrderKey = (id) => [...DETAILS_KEY, id];
-
 /** The queries, besides the order's own, that a change to an order makes stale. */
-const ORDER_DEPENDENT_KEYS = [LISTS_KEY, COUNTS_KEY, ['listings'], ['earnings'], ADDRESSES_KEY];
+const ORDER_DEPENDENT_KEYS = [
+  ORDER_LISTS_KEY, ORDER_COUNTS_KEY, LISTINGS_KEY, EARNINGS_KEY, ADDRESSES_KEY,
+];
 
 export const useOrderList = (role) => (
-  usePagedQuery([...LISTS_KEY, role], 'orders', (api, cursor) => listOrders(api, role, cursor))
+  usePagedQuery([...ORDER_LISTS_KEY, role], 'orders', (api, cursor) => listOrders(api, role, cursor))
 );
 
-export const useOrdersToShip = () => usePagedQuery([...LISTS_KEY, 'to-ship'], 'orders', listOrdersToShip);
+export const useOrdersToShip = () => usePagedQuery([...ORDER_LISTS_KEY, 'to-ship'], 'orders', listOrdersToShip);
 
 /** Until the order has loaded, `data` is its cached list row, without `timeline` or `disputes`. */
 export function useOrder(id) {
   const queryClient = useQueryClient();
   return useApiQuery(getOrderKey(id), (api) => getOrder(api, id), {
     enabled: Boolean(id),
-    placeholderData: () => findCachedRow(queryClient, LISTS_KEY, 'orders', id),
+    placeholderData: () => findCachedRow(queryClient, ORDER_LISTS_KEY, 'orders', id),
   });
 }
 
 export const useOrderCounts = () => (
-  useApiQuery(COUNTS_KEY, getOrderCounts).data ?? { buyer: 0, seller: 0, toShip: 0 }
+  useApiQuery(ORDER_COUNTS_KEY, getOrderCounts).data ?? { buyer: 0, seller: 0, toShip: 0 }
 );
 
 /** Returns the number of purchases and sales that need the user's action. */
@@ -51,7 +51,7 @@ export function useRefreshOrder() {
 export function useOrderMutation(sendRequest, { onSuccess, ...options } = {}) {
   const queryClient = useQueryClient();
   return useApiMutation(sendRequest, {
-    invalidates: [DETAILS_KEY, ...ORDER_DEPENDENT_KEYS],
+    invalidates: [ORDER_DETAILS_KEY, ...ORDER_DEPENDENT_KEYS],
     onSuccess: (order) => {
       queryClient.setQueryData(getOrderKey(order.id), order);
       onSuccess?.(order);

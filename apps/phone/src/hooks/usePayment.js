@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { SECOND } from '@teeward/rules/time';
 import { useSocketEvent } from '../context/SocketContext';
-import { confirmPayment, getPayment } from '../services/paymentsService';
+import { confirmPayment, getPayment, getPaymentKey } from '../services/paymentsService';
 import useApiMutation from './useApiMutation';
 import useApiQuery from './useApiQuery';
 
@@ -30,11 +30,11 @@ export default function usePayment(initialPayment) {
 
   const cachePayment = async (payment) => {
     // An in-flight GET would overwrite this payment with an older state.
-    await queryClient.cancelQueries({ queryKey: ['payments', payment.id] });
-    queryClient.setQueryData(['payments', payment.id], payment);
+    await queryClient.cancelQueries({ queryKey: getPaymentKey(payment.id) });
+    queryClient.setQueryData(getPaymentKey(payment.id), payment);
   };
 
-  const query = useApiQuery(['payments', paymentId], (api) => getPayment(api, paymentId), {
+  const query = useApiQuery(getPaymentKey(paymentId), (api) => getPayment(api, paymentId), {
     enabled: Boolean(paymentId),
     initialData: initialPayment ?? undefined,
     // `initialPayment` can come from the offline cache, so it is always refetched.

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { PROFILE_KEY } from '../services/profileService';
 import useApiMutation from './useApiMutation';
-import { PROFILE_KEY } from './useMe';
 
 /** A `useApiMutation` whose result replaces the cached profile before `onSuccess` runs. */
 export default function useProfileMutation(sendRequest, { onSuccess, ...options } = {}) {

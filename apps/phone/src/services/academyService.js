@@ -1,5 +1,6 @@
 /** The prefix of every Academy query key. */
 export const ACADEMY_KEY = ['academy'];
+export const getBookingKey = (id) => [...ACADEMY_KEY, 'booking', id];
 
 const getSessionPath = ({ offeringId, id }) => `/offerings/${offeringId}/sessions/${id}`;
 

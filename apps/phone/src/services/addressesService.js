@@ -1,3 +1,5 @@
+export const ADDRESSES_KEY = ['addresses'];
+
 export const listAddresses = async (api) => (await api.get('/addresses')).addresses;
 
 export const createAddress = (api, address) => api.post('/addresses', address);

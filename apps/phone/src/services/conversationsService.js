@@ -6,7 +6,7 @@ const SERVER_ERROR_CODES = ['internal', 'service_unavailable'];
 
 export const CONVERSATIONS_KEY = ['conversations'];
 export const CONVERSATION_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
-export const UNREAD_COUNT_KEY = [...CONVERSATIONS_KEY, 'unread'];
+export const UNREAD_MESSAGES_KEY = [...CONVERSATIONS_KEY, 'unread'];
 export const getConversationKey = (id) => [...CONVERSATIONS_KEY, 'detail', id];
 export const getThreadKey = (id) => [...CONVERSATIONS_KEY, 'thread', id];
 // An event card is under EVENTS_KEY, so that whatever refetches events also refetches it.

@@ -1,3 +1,5 @@
+export const EARNINGS_KEY = ['earnings'];
+
 export const listEarnings = (api, cursor) => api.get('/earnings', { cursor });
 
 // Decoding the response can strip the byte order mark, which Excel needs to read UTF-8.

@@ -1,3 +1,7 @@
+export const LISTINGS_KEY = ['listings'];
+export const LISTING_DETAILS_KEY = [...LISTINGS_KEY, 'detail'];
+export const getListingKey = (id) => [...LISTING_DETAILS_KEY, id];
+
 export const listListings = (api, query) => api.get('/listings', query);
 
 export const listOwnListings = (api, query) => api.get('/listings/mine', query);

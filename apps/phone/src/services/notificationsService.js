@@ -1,8 +1,6 @@
-export const NOTIFICATION_KEYS = {
-  list: ['notifications', 'list'],
-  unreadCount: ['notifications', 'unread'],
-  switches: ['notifications', 'switches'],
-};
+export const NOTIFICATION_LIST_KEY = ['notifications', 'list'];
+export const UNREAD_NOTIFICATIONS_KEY = ['notifications', 'unread'];
+export const NOTIFICATION_SWITCHES_KEY = ['notifications', 'switches'];
 
 export const countUnreadNotifications = async (api) => (await api.get('/notifications/unread')).count;
 

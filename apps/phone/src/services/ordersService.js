@@ -1,3 +1,8 @@
+export const ORDER_LISTS_KEY = ['orders', 'list'];
+export const ORDER_COUNTS_KEY = ['orders', 'counts'];
+export const ORDER_DETAILS_KEY = ['orders', 'detail'];
+export const getOrderKey = (id) => [...ORDER_DETAILS_KEY, id];
+
 export const listOrders = (api, role, cursor) => api.get('/orders', { role, cursor });
 
 export const listOrdersToShip = (api, cursor) => api.get('/orders/to-ship', { cursor });

@@ -1,3 +1,6 @@
+export const ABOUT_KEY = ['about'];
+export const PROFILE_KEY = ['profile'];
+
 export const getAbout = async (api) => (await api.get('/auth/about')).about;
 
 export const getProfile = async (api) => (await api.get('/profile')).user;

@@ -1,3 +1,5 @@
+export const BLOCKS_KEY = ['blocks'];
+
 export const sendReport = (api, report) => api.post('/reports', report);
 
 export const blockGolfer = (api, blockedId) => api.post('/blocks', { blockedId });

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useSocketEvent } from '../../context/SocketContext';
-import { PROFILE_KEY } from '../../hooks/useMe';
 import { ACADEMY_KEY } from '../../services/academyService';
+import { PROFILE_KEY } from '../../services/profileService';
 
 export default function AcademyListener() {
   const queryClient = useQueryClient();

@@ -5,7 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import useApiQuery from '../../hooks/useApiQuery';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
-import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
+import { getNotificationSwitches, NOTIFICATION_SWITCHES_KEY } from '../../services/notificationsService';
 import { formatTimeAndVenue } from '../../utils/venueTime';
 import useUpcomingEvents from './useUpcomingEvents';
 
@@ -26,7 +26,8 @@ const buildReminders = (events) => events
 export default function useEventReminders() {
   const { notifications } = useDevice();
   const events = useUpcomingEvents();
-  const isEnabled = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches).data?.reminder;
+  const { data: switches } = useApiQuery(NOTIFICATION_SWITCHES_KEY, getNotificationSwitches);
+  const isEnabled = switches?.reminder;
   const isAllowed = useNotificationPermission().data;
 
   const reminders = useMemo(() => {

@@ -4,6 +4,7 @@ import { countOf } from '@teeward/rules/text';
 import { useToast } from '../../context/ToastContext';
 import useApiMutation from '../../hooks/useApiMutation';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import { EARNINGS_KEY } from '../../services/earningsService';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { cancelEvent } from '../../services/hostingService';
 import TextField from '../form/TextField';
@@ -20,7 +21,7 @@ export default function CancelEventSheet({
   const form = useSchemaForm(cancelSchema, { reason: '' });
   const cancel = useApiMutation(cancelEvent, {
     form,
-    invalidates: [EVENTS_KEY, ['earnings']],
+    invalidates: [EVENTS_KEY, EARNINGS_KEY],
     onSuccess: () => { onClose(); showToast('Event cancelled. Everyone has been told.'); },
   });
   const submitForm = form.handleSubmit((input) => cancel.mutate({ eventId: event.id, ...input }));

@@ -1,6 +1,7 @@
 import { formatMoney } from '@teeward/rules/money/format';
 import { useToast } from '../../context/ToastContext';
 import useApiMutation from '../../hooks/useApiMutation';
+import { EARNINGS_KEY } from '../../services/earningsService';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { decideOnAttendee } from '../../services/hostingService';
 import ConfirmSheet from '../layout/ConfirmSheet';
@@ -10,7 +11,7 @@ export default function RemovePlayerSheet({ event, entry, onClose }) {
   const showToast = useToast();
   const { user, state, paidMinor } = entry;
   const removal = useApiMutation(decideOnAttendee, {
-    invalidates: [EVENTS_KEY, ['earnings']],
+    invalidates: [EVENTS_KEY, EARNINGS_KEY],
     onSuccess: () => { onClose(); showToast(`${user.displayName} was removed`); },
   });
   const refundText = state === 'going' && paidMinor > 0 ? `They'll get ${formatMoney(paidMinor, event.currency)} back. ` : '';

@@ -5,13 +5,13 @@ import {
 } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import useApiQuery from '../../hooks/useApiQuery';
-import { countUnreadNotifications, NOTIFICATION_KEYS } from '../../services/notificationsService';
+import { countUnreadNotifications, UNREAD_NOTIFICATIONS_KEY } from '../../services/notificationsService';
 
 /** `scope` (`{ title, label, onPress }`) is the button under the title: "Scottsdale · 40 km". */
 export default function TabHeader({ title, scope, actions }) {
   const navigation = useNavigation();
   const me = useMe();
-  const { data: unread = 0 } = useApiQuery(NOTIFICATION_KEYS.unreadCount, countUnreadNotifications);
+  const { data: unread = 0 } = useApiQuery(UNREAD_NOTIFICATIONS_KEY, countUnreadNotifications);
   return (
     <Column style={styles.header}>
       <Row gap="none">

@@ -1,5 +1,5 @@
 import {
-  CONVERSATION_LIST_KEY, getThreadKey, UNREAD_COUNT_KEY,
+  CONVERSATION_LIST_KEY, getThreadKey, UNREAD_MESSAGES_KEY,
 } from '../../services/conversationsService';
 
 /** Unlike invalidation alone, this also replaces a query's first request if it is in flight. */
@@ -10,7 +10,7 @@ export async function restartQueries(queryClient, queryKey) {
 
 export function refreshConversationList(queryClient) {
   restartQueries(queryClient, CONVERSATION_LIST_KEY);
-  restartQueries(queryClient, UNREAD_COUNT_KEY);
+  restartQueries(queryClient, UNREAD_MESSAGES_KEY);
 }
 
 /** Returns false, without inserting, if `message` would leave a gap in the cached `seq` values. */

@@ -1,6 +1,6 @@
 import useApiQuery from '../../hooks/useApiQuery';
-import { countUnreadMessages, UNREAD_COUNT_KEY } from '../../services/conversationsService';
+import { countUnreadMessages, UNREAD_MESSAGES_KEY } from '../../services/conversationsService';
 
 export default function useUnreadCount() {
-  return useApiQuery(UNREAD_COUNT_KEY, countUnreadMessages).data ?? 0;
+  return useApiQuery(UNREAD_MESSAGES_KEY, countUnreadMessages).data ?? 0;
 }

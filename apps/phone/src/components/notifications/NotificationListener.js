@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useSocketEvent } from '../../context/SocketContext';
-import { PROFILE_KEY } from '../../hooks/useMe';
 import useOpenSubject from '../../navigation/useOpenSubject';
-import { NOTIFICATION_KEYS } from '../../services/notificationsService';
+import { NOTIFICATION_LIST_KEY, UNREAD_NOTIFICATIONS_KEY } from '../../services/notificationsService';
+import { PROFILE_KEY } from '../../services/profileService';
 
 export default function NotificationListener() {
   const { notifications } = useDevice();
@@ -12,8 +12,8 @@ export default function NotificationListener() {
   const openSubject = useOpenSubject();
 
   useSocketEvent('notification:new', async ({ notification, muted }) => {
-    queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.unreadCount });
-    queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.list });
+    queryClient.invalidateQueries({ queryKey: UNREAD_NOTIFICATIONS_KEY });
+    queryClient.invalidateQueries({ queryKey: NOTIFICATION_LIST_KEY });
     // An admin's decision changes `isInstructor` or `isShop`.
     if (notification.kind === 'account') queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
     // `useEventReminders` has scheduled the same reminder on the device.

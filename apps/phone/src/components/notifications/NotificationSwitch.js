@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { NOTIFICATION_KINDS } from '@teeward/rules/notifications/kinds';
 import { Toggle } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
-import { NOTIFICATION_KEYS, updateNotificationSwitches } from '../../services/notificationsService';
+import { NOTIFICATION_SWITCHES_KEY, updateNotificationSwitches } from '../../services/notificationsService';
 
 /** Saves on every change. It shows the requested value meanwhile, and reverts on an error. */
 export default function NotificationSwitch({ kind, savedValue }) {
   const queryClient = useQueryClient();
   const [requestedValue, setRequestedValue] = useState(savedValue);
   const update = useApiMutation(updateNotificationSwitches, {
-    invalidates: [NOTIFICATION_KEYS.switches],
+    invalidates: [NOTIFICATION_SWITCHES_KEY],
     onSuccess: (_response, changes) => queryClient.setQueryData(
-      NOTIFICATION_KEYS.switches,
+      NOTIFICATION_SWITCHES_KEY,
       (switches) => ({ ...switches, ...changes }),
     ),
   });

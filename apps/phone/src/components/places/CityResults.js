@@ -3,7 +3,7 @@ import { PLACE_QUERY_LENGTH } from '@teeward/rules/places/limits';
 import { useDebounce } from 'use-debounce';
 import { EmptyState, ListRow, Text } from '../../design-system';
 import useApiQuery from '../../hooks/useApiQuery';
-import { searchPlaces } from '../../services/placesService';
+import { PLACES_KEY, searchPlaces } from '../../services/placesService';
 import { getRegionName } from '../../utils/places';
 import QueryFallback from '../layout/QueryFallback';
 
@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 150;
 export default function CityResults({ searchText, onSelect }) {
   const [q] = useDebounce(searchText, DEBOUNCE_MS);
   const isSearchable = q.length >= PLACE_QUERY_LENGTH.min;
-  const query = useApiQuery(['places', q], (api) => searchPlaces(api, q), {
+  const query = useApiQuery([...PLACES_KEY, q], (api) => searchPlaces(api, q), {
     enabled: isSearchable,
     placeholderData: keepPreviousData,
     staleTime: Infinity,

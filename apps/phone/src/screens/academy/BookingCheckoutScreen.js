@@ -5,9 +5,9 @@ import Checkout from '../../components/checkout/Checkout';
 import VenueRow from '../../components/places/VenueRow';
 import VenueTimeRow from '../../components/places/VenueTimeRow';
 import { Card, Text } from '../../design-system';
-import { getBookingKey, useBookingQuery } from '../../hooks/useAcademy';
+import { useBookingQuery } from '../../hooks/useAcademy';
 import useApiMutation from '../../hooks/useApiMutation';
-import { ACADEMY_KEY, createBooking } from '../../services/academyService';
+import { ACADEMY_KEY, createBooking, getBookingKey } from '../../services/academyService';
 import { formatTimeAndVenue } from '../../utils/venueTime';
 
 /** The `lesson` param has a booking's display fields, and is shown until the booking exists. */

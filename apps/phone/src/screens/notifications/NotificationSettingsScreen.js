@@ -6,10 +6,10 @@ import NotificationSwitch from '../../components/notifications/NotificationSwitc
 import PermissionCard from '../../components/notifications/PermissionCard';
 import { Card, Text } from '../../design-system';
 import useApiQuery from '../../hooks/useApiQuery';
-import { getNotificationSwitches, NOTIFICATION_KEYS } from '../../services/notificationsService';
+import { getNotificationSwitches, NOTIFICATION_SWITCHES_KEY } from '../../services/notificationsService';
 
 export default function NotificationSettingsScreen() {
-  const query = useApiQuery(NOTIFICATION_KEYS.switches, getNotificationSwitches);
+  const query = useApiQuery(NOTIFICATION_SWITCHES_KEY, getNotificationSwitches);
   return (
     <Screen title="Notifications">
       <QueryBoundary query={query}>

@@ -4,12 +4,12 @@ import NotificationRow from '../../components/notifications/NotificationRow';
 import { IconButton } from '../../design-system';
 import useMarkNotificationsRead from '../../hooks/useMarkNotificationsRead';
 import usePagedQuery from '../../hooks/usePagedQuery';
-import { listNotifications, NOTIFICATION_KEYS } from '../../services/notificationsService';
+import { listNotifications, NOTIFICATION_LIST_KEY } from '../../services/notificationsService';
 
 const renderNotification = ({ item }) => <NotificationRow notification={item} />;
 
 export default function NotificationsScreen({ navigation }) {
-  const query = usePagedQuery(NOTIFICATION_KEYS.list, 'notifications', listNotifications);
+  const query = usePagedQuery(NOTIFICATION_LIST_KEY, 'notifications', listNotifications);
   useMarkNotificationsRead(query.data?.[0]);
 
   return (

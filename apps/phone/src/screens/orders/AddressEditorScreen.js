@@ -4,9 +4,9 @@ import ActionBar from '../../components/layout/ActionBar';
 import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import AddressFields, { useAddressForm } from '../../components/orders/AddressFields';
-import useAddresses, { ADDRESSES_KEY } from '../../hooks/useAddresses';
+import useAddresses from '../../hooks/useAddresses';
 import useApiMutation from '../../hooks/useApiMutation';
-import { createAddress, updateAddress } from '../../services/addressesService';
+import { ADDRESSES_KEY, createAddress, updateAddress } from '../../services/addressesService';
 
 export default function AddressEditorScreen({ navigation, route }) {
   const address = useAddresses().data?.find(({ id }) => id === route.params?.id);

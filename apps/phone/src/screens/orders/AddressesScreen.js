@@ -5,9 +5,9 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import AddressCard from '../../components/orders/AddressCard';
 import { Button, Row } from '../../design-system';
-import useAddresses, { ADDRESSES_KEY } from '../../hooks/useAddresses';
+import useAddresses from '../../hooks/useAddresses';
 import useApiMutation from '../../hooks/useApiMutation';
-import { deleteAddress } from '../../services/addressesService';
+import { ADDRESSES_KEY, deleteAddress } from '../../services/addressesService';
 
 export default function AddressesScreen({ navigation }) {
   const query = useAddresses();

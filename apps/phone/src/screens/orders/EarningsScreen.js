@@ -7,7 +7,7 @@ import { spacing } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
 import useExternalApps from '../../hooks/useExternalApps';
 import usePagedQuery from '../../hooks/usePagedQuery';
-import { getStatement, listEarnings } from '../../services/earningsService';
+import { EARNINGS_KEY, getStatement, listEarnings } from '../../services/earningsService';
 
 const selectEarnings = ({ pages }) => (
   { balance: pages[0].balance, entries: pages.flatMap((page) => page.earnings) }
@@ -17,7 +17,7 @@ const renderEntry = ({ item }) => <EarningCard entry={item} />;
 
 export default function EarningsScreen() {
   const { shareFile } = useExternalApps();
-  const query = usePagedQuery(['earnings'], 'earnings', listEarnings, { select: selectEarnings });
+  const query = usePagedQuery(EARNINGS_KEY, 'earnings', listEarnings, { select: selectEarnings });
   const statement = useApiMutation(getStatement, {
     onSuccess: (text) => { shareFile({ name: 'teeward-earnings.csv', mimeType: 'text/csv', text }); },
   });

@@ -6,10 +6,10 @@ import {
   Avatar, Button, Card, ListRow,
 } from '../../design-system';
 import usePagedQuery from '../../hooks/usePagedQuery';
-import { listBlocks } from '../../services/safetyService';
+import { BLOCKS_KEY, listBlocks } from '../../services/safetyService';
 
 export default function BlockedGolfersScreen() {
-  const query = usePagedQuery(['blocks'], 'blocks', listBlocks);
+  const query = usePagedQuery(BLOCKS_KEY, 'blocks', listBlocks);
   const [selectedGolfer, setSelectedGolfer] = useState(null);
 
   const renderBlock = ({ item: { user } }) => (

@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { addressOf, shipsToCountry } from '@teeward/rules/shop/addresses';
 import { orderAmounts } from '@teeward/rules/shop/amounts';
 import { changeOrderAddress, placeOrder } from '../services/ordersService';
-import { useOrder, useOrderMutation, useRefreshOrder } from './useOrders';
+import { useOrderQuery, useOrderMutation, useRefreshOrder } from './useOrders';
 import useStableCallback from './useStableCallback';
 
 /**
@@ -18,7 +18,7 @@ export default function useOrderCheckout({
   const [orderId, setOrderId] = useState(initialOrderId);
   const [initialQty, setInitialQty] = useState(1);
   const [isFormOpen, setIsFormOpen] = useState(!orderId && usableAddresses.length === 0);
-  const order = useOrder(orderId).data;
+  const order = useOrderQuery(orderId).data;
   const refreshOrder = useRefreshOrder();
   const lastInput = useRef(null);
 

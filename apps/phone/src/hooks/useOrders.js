@@ -15,14 +15,14 @@ const ORDER_DEPENDENT_KEYS = [
   ORDER_LISTS_KEY, ORDER_COUNTS_KEY, LISTINGS_KEY, EARNINGS_KEY, ADDRESSES_KEY,
 ];
 
-export const useOrderList = (role) => (
+export const useOrdersQuery = (role) => (
   usePagedQuery([...ORDER_LISTS_KEY, role], 'orders', (api, cursor) => listOrders(api, role, cursor))
 );
 
-export const useOrdersToShip = () => usePagedQuery([...ORDER_LISTS_KEY, 'to-ship'], 'orders', listOrdersToShip);
+export const useOrdersToShipQuery = () => usePagedQuery([...ORDER_LISTS_KEY, 'to-ship'], 'orders', listOrdersToShip);
 
 /** Until the order has loaded, `data` is its cached list row, without `timeline` or `disputes`. */
-export function useOrder(id) {
+export function useOrderQuery(id) {
   const queryClient = useQueryClient();
   return useApiQuery(getOrderKey(id), (api) => getOrder(api, id), {
     enabled: Boolean(id),

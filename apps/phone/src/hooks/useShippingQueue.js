@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useOrder, useOrdersToShip } from './useOrders';
+import { useOrderQuery, useOrdersToShipQuery } from './useOrders';
 
 /**
  * Steps through the seller's paid orders, oldest first. `order` changes only on `completeOrder` or
  * `skipOrder`, never on a live update, so that a tracking number can't go to the wrong order.
  */
 export default function useShippingQueue() {
-  const query = useOrdersToShip();
+  const query = useOrdersToShipQuery();
   const [currentId, setCurrentId] = useState(null);
   const [completedIds, setCompletedIds] = useState([]);
   const [skippedIds, setSkippedIds] = useState([]);
@@ -25,7 +25,7 @@ export default function useShippingQueue() {
 
   return {
     query,
-    order: useOrder(currentId).data,
+    order: useOrderQuery(currentId).data,
     isFinished: !isLoading && !nextOrder && !hasNextPage,
     skippedCount: remainingOrders.filter(({ id }) => skippedIds.includes(id)).length,
     completeOrder: () => { setCompletedIds([...completedIds, currentId]); setCurrentId(null); },

@@ -4,14 +4,14 @@ import Checkout from '../../components/checkout/Checkout';
 import VenueRow from '../../components/places/VenueRow';
 import VenueTimeRow from '../../components/places/VenueTimeRow';
 import { Card, Text } from '../../design-system';
-import useEvent from '../../hooks/useEvent';
+import useEventQuery from '../../hooks/useEventQuery';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { formatTimeAndVenue } from '../../utils/venueTime';
 
 /** Opened from Event Detail, which has cached the event together with its open `payment`. */
 export default function EventCheckoutScreen({ navigation, route }) {
   const queryClient = useQueryClient();
-  const event = useEvent(route.params.id).data;
+  const event = useEventQuery(route.params.id).data;
   // Fixed at mount, because `event.payment` becomes null if the payment is closed.
   const [payment] = useState(event.payment);
   const bill = {

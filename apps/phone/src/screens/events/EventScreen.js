@@ -17,7 +17,7 @@ import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import MapPreview from '../../components/map/MapPreview';
 import { Notice, Text } from '../../design-system';
-import useEvent from '../../hooks/useEvent';
+import useEventQuery from '../../hooks/useEventQuery';
 
 function EventDetail({ event, query }) {
   const [openSheet, setOpenSheet] = useState(null);
@@ -60,7 +60,7 @@ function EventDetail({ event, query }) {
 
 export default function EventScreen({ route }) {
   const { id } = route.params;
-  const query = useEvent(id);
+  const query = useEventQuery(id);
   useEventWatch(id);
   const hasDetail = query.data && !query.isPlaceholderData && query.error?.code !== 'not_found';
   return (

@@ -4,12 +4,12 @@ import ActionBar from '../../components/layout/ActionBar';
 import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import AddressFields, { useAddressForm } from '../../components/orders/AddressFields';
-import useAddresses from '../../hooks/useAddresses';
+import useAddressesQuery from '../../hooks/useAddressesQuery';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ADDRESSES_KEY, createAddress, updateAddress } from '../../services/addressesService';
 
 export default function AddressEditorScreen({ navigation, route }) {
-  const address = useAddresses().data?.find(({ id }) => id === route.params?.id);
+  const address = useAddressesQuery().data?.find(({ id }) => id === route.params?.id);
   const form = useAddressForm({ address });
   const isSavedRef = useRef(false);
 

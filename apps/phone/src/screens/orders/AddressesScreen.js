@@ -5,12 +5,12 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import AddressCard from '../../components/orders/AddressCard';
 import { Button, Row } from '../../design-system';
-import useAddresses from '../../hooks/useAddresses';
+import useAddressesQuery from '../../hooks/useAddressesQuery';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ADDRESSES_KEY, deleteAddress } from '../../services/addressesService';
 
 export default function AddressesScreen({ navigation }) {
-  const query = useAddresses();
+  const query = useAddressesQuery();
   const [addressToDelete, setAddressToDelete] = useState(null);
   const deletion = useApiMutation(deleteAddress, {
     invalidates: [ADDRESSES_KEY], onSuccess: () => setAddressToDelete(null),

@@ -2,14 +2,14 @@ import Body from '../../components/layout/Body';
 import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';
 import OrderCheckout from '../../components/orders/OrderCheckout';
-import useAddresses from '../../hooks/useAddresses';
+import useAddressesQuery from '../../hooks/useAddressesQuery';
 import { useListingQuery } from '../../hooks/useListings';
-import { useOrder } from '../../hooks/useOrders';
+import { useOrderQuery } from '../../hooks/useOrders';
 
 /** Takes `listingId` to buy a listing, or `orderId` to resume an unpaid order. */
 export default function OrderCheckoutScreen({ route: { params: { listingId, orderId } } }) {
-  const addresses = useAddresses();
-  const order = useOrder(orderId);
+  const addresses = useAddressesQuery();
+  const order = useOrderQuery(orderId);
   const listing = useListingQuery(listingId ?? order.data?.listingId);
 
   const requiredQueries = [orderId ? order : listing, addresses];

@@ -1,10 +1,10 @@
 import OrderDetail from '../../components/orders/OrderDetail';
 import OrderScreenLayout from '../../components/orders/OrderScreenLayout';
 import SafetyMenu from '../../components/safety/SafetyMenu';
-import { useOrder } from '../../hooks/useOrders';
+import { useOrderQuery } from '../../hooks/useOrders';
 
 export default function OrderScreen({ route }) {
-  const { role, buyer, seller } = useOrder(route.params.id).data ?? {};
+  const { role, buyer, seller } = useOrderQuery(route.params.id).data ?? {};
   const counterparty = role === 'buyer' ? seller : buyer;
   return (
     <OrderScreenLayout

@@ -8,7 +8,7 @@ import ShippingQueueBar from '../../components/orders/ShippingQueueBar';
 import {
   Column, IconButton, SegmentedControl, spacing,
 } from '../../design-system';
-import { useOrderCounts, useOrderList } from '../../hooks/useOrders';
+import { useOrderCounts, useOrdersQuery } from '../../hooks/useOrders';
 
 const EMPTY_STATES = {
   buyer: { icon: 'bag-outline', title: 'No purchases yet', body: 'What you buy shows here, from payment to delivery.' },
@@ -19,7 +19,7 @@ export default function OrdersScreen({ navigation, route }) {
   const counts = useOrderCounts();
   const [defaultRole] = useState(counts.seller > 0 && counts.buyer === 0 ? 'seller' : 'buyer');
   const role = route.params?.role in ORDER_ROLES ? route.params.role : defaultRole;
-  const query = useOrderList(role);
+  const query = useOrdersQuery(role);
   const shopAction = { title: 'Go to the Shop', onPress: () => navigation.popTo('Home', { screen: 'Shop' }) };
 
   return (

@@ -4,7 +4,7 @@ import useApiQuery from './useApiQuery';
 import { findCachedRow } from './usePagedQuery';
 
 /** While `isPlaceholderData`, `data` is the summary from a cached list, without `actions`. */
-export default function useEvent(id) {
+export default function useEventQuery(id) {
   const queryClient = useQueryClient();
   return useApiQuery(getEventKey(id), (api) => getEvent(api, id), {
     placeholderData: () => findCachedRow(queryClient, EVENT_LISTS_KEY, 'events', id),

@@ -1,6 +1,6 @@
 import { ADDRESSES_KEY, listAddresses } from '../services/addressesService';
 import useApiQuery from './useApiQuery';
 
-export default function useAddresses() {
+export default function useAddressesQuery() {
   return useApiQuery(ADDRESSES_KEY, listAddresses);
 }

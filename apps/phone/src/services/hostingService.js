@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE } from '@teeward/rules/fields';
+import { ensureByteOrderMark } from '../utils/text';
 
 export const createEvent = async (api, input) => (await api.post('/events', input)).event;
 
@@ -23,7 +24,7 @@ export const getRepeatDraft = (api, eventId) => api.get(`/events/${eventId}/host
 
 export const getRoster = (api, eventId) => api.get(`/events/${eventId}/roster`);
 
-export const getRosterCsv = (api, eventId) => api.get(`/events/${eventId}/roster.csv`);
+export const getRosterCsv = async (api, eventId) => ensureByteOrderMark(await api.get(`/events/${eventId}/roster.csv`));
 
 export const listInvitees = (api, eventId, cursor) => (
   api.get(`/events/${eventId}/invitees`, { cursor, limit: MAX_PAGE_SIZE })

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { optional } from '@teeward/rules/fields';
 import { radiusKm } from '@teeward/rules/golfers/schemas';
 import { typedAmount } from '@teeward/rules/money/amounts';
-import { decimalAmount } from '@teeward/rules/money/format';
 import { Button, Row, Sheet } from '../../design-system';
 import useAbout from '../../hooks/useAbout';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import { toAmountText } from '../../utils/text';
 import AmountField from '../form/AmountField';
 import RadiusSlider from '../form/RadiusSlider';
 
@@ -17,7 +17,7 @@ export default function OfferingFilterSheet({
   const schema = z.object({ radiusKm, maxPriceMinor: optional(typedAmount(currency)) });
   const form = useSchemaForm(schema, {
     radiusKm: filters.radiusKm,
-    maxPriceMinor: filters.maxPriceMinor === null ? '' : decimalAmount(filters.maxPriceMinor, currency),
+    maxPriceMinor: toAmountText(filters.maxPriceMinor, currency),
   });
   const applyFilters = (values) => { onApply(values); onClose(); };
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { foldText } from '@teeward/rules/text';
 import {
   Column, Icon, ListRow, SearchInput, Sheet, Text,
 } from '../../design-system';
+import { matchesSearch } from '../../utils/text';
 import PickerField from './PickerField';
 
 function OptionList({ options, value, onSelect }) {
   const [searchText, setSearchText] = useState('');
   const matches = Object.entries(options)
-    .filter(([key, title]) => foldText(`${title} ${key}`).includes(foldText(searchText)));
+    .filter(([key, title]) => matchesSearch(`${title} ${key}`, searchText));
   return (
     <>
       <SearchInput label="Search" value={searchText} onChangeText={setSearchText} />

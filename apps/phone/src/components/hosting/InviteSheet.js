@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { countOf, foldText } from '@teeward/rules/text';
+import { countOf } from '@teeward/rules/text';
 import {
   Avatar, Button, EmptyState, SearchInput, Sheet, Text,
 } from '../../design-system';
@@ -8,6 +8,7 @@ import useShareProfile from '../../hooks/useShareProfile';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { listInvitees } from '../../services/hostingService';
 import { describeSkill } from '../../utils/golfers';
+import { matchesSearch } from '../../utils/text';
 import QueryFallback from '../layout/QueryFallback';
 import InviteOption from './InviteOption';
 import useAllPages from './useAllPages';
@@ -43,7 +44,7 @@ function OpenInviteSheet({ event, onClose }) {
     .filter(({ user, canInvite }) => canInvite && checkedIds.includes(user.id))
     .map(({ user }) => user.id);
   const matches = invitees
-    .filter(({ user }) => foldText(user.displayName).includes(foldText(searchText)))
+    .filter(({ user }) => matchesSearch(user.displayName, searchText))
     .sort(compareInvitees);
   const toggleId = (id) => setCheckedIds((ids) => (
     ids.includes(id) ? ids.filter((checkedId) => checkedId !== id) : [...ids, id]

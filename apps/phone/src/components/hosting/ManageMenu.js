@@ -4,9 +4,6 @@ import useExternalApps from '../../hooks/useExternalApps';
 import { getRosterCsv } from '../../services/hostingService';
 import MenuSheet from '../layout/MenuSheet';
 
-// Response decoding can strip the byte order mark, without which Excel misreads UTF-8.
-const ensureByteOrderMark = (csv) => csv.replace(/^\ufeff?/, '\ufeff');
-
 export default function ManageMenu({
   event, visible, onCancelEvent, onClose,
 }) {
@@ -14,7 +11,7 @@ export default function ManageMenu({
   const { shareFile } = useExternalApps();
   const rosterExport = useApiMutation(getRosterCsv, {
     onSuccess: (csv) => {
-      shareFile({ name: `${event.title} roster.csv`, mimeType: 'text/csv', text: ensureByteOrderMark(csv) });
+      shareFile({ name: `${event.title} roster.csv`, mimeType: 'text/csv', text: csv });
     },
   });
 

@@ -1,4 +1,4 @@
-import { foldText } from '@teeward/rules/text';
+import { matchesSearch } from '../../utils/text';
 
 const SECTION_TITLES = {
   requested: 'Requests',
@@ -17,7 +17,7 @@ export default function buildRosterItems({ golfers, guests }, searchText) {
     type: 'guest', id: `guest-${index}`, name, state: 'going',
   }));
   const matches = [...golferItems, ...guestItems]
-    .filter(({ name }) => foldText(name).includes(foldText(searchText)));
+    .filter(({ name }) => matchesSearch(name, searchText));
 
   return Object.entries(SECTION_TITLES).flatMap(([state, title]) => {
     const items = matches.filter((item) => item.state === state);

@@ -5,10 +5,10 @@ import {
   Button, Column, Row, Sheet,
 } from '../../design-system';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import { toAmountText } from '../../utils/text';
 import AmountField from '../form/AmountField';
 import ChoiceField from '../form/ChoiceField';
 import { createFilterSchema, includesClubs, NO_FILTERS } from './listingFilters';
-import { toAmountText } from './listingFormValues';
 
 const { newest: DEFAULT_SORT_TITLE, ...PRICE_SORTS } = LISTING_SORTS;
 

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { fromText, optional, typed } from '@teeward/rules/fields';
 import { typedAmount } from '@teeward/rules/money/amounts';
-import { decimalAmount } from '@teeward/rules/money/format';
 import { CATEGORY_DETAILS } from '@teeward/rules/shop/labels';
 import { listingChangesSchema, listingSchema, readLoft } from '@teeward/rules/shop/listingSchemas';
+import { toAmountText } from '../../utils/text';
 
 const DETAIL_FIELDS = Object.values(CATEGORY_DETAILS).flat();
-
-export const toAmountText = (minor, currency) => (typeof minor === 'number' ? decimalAmount(minor, currency) : '');
 
 export const toFormValues = (listing, currency) => ({
   photos: listing.photos ?? [],

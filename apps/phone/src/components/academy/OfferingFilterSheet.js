@@ -1,4 +1,3 @@
-import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { optional } from '@teeward/rules/fields';
 import { radiusKm } from '@teeward/rules/golfers/schemas';
@@ -8,7 +7,7 @@ import useAbout from '../../hooks/useAbout';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { toAmountText } from '../../utils/text';
 import AmountField from '../form/AmountField';
-import RadiusSlider from '../form/RadiusSlider';
+import RadiusField from '../form/RadiusField';
 
 export default function OfferingFilterSheet({
   filters, defaults, onApply, onClose,
@@ -23,11 +22,7 @@ export default function OfferingFilterSheet({
 
   return (
     <Sheet title="Filters" onClose={onClose}>
-      <Controller
-        control={form.control}
-        name="radiusKm"
-        render={({ field }) => <RadiusSlider label="Distance" value={field.value} onChange={field.onChange} />}
-      />
+      <RadiusField form={form} label="Distance" />
       <AmountField form={form} name="maxPriceMinor" label="Highest price" currency={currency} placeholder="Any" hint="Type 0 to see only what's free." />
       <Row gap="md">
         <Button grow variant="secondary" title="Reset" onPress={() => applyFilters(defaults)} />

@@ -1,8 +1,8 @@
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Button, Column, Sheet } from '../../design-system';
 import useMe from '../../hooks/useMe';
 import { getCityName } from '../../utils/places';
-import RadiusSlider from '../form/RadiusSlider';
+import RadiusField from '../form/RadiusField';
 import CityField from '../places/CityField';
 
 /** `area` is `{ place, radiusKm }`. `onChange(null)` restores the profile's home area. */
@@ -11,7 +11,6 @@ export default function SearchAreaSheet({
 }) {
   const me = useMe();
   const form = useForm({ defaultValues: area });
-  const { field: radiusField } = useController({ control: form.control, name: 'radiusKm' });
   const applyArea = (nextArea) => {
     onChange(nextArea);
     onClose();
@@ -19,7 +18,7 @@ export default function SearchAreaSheet({
   return (
     <Sheet title="Where to look" onClose={onClose}>
       <CityField form={form} name="place" label="Town or city" hint="Travelling? Your home area stays as it is." />
-      <RadiusSlider label="Distance" value={radiusField.value} onChange={radiusField.onChange} />
+      <RadiusField form={form} label="Distance" />
       <Column gap="sm">
         <Button title="Show events" onPress={form.handleSubmit(applyArea)} />
         {!isHomeArea && (

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { formatOptionalHandicap } from '@teeward/rules/golfers/handicap';
 import { LEVELS } from '@teeward/rules/golfers/labels';
 import { NO_HANDICAP_COUNTS_AS } from '@teeward/rules/golfers/limits';
@@ -13,7 +13,7 @@ import { updateProfile } from '../../services/profileService';
 import ChoiceField from '../form/ChoiceField';
 import Field from '../form/Field';
 import HandicapField from '../form/HandicapField';
-import RadiusSlider from '../form/RadiusSlider';
+import RadiusField from '../form/RadiusField';
 
 const GENDER_FILTERS = { female: 'Women', male: 'Men', nonbinary: 'Nonbinary' };
 
@@ -33,9 +33,9 @@ export default function MatchFiltersSheet({ filters, onApply, onClose }) {
     handicapMax: formatOptionalHandicap(filters.handicapMax),
     radiusKm: getSearchRadius(filters, me),
   });
-  const { field: radius } = useController({ control: form.control, name: 'radiusKm' });
+  const radiusKm = useWatch({ control: form.control, name: 'radiusKm' });
   // The API caps the search at the profile's radius, so a wider search updates the profile first.
-  const exceedsProfileRadius = radius.value > me.radiusKm;
+  const exceedsProfileRadius = radiusKm > me.radiusKm;
 
   const applyFilters = (values) => {
     onApply({ ...values, radiusKm: values.radiusKm < me.radiusKm ? values.radiusKm : null });
@@ -60,7 +60,7 @@ export default function MatchFiltersSheet({ filters, onApply, onClose }) {
       <ChoiceField form={form} name="gender" label="Gender" options={GENDER_FILTERS} anyTitle="Any" />
       <ChoiceField form={form} name="level" label="Level" options={LEVELS} anyTitle="Any" />
       <Field hint={exceedsProfileRadius ? 'This also widens your travel radius.' : `Your travel radius is ${me.radiusKm} km.`}>
-        <RadiusSlider label="Distance" value={radius.value} onChange={radius.onChange} />
+        <RadiusField form={form} label="Distance" />
       </Field>
       <Row gap="md">
         <Button grow variant="secondary" title="Reset" onPress={() => { onApply(NO_FILTERS); onClose(); }} />

@@ -1,11 +1,13 @@
 import Slider from '@react-native-community/slider';
 import { RADIUS_KM } from '@teeward/rules/golfers/limits';
+import { useController } from 'react-hook-form';
 import { useTheme } from '../../context/ThemeContext';
 import {
   Column, MIN_TARGET, Row, Text,
 } from '../../design-system';
 
-export default function RadiusSlider({ label, value, onChange }) {
+export default function RadiusField({ form, label }) {
+  const { field: { value, onChange } } = useController({ control: form.control, name: 'radiusKm' });
   const { colors } = useTheme();
   return (
     <Column>

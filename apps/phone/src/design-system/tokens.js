@@ -118,7 +118,7 @@ export const typography = {
   overline: createTextStyle(12, 16, '600', { letterSpacing: 0.6, textTransform: 'uppercase' }),
 };
 
-export const motion = { fast: 150, normal: 250 };
+export const motion = { normal: 250 };
 
 export const MIN_TARGET = 44;
 

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useSocketEvent } from '../../context/SocketContext';
 import { ACADEMY_KEY } from '../../services/academyService';
-import { PROFILE_KEY } from '../../services/profileService';
 
 export default function AcademyListener() {
   const queryClient = useQueryClient();
@@ -11,8 +10,7 @@ export default function AcademyListener() {
     if (payment.purpose === 'booking') invalidateKey(ACADEMY_KEY);
   });
   useSocketEvent('notification:new', ({ notification: { kind, subject } }) => {
-    // An application's decision is an `account` notification, and can change the profile's flags.
-    if (kind === 'account') invalidateKey(PROFILE_KEY);
+    // An application's decision is an `account` notification.
     if (kind === 'account' || ['booking', 'offering'].includes(subject?.type)) invalidateKey(ACADEMY_KEY);
   });
   return null;

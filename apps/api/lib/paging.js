@@ -48,7 +48,8 @@ export default function keyset(direction, columns) {
     page: (fetched, { limit }) => {
       const rows = fetched.slice(0, limit);
       const hasMore = fetched.length > limit;
-      return { rows, pagination: { nextCursor: hasMore ? encodeCursor(rows.at(-1)) : null, hasMore } };
+      const nextCursor = hasMore ? encodeCursor(rows.at(-1)) : null;
+      return { rows, pagination: { nextCursor, hasMore } };
     },
   };
 }

@@ -38,5 +38,6 @@ const hostsVisibleEvent = async (ctx, viewer, hostId) => {
  * golfer has put something in front of the viewer that invites questions.
  */
 export default async function hasReasonToMessage(ctx, viewer, otherId) {
-  return await hasPriorInteraction(ctx, viewer.id, otherId) || hostsVisibleEvent(ctx, viewer, otherId);
+  return await hasPriorInteraction(ctx, viewer.id, otherId)
+    || hostsVisibleEvent(ctx, viewer, otherId);
 }

@@ -1,14 +1,11 @@
-import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
+import connectSocket from './connectSocket.js';
 
 /** Returns a connected socket that records each received event in `eventLog`. */
 export const connectRecordingSocket = async (url, token) => {
-  const socket = io(url, {
-    transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true,
-  });
   const eventLog = [];
-  socket.onAny((event, payload) => eventLog.push({ event, payload }));
-  await new Promise((resolve, reject) => { socket.on('connect', resolve).on('connect_error', reject); });
+  const recordEvent = (event, payload) => eventLog.push({ event, payload });
+  const socket = await connectSocket(url, token, recordEvent);
 
   const received = (name) => (
     eventLog.filter(({ event }) => event === name).map(({ payload }) => payload)

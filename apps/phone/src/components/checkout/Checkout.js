@@ -5,7 +5,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { Notice, Text } from '../../design-system';
 import useExternalApps from '../../hooks/useExternalApps';
 import useNotificationPrompt from '../../hooks/useNotificationPrompt';
-import usePayment from '../../hooks/usePayment';
+import usePayment from './usePayment';
 import useStableCallback from '../../hooks/useStableCallback';
 import { formatTime } from '../../utils/dates';
 import ActionBar from '../layout/ActionBar';

@@ -1,6 +1,6 @@
 import { HOUR, SECOND } from '@teeward/rules/time';
 import { Notice } from '../../design-system';
-import useTimeLeft from '../../hooks/useTimeLeft';
+import useTimeLeft from './useTimeLeft';
 import { formatDayAndTime } from '../../utils/dates';
 
 const describeHold = (remainingMs, until) => {

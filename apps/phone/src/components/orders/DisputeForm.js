@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { MAX_DISPUTE_PHOTOS } from '@teeward/rules/shop/limits';
-import { useOrderAction } from '../../hooks/useOrders';
+import { useOrderAction } from './useOrders';
 import DiscardGuard from '../form/DiscardGuard';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';

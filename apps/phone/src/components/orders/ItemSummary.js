@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import {
   Column, Photo, radii, Row, Text,
 } from '../../design-system';
-import { formatOrderTitle } from '../../utils/orders';
+import { formatOrderTitle } from './orderText';
 import { getSellerName, summarizeListing } from '../shop/listingText';
 
 /** Returns null when the other golfer is hidden from the viewer. */

@@ -1,4 +1,4 @@
-import { useOrderAction } from '../../hooks/useOrders';
+import { useOrderAction } from './useOrders';
 import ConfirmSheet from '../layout/ConfirmSheet';
 
 /** Confirms and sends one action. `confirmation` comes from `orderActions.js`. */

@@ -1,5 +1,5 @@
 import { ORDER_FEE_PERCENT } from '@teeward/rules/money/limits';
-import { getChargeLines } from '../../utils/orders';
+import { getChargeLines } from './orderText';
 import PriceBreakdown from '../checkout/PriceBreakdown';
 
 export default function OrderAmounts({ order }) {

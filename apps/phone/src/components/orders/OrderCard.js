@@ -3,7 +3,7 @@ import {
   Card, Row, Tag, Text,
 } from '../../design-system';
 import { formatDate } from '../../utils/dates';
-import { getStatusTag } from '../../utils/orders';
+import { getStatusTag } from './orderText';
 import { joinWithDots } from '../../utils/text';
 import ItemSummary from './ItemSummary';
 

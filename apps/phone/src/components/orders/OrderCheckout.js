@@ -5,8 +5,8 @@ import { DAY } from '@teeward/rules/time';
 import {
   Card, Divider, Row, Stepper, Text,
 } from '../../design-system';
-import useOrderCheckout from '../../hooks/useOrderCheckout';
-import { formatOrderTitle, getChargeLines } from '../../utils/orders';
+import useOrderCheckout from './useOrderCheckout';
+import { formatOrderTitle, getChargeLines } from './orderText';
 import Checkout from '../checkout/Checkout';
 import DiscardGuard from '../form/DiscardGuard';
 import { useAddressForm } from './AddressFields';

@@ -6,7 +6,7 @@ import {
 } from '../../design-system';
 import useOpenChat from '../../hooks/useOpenChat';
 import { formatDayAndTime } from '../../utils/dates';
-import { getStatusTag } from '../../utils/orders';
+import { getStatusTag } from './orderText';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
 import AddressCard from './AddressCard';

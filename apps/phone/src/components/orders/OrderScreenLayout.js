@@ -1,4 +1,4 @@
-import { useOrderQuery } from '../../hooks/useOrders';
+import { useOrderQuery } from './useOrders';
 import QueryBoundary from '../layout/QueryBoundary';
 import Screen from '../layout/Screen';
 

@@ -1,5 +1,5 @@
 import { useSocketEvent } from '../../context/SocketContext';
-import { useRefreshOrder } from '../../hooks/useOrders';
+import { useRefreshOrder } from './useOrders';
 
 export default function OrdersListener() {
   const refreshOrder = useRefreshOrder();

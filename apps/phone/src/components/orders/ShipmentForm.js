@@ -5,7 +5,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { Button, Card, Row } from '../../design-system';
 import useCopyText from '../../hooks/useCopyText';
 import useExternalApps from '../../hooks/useExternalApps';
-import { useOrderAction } from '../../hooks/useOrders';
+import { useOrderAction } from './useOrders';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import DiscardGuard from '../form/DiscardGuard';
 import ActionBar from '../layout/ActionBar';

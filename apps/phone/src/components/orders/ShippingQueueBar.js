@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@teeward/rules/text';
-import { useOrderCounts } from '../../hooks/useOrders';
+import { useOrderCounts } from './useOrders';
 import ActionBar from '../layout/ActionBar';
 
 export default function ShippingQueueBar() {

@@ -1,5 +1,5 @@
 import { CountBadge } from '../../design-system';
-import { useOrdersBadge } from '../../hooks/useOrders';
+import { useOrdersBadge } from '../orders/useOrders';
 import MenuSection from './MenuSection';
 
 export default function ProfileMenu({ me }) {

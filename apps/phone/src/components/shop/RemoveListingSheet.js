@@ -1,5 +1,5 @@
 import { useToast } from '../../context/ToastContext';
-import { useListingMutation } from '../../hooks/useListings';
+import { useListingMutation } from './useListings';
 import { removeListing } from '../../services/listingsService';
 import ConfirmSheet from '../layout/ConfirmSheet';
 

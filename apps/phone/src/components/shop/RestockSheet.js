@@ -1,5 +1,5 @@
 import { useToast } from '../../context/ToastContext';
-import { useListingMutation } from '../../hooks/useListings';
+import { useListingMutation } from './useListings';
 import useMe from '../../hooks/useMe';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { updateListing } from '../../services/listingsService';

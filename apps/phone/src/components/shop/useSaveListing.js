@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
 import useIdempotentCreate from '../../hooks/useIdempotentCreate';
-import { useListingMutation } from '../../hooks/useListings';
+import { useListingMutation } from './useListings';
 import useNotificationPrompt from '../../hooks/useNotificationPrompt';
 import { createListing, updateListing } from '../../services/listingsService';
 

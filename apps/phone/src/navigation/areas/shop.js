@@ -1,4 +1,4 @@
-import { useOrdersBadge } from '../../hooks/useOrders';
+import { useOrdersBadge } from '../../components/orders/useOrders';
 
 export default {
   tab: {

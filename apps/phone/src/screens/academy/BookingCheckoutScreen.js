@@ -5,7 +5,7 @@ import Checkout from '../../components/checkout/Checkout';
 import VenueRow from '../../components/places/VenueRow';
 import VenueTimeRow from '../../components/places/VenueTimeRow';
 import { Card, Text } from '../../design-system';
-import { useBookingQuery } from '../../hooks/useAcademy';
+import { useBookingQuery } from '../../components/academy/useAcademy';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ACADEMY_KEY, createBooking, getBookingKey } from '../../services/academyService';
 import { formatTimeAndVenue } from '../../utils/venueTime';

@@ -3,7 +3,7 @@ import BookingList from '../../components/academy/BookingList';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import SafetyMenu from '../../components/safety/SafetyMenu';
-import { useBookingQuery } from '../../hooks/useAcademy';
+import { useBookingQuery } from '../../components/academy/useAcademy';
 
 function SingleBooking({ id }) {
   const query = useBookingQuery(id);

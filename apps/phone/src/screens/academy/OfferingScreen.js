@@ -3,7 +3,7 @@ import OwnOffering from '../../components/academy/OwnOffering';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import SafetyMenu from '../../components/safety/SafetyMenu';
-import { useOfferingQuery } from '../../hooks/useAcademy';
+import { useOfferingQuery } from '../../components/academy/useAcademy';
 
 export default function OfferingScreen({ route }) {
   const query = useOfferingQuery(route.params.id);

@@ -2,7 +2,7 @@ import SessionRoster from '../../components/academy/SessionRoster';
 import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import { EmptyState } from '../../design-system';
-import { useOfferingQuery } from '../../hooks/useAcademy';
+import { useOfferingQuery } from '../../components/academy/useAcademy';
 
 export default function SessionBookingsScreen({ route }) {
   const query = useOfferingQuery(route.params.offeringId);

@@ -12,7 +12,7 @@ import { useToast } from '../../context/ToastContext';
 import { Button } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import useSignInMutation from '../../hooks/useSignInMutation';
+import useSignInMutation from '../../components/auth/useSignInMutation';
 
 export default function RedeemCodeScreen({ route }) {
   const { flowName, email } = route.params;

@@ -8,7 +8,7 @@ import PageHeading from '../../components/layout/PageHeading';
 import Screen from '../../components/layout/Screen';
 import { Button, Notice } from '../../design-system';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import useSignInMutation from '../../hooks/useSignInMutation';
+import useSignInMutation from '../../components/auth/useSignInMutation';
 import { signIn } from '../../services/authService';
 
 export default function SignInScreen({ navigation }) {

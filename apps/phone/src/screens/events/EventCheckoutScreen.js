@@ -4,7 +4,7 @@ import Checkout from '../../components/checkout/Checkout';
 import VenueRow from '../../components/places/VenueRow';
 import VenueTimeRow from '../../components/places/VenueTimeRow';
 import { Card, Text } from '../../design-system';
-import useEventQuery from '../../hooks/useEventQuery';
+import useEventQuery from '../../components/events/useEventQuery';
 import { EVENTS_KEY } from '../../services/eventsService';
 import { formatTimeAndVenue } from '../../utils/venueTime';
 

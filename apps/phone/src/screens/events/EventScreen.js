@@ -17,7 +17,7 @@ import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import MapPreview from '../../components/map/MapPreview';
 import { Notice, Text } from '../../design-system';
-import useEventQuery from '../../hooks/useEventQuery';
+import useEventQuery from '../../components/events/useEventQuery';
 
 function EventDetail({ event, query }) {
   const [openSheet, setOpenSheet] = useState(null);

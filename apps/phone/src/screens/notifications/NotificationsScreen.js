@@ -2,7 +2,7 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import NotificationRow from '../../components/notifications/NotificationRow';
 import { IconButton } from '../../design-system';
-import useMarkNotificationsRead from '../../hooks/useMarkNotificationsRead';
+import useMarkNotificationsRead from '../../components/notifications/useMarkNotificationsRead';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { listNotifications, NOTIFICATION_LIST_KEY } from '../../services/notificationsService';
 

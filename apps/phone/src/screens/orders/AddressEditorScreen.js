@@ -4,7 +4,7 @@ import ActionBar from '../../components/layout/ActionBar';
 import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import AddressFields, { useAddressForm } from '../../components/orders/AddressFields';
-import useAddressesQuery from '../../hooks/useAddressesQuery';
+import useAddressesQuery from '../../components/orders/useAddressesQuery';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ADDRESSES_KEY, createAddress, updateAddress } from '../../services/addressesService';
 

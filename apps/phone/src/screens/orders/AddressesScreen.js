@@ -5,7 +5,7 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import AddressCard from '../../components/orders/AddressCard';
 import { Button, Row } from '../../design-system';
-import useAddressesQuery from '../../hooks/useAddressesQuery';
+import useAddressesQuery from '../../components/orders/useAddressesQuery';
 import useApiMutation from '../../hooks/useApiMutation';
 import { ADDRESSES_KEY, deleteAddress } from '../../services/addressesService';
 

@@ -2,9 +2,9 @@ import Body from '../../components/layout/Body';
 import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';
 import OrderCheckout from '../../components/orders/OrderCheckout';
-import useAddressesQuery from '../../hooks/useAddressesQuery';
-import { useListingQuery } from '../../hooks/useListings';
-import { useOrderQuery } from '../../hooks/useOrders';
+import useAddressesQuery from '../../components/orders/useAddressesQuery';
+import { useListingQuery } from '../../components/shop/useListings';
+import { useOrderQuery } from '../../components/orders/useOrders';
 
 /** Takes `listingId` to buy a listing, or `orderId` to resume an unpaid order. */
 export default function OrderCheckoutScreen({ route: { params: { listingId, orderId } } }) {

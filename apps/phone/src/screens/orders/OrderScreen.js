@@ -1,7 +1,7 @@
 import OrderDetail from '../../components/orders/OrderDetail';
 import OrderScreenLayout from '../../components/orders/OrderScreenLayout';
 import SafetyMenu from '../../components/safety/SafetyMenu';
-import { useOrderQuery } from '../../hooks/useOrders';
+import { useOrderQuery } from '../../components/orders/useOrders';
 
 export default function OrderScreen({ route }) {
   const { role, buyer, seller } = useOrderQuery(route.params.id).data ?? {};

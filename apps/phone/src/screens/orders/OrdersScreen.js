@@ -8,7 +8,7 @@ import ShippingQueueBar from '../../components/orders/ShippingQueueBar';
 import {
   Column, IconButton, SegmentedControl, spacing,
 } from '../../design-system';
-import { useOrderCounts, useOrdersQuery } from '../../hooks/useOrders';
+import { useOrderCounts, useOrdersQuery } from '../../components/orders/useOrders';
 
 const EMPTY_STATES = {
   buyer: { icon: 'bag-outline', title: 'No purchases yet', body: 'What you buy shows here, from payment to delivery.' },

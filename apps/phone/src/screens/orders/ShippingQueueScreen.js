@@ -7,8 +7,8 @@ import ShipmentForm from '../../components/orders/ShipmentForm';
 import {
   EmptyState, Notice, Row, Tag, Text,
 } from '../../design-system';
-import { useOrderCounts } from '../../hooks/useOrders';
-import useShippingQueue from '../../hooks/useShippingQueue';
+import { useOrderCounts } from '../../components/orders/useOrders';
+import useShippingQueue from '../../components/orders/useShippingQueue';
 import { formatDate } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
 

@@ -4,7 +4,7 @@ import QueryBoundary from '../../components/layout/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import ListingForm from '../../components/shop/ListingForm';
 import { Skeleton } from '../../design-system';
-import { useListingQuery } from '../../hooks/useListings';
+import { useListingQuery } from '../../components/shop/useListings';
 import useMe from '../../hooks/useMe';
 
 const toDuplicate = ({

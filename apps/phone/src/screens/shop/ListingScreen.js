@@ -11,7 +11,7 @@ import OtherListings from '../../components/shop/OtherListings';
 import SellerActionBar from '../../components/shop/SellerActionBar';
 import SellerCard from '../../components/shop/SellerCard';
 import SellerMenu from '../../components/shop/SellerMenu';
-import { useListingQuery } from '../../hooks/useListings';
+import { useListingQuery } from '../../components/shop/useListings';
 import useMe from '../../hooks/useMe';
 
 export default function ListingScreen({ route }) {

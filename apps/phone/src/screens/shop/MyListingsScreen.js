@@ -6,7 +6,7 @@ import PagedList from '../../components/layout/PagedList';
 import Screen from '../../components/layout/Screen';
 import OwnListingRow from '../../components/shop/OwnListingRow';
 import { ChipGroup, spacing } from '../../design-system';
-import { useOwnListingsQuery } from '../../hooks/useListings';
+import { useOwnListingsQuery } from '../../components/shop/useListings';
 
 const EMPTY_TITLES = {
   draft: 'No drafts', active: 'Nothing for sale', sold_out: 'Nothing is sold out', removed: 'Nothing removed',

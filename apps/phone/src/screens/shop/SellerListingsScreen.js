@@ -2,7 +2,7 @@ import Screen from '../../components/layout/Screen';
 import SafetyMenu from '../../components/safety/SafetyMenu';
 import ListingGrid from '../../components/shop/ListingGrid';
 import { getSellerName } from '../../components/shop/listingText';
-import { useListingsQuery } from '../../hooks/useListings';
+import { useListingsQuery } from '../../components/shop/useListings';
 
 export default function SellerListingsScreen({ navigation, route }) {
   const query = useListingsQuery({ sellerId: route.params.id });

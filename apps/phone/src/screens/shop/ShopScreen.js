@@ -5,8 +5,8 @@ import { NO_FILTERS } from '../../components/shop/listingFilters';
 import ListingGrid from '../../components/shop/ListingGrid';
 import ListingSearchBar from '../../components/shop/ListingSearchBar';
 import { FloatingButton, IconButton } from '../../design-system';
-import { useListingsQuery } from '../../hooks/useListings';
-import { useOrdersBadge } from '../../hooks/useOrders';
+import { useListingsQuery } from '../../components/shop/useListings';
+import { useOrdersBadge } from '../../components/orders/useOrders';
 
 export default function ShopScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useAuth } from '../context/AuthContext';
-import { markNotificationsRead, NOTIFICATION_LIST_KEY, UNREAD_NOTIFICATIONS_KEY } from '../services/notificationsService';
-import useOnline from './useOnline';
+import { useAuth } from '../../context/AuthContext';
+import useOnline from '../../hooks/useOnline';
+import { markNotificationsRead, NOTIFICATION_LIST_KEY, UNREAD_NOTIFICATIONS_KEY } from '../../services/notificationsService';
 
 /** Marks the inbox read up to `newestNotification` while the screen is focused and online. */
 export default function useMarkNotificationsRead(newestNotification) {

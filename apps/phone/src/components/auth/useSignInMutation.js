@@ -1,6 +1,6 @@
-import { useAuth } from '../context/AuthContext';
-import { useToast } from '../context/ToastContext';
-import useApiMutation from './useApiMutation';
+import { useAuth } from '../../context/AuthContext';
+import { useToast } from '../../context/ToastContext';
+import useApiMutation from '../../hooks/useApiMutation';
 
 /** A `useApiMutation` whose response contains credentials, which start the session. */
 export default function useSignInMutation(sendRequest, options) {

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { SECOND } from '@teeward/rules/time';
-import { useSocketEvent } from '../context/SocketContext';
-import { confirmPayment, getPayment, getPaymentKey } from '../services/paymentsService';
-import useApiMutation from './useApiMutation';
-import useApiQuery from './useApiQuery';
+import { useSocketEvent } from '../../context/SocketContext';
+import useApiMutation from '../../hooks/useApiMutation';
+import useApiQuery from '../../hooks/useApiQuery';
+import { confirmPayment, getPayment, getPaymentKey } from '../../services/paymentsService';
 
 const POLL_INTERVAL = 3 * SECOND;
 

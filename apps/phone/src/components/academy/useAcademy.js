@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import useApiQuery from '../../hooks/useApiQuery';
+import { findCachedRow } from '../../hooks/usePagedQuery';
 import {
   ACADEMY_KEY, getBooking, getBookingKey, getOffering,
-} from '../services/academyService';
-import useApiQuery from './useApiQuery';
-import { findCachedRow } from './usePagedQuery';
+} from '../../services/academyService';
 
 /** The placeholder is a list row, which has no `sessions`. */
 export const useOfferingQuery = (id) => {

@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { addressOf, shipsToCountry } from '@teeward/rules/shop/addresses';
 import { orderAmounts } from '@teeward/rules/shop/amounts';
-import { changeOrderAddress, placeOrder } from '../services/ordersService';
+import useStableCallback from '../../hooks/useStableCallback';
+import { changeOrderAddress, placeOrder } from '../../services/ordersService';
 import { useOrderQuery, useOrderMutation, useRefreshOrder } from './useOrders';
-import useStableCallback from './useStableCallback';
 
 /**
  * The state of a marketplace checkout. Resumes `initialOrderId`, or else places an order for

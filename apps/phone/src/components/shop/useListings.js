@@ -1,11 +1,11 @@
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import useApiMutation from '../../hooks/useApiMutation';
+import useApiQuery from '../../hooks/useApiQuery';
+import useOnline from '../../hooks/useOnline';
+import usePagedQuery, { findCachedRow } from '../../hooks/usePagedQuery';
 import {
   getListing, getListingKey, LISTING_DETAILS_KEY, LISTINGS_KEY, listListings, listOwnListings,
-} from '../services/listingsService';
-import useApiMutation from './useApiMutation';
-import useApiQuery from './useApiQuery';
-import useOnline from './useOnline';
-import usePagedQuery, { findCachedRow } from './usePagedQuery';
+} from '../../services/listingsService';
 
 const findListingRow = (queryClient, id) => (
   findCachedRow(queryClient, LISTINGS_KEY, 'listings', id)

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ADDRESSES_KEY } from '../services/addressesService';
-import { EARNINGS_KEY } from '../services/earningsService';
-import { LISTINGS_KEY } from '../services/listingsService';
+import useApiMutation from '../../hooks/useApiMutation';
+import useApiQuery from '../../hooks/useApiQuery';
+import usePagedQuery, { findCachedRow } from '../../hooks/usePagedQuery';
+import { ADDRESSES_KEY } from '../../services/addressesService';
+import { EARNINGS_KEY } from '../../services/earningsService';
+import { LISTINGS_KEY } from '../../services/listingsService';
 import {
   getOrder, getOrderCounts, getOrderKey, listOrders, listOrdersToShip, ORDER_COUNTS_KEY,
   ORDER_DETAILS_KEY, ORDER_LISTS_KEY, sendOrderAction,
-} from '../services/ordersService';
-import useApiMutation from './useApiMutation';
-import useApiQuery from './useApiQuery';
-import usePagedQuery, { findCachedRow } from './usePagedQuery';
+} from '../../services/ordersService';
 
 /** The queries, besides the order's own, that a change to an order makes stale. */
 const ORDER_DEPENDENT_KEYS = [

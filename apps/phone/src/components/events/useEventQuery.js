@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { EVENT_LISTS_KEY, getEvent, getEventKey } from '../services/eventsService';
-import useApiQuery from './useApiQuery';
-import { findCachedRow } from './usePagedQuery';
+import useApiQuery from '../../hooks/useApiQuery';
+import { findCachedRow } from '../../hooks/usePagedQuery';
+import { EVENT_LISTS_KEY, getEvent, getEventKey } from '../../services/eventsService';
 
 /** While `isPlaceholderData`, `data` is the summary from a cached list, without `actions`. */
 export default function useEventQuery(id) {

@@ -4,7 +4,7 @@ import {
   ChipGroup, Column, IconButton, Row,
 } from '../../design-system';
 import DebouncedSearch from '../form/DebouncedSearch';
-import FilterSheet, { countActiveFilters } from './FilterSheet';
+import EventFilterSheet, { countActiveFilters } from './EventFilterSheet';
 
 /** `onChange` receives only the fields of `criteria` that changed. */
 export default function DiscoverToolbar({
@@ -29,7 +29,11 @@ export default function DiscoverToolbar({
       </Row>
       <ChipGroup scroll label="Type of event" anyTitle="All" options={EVENT_TYPES} value={criteria.type} onChange={(type) => onChange({ type })} />
       {isSheetOpen && (
-        <FilterSheet filters={criteria} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+        <EventFilterSheet
+          filters={criteria}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Column>
   );

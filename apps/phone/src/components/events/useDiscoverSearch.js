@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import useMe from '../../hooks/useMe';
-import { DEFAULT_FILTERS } from './FilterSheet';
+import { DEFAULT_FILTERS } from './EventFilterSheet';
 
 const DEFAULT_CRITERIA = { ...DEFAULT_FILTERS, q: '', type: null };
 

@@ -5,7 +5,7 @@ import RefetchErrorBanner from '../../components/layout/RefetchErrorBanner';
 import Screen from '../../components/layout/Screen';
 import TabHeader from '../../components/layout/TabHeader';
 import CandidateStack from '../../components/match/CandidateStack';
-import MatchFiltersSheet, { getSearchRadius, NO_FILTERS } from '../../components/match/MatchFiltersSheet';
+import MatchFilterSheet, { getSearchRadius, NO_FILTERS } from '../../components/match/MatchFilterSheet';
 import useCandidates from '../../components/match/useCandidates';
 import { EmptyState, IconButton } from '../../design-system';
 import useCachedState from '../../hooks/useCachedState';
@@ -68,7 +68,7 @@ export default function MatchScreen({ navigation }) {
         </>
       )}
       {isFiltering && (
-        <MatchFiltersSheet
+        <MatchFilterSheet
           filters={filters}
           onApply={setFilters}
           onClose={() => setIsFiltering(false)}

@@ -8,7 +8,7 @@ import IdentityFields from '../../components/profile/IdentityFields';
 import {
   GAME_DEFAULTS, gameSchema, IDENTITY_DEFAULTS, identitySchema, SCHEDULE_DEFAULTS, scheduleSchema,
   toProfileInput,
-} from '../../components/profile/profileForm';
+} from '../../components/profile/profileFormValues';
 import ScheduleFields from '../../components/profile/ScheduleFields';
 import { Card } from '../../design-system';
 import useProfileMutation from '../../hooks/useProfileMutation';

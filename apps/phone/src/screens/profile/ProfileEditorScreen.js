@@ -5,7 +5,7 @@ import Body from '../../components/layout/Body';
 import Screen from '../../components/layout/Screen';
 import GameFields from '../../components/profile/GameFields';
 import IdentityFields from '../../components/profile/IdentityFields';
-import { profileEditorSchema, toFormValues, toProfileChanges } from '../../components/profile/profileForm';
+import { profileEditorSchema, toFormValues, toProfileChanges } from '../../components/profile/profileFormValues';
 import ProfileSubmitBar from '../../components/profile/ProfileSubmitBar';
 import ScheduleFields from '../../components/profile/ScheduleFields';
 import { useToast } from '../../context/ToastContext';

@@ -25,7 +25,7 @@ export const NO_FILTERS = {
 export const getSearchRadius = (filters, me) => Math.min(filters.radiusKm ?? Infinity, me.radiusKm);
 
 /** The filter form, visible while mounted. `onApply` receives the new filters. */
-export default function MatchFiltersSheet({ filters, onApply, onClose }) {
+export default function MatchFilterSheet({ filters, onApply, onClose }) {
   const me = useMe();
   const form = useSchemaForm(candidateFiltersFormSchema, {
     ...filters,

@@ -19,7 +19,7 @@ export const countActiveFilters = (filters) => (
     .filter(Boolean).length
 );
 
-export default function FilterSheet({ filters, onChange, onClose }) {
+export default function EventFilterSheet({ filters, onChange, onClose }) {
   const [free, setFree] = useState(filters.free);
   const [canJoin, setCanJoin] = useState(filters.canJoin);
   const [sameGenderOnly, setSameGenderOnly] = useState(filters.sameGenderOnly);

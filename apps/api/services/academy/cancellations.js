@@ -3,7 +3,7 @@ import { getCancelTerms } from '@teeward/rules/academy/refunds';
 import { formatMoney } from '@teeward/rules/money/format';
 import { ConflictError } from '../../lib/errors.js';
 import notify from '../notifications/notify.js';
-import { requireExpectedRefund } from '../payments/payments.js';
+import { requireExpectedRefund } from '../payments/expectedAmounts.js';
 import { endBooking, findBookings } from './bookingTransitions.js';
 import { formatSessionName } from './sessions.js';
 

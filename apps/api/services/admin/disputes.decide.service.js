@@ -1,7 +1,7 @@
 import { ConflictError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import decideDispute from '../shop/disputes.decide.service.js';
-import { lockOrder } from '../shop/orderLocks.js';
+import { lockOrder } from '../shop/locks.js';
 import { findDispute } from './disputeQueries.js';
 
 /** Decides one specific dispute, so that a stale page cannot decide the order's next dispute. */

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
-import { buildSearchQuery } from '../shop/searchTerms.js';
+import { buildSearchQuery } from '../shop/searchQuery.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);

@@ -1,7 +1,7 @@
 import { getLeaveTerms } from '@teeward/rules/events/refunds';
 import { getLeaveRefusal } from '@teeward/rules/events/refusals';
 import { inTransaction } from '../../lib/transaction.js';
-import { requireExpectedRefund } from '../payments/payments.js';
+import { requireExpectedRefund } from '../payments/expectedAmounts.js';
 import { withdrawParticipant } from './departures.js';
 import getEvent from './events.get.service.js';
 import { lockForAction } from './viewerEvents.js';

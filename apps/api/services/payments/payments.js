@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
-import { formatMoney } from '@teeward/rules/money/format';
 import { insertValues } from '../../lib/columns.js';
-import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { NotFoundError } from '../../lib/errors.js';
 import { requireGateway } from './gateway.js';
 
 export const getOwnPayment = async (ctx, payerId, paymentId) => {
@@ -13,20 +12,6 @@ export const getOwnPayment = async (ctx, payerId, paymentId) => {
 export const lockPayment = (tx, paymentId) => (
   tx.db.row(sql`SELECT * FROM payments WHERE id = ${paymentId} FOR NO KEY UPDATE`)
 );
-
-export const requireExpectedTotal = (expectedTotalMinor, totalMinor, currency) => {
-  if ((expectedTotalMinor ?? totalMinor) !== totalMinor) {
-    const message = `The price has changed. The total is now ${formatMoney(totalMinor, currency)}.`;
-    throw new ConflictError('price_changed', message, { totalMinor });
-  }
-};
-
-/** Throws 409 `price_changed` if `expectedRefundMinor` is set and differs from the terms. */
-export const requireExpectedRefund = (expectedRefundMinor, { refundMinor, message }) => {
-  if ((expectedRefundMinor ?? refundMinor) !== refundMinor) {
-    throw new ConflictError('price_changed', `Your refund has changed. ${message}`, { refundMinor });
-  }
-};
 
 /**
  * Gives up a subject's unsettled payments, or one payer's. An attempt under way is still asked

@@ -4,7 +4,7 @@ import isRepeatedCreate from '../../lib/clientIds.js';
 import { ConflictError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { saveAddress, toAddressResponse } from './addressBook.js';
-import { lockBuyer } from './orderLocks.js';
+import { lockBuyer } from './locks.js';
 
 export default function createAddress(ctx, viewer, { id, ...address }) {
   return inTransaction(ctx, async (tx) => {

@@ -3,7 +3,7 @@ import { assignments } from '../../lib/columns.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { mergeAddress, toAddressColumns, toAddressResponse } from './addressBook.js';
-import { lockBuyer } from './orderLocks.js';
+import { lockBuyer } from './locks.js';
 
 export default function updateAddress(ctx, viewer, addressId, changes) {
   return inTransaction(ctx, async (tx) => {

@@ -2,7 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 import { ORDER_TIMERS } from '@teeward/rules/shop/orderFlow';
 import forEachDue from '../../lib/forEachDue.js';
 import { inTransaction } from '../../lib/transaction.js';
-import { lockOrder } from './orderLocks.js';
+import { lockOrder } from './locks.js';
 import { notifyDeadline } from './orderNotifications.js';
 import { applyTransition } from './orderTransitions.js';
 

@@ -1,5 +1,5 @@
 import { inTransaction } from '../../lib/transaction.js';
-import { lockOrder } from './orderLocks.js';
+import { lockOrder } from './locks.js';
 import { applyTransition } from './orderTransitions.js';
 
 const ACTIONS = { refunded: 'decideRefunded', delivered: 'decideDelivered' };

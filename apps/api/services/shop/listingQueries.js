@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { NotFoundError } from '../../lib/errors.js';
 import { publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { formatJsonTimestamp } from './jsonTimestamp.js';
@@ -25,19 +24,3 @@ export const toListingSummary = ({ summary, seller }) => ({ ...summary, seller }
 export const isPublished = ({ status }) => status === 'active' || status === 'sold_out';
 
 export const toHoldSubject = (listingId) => ({ type: 'listing', id: listingId });
-
-const SELLER_ACTIONS = {
-  draft: ['edit', 'publish', 'duplicate', 'remove'],
-  active: ['edit', 'restock', 'duplicate', 'remove'],
-  sold_out: ['edit', 'restock', 'duplicate', 'remove'],
-  removed: ['duplicate'],
-};
-
-export const getSellerActions = ({ status }, seller) => SELLER_ACTIONS[status]
-  .filter((action) => action !== 'restock' || seller.isShop || status === 'sold_out');
-
-export const lockListing = async (tx, listingId) => {
-  const listing = await tx.db.row(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
-  if (!listing) throw new NotFoundError('listing');
-  return listing;
-};

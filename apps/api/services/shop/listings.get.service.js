@@ -3,9 +3,8 @@ import { OTHER_LISTINGS_SHOWN } from '@teeward/rules/shop/limits';
 import { NotFoundError } from '../../lib/errors.js';
 import { heldCount } from '../holds/holds.js';
 import { NO_GATEWAY_MESSAGE } from '../payments/gateway.js';
-import {
-  getSellerActions, joinVisibleSeller, LISTING_SUMMARY, toHoldSubject,
-} from './listingQueries.js';
+import { joinVisibleSeller, LISTING_SUMMARY, toHoldSubject } from './listingQueries.js';
+import { getSellerActions } from './sellerActions.js';
 
 const getBuyRefusal = (ctx, { summary, available }) => {
   if (summary.status === 'sold_out') return 'This item has sold.';

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import { joinVisibleSeller, LISTING_SUMMARY, toListingSummary } from './listingQueries.js';
 import buildListingScans from './listingScans.js';
-import { buildSearchQuery } from './searchTerms.js';
+import { buildSearchQuery } from './searchQuery.js';
 
 const POSITION = ['l.position', 'position', 'bigint'];
 const PRICE = ['l.price_minor', 'priceMinor', 'bigint'];

@@ -1,8 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset, { fetchPage } from '../../lib/paging.js';
-import {
-  getSellerActions, joinVisibleSeller, LISTING_SUMMARY, toListingSummary,
-} from './listingQueries.js';
+import { joinVisibleSeller, LISTING_SUMMARY, toListingSummary } from './listingQueries.js';
+import { getSellerActions } from './sellerActions.js';
 
 const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
 

@@ -7,9 +7,10 @@ import { heldCount } from '../holds/holds.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import { requirePayoutAccount } from '../people/golfers.js';
 import { requireAllowedQuantity, saveListingReferences, toContentColumns } from './listingContent.js';
-import { isPublished, lockListing, toHoldSubject } from './listingQueries.js';
+import { isPublished, toHoldSubject } from './listingQueries.js';
 import getListing from './listings.get.service.js';
 import removeListing from './listings.remove.service.js';
+import { lockListing } from './locks.js';
 import { abandonUnpaidOrders } from './orderAbandonment.js';
 
 const createStockConflict = (listing, message) => (

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { orderActions } from '@teeward/rules/shop/orderFlow';
-import { lockOrder } from './orderLocks.js';
+import { lockOrder } from './locks.js';
 import { applyTransition } from './orderTransitions.js';
 import { UNAVAILABLE_MESSAGE } from './stock.js';
 

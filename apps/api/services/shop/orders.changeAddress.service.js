@@ -1,6 +1,6 @@
 import { inTransaction } from '../../lib/transaction.js';
 import { mergeAddress, requireShippingCountry, saveAddress } from './addressBook.js';
-import { lockBuyer } from './orderLocks.js';
+import { lockBuyer } from './locks.js';
 import { applyTransition, requireTransition } from './orderTransitions.js';
 import runOrderAction from './runOrderAction.js';
 

@@ -9,12 +9,13 @@ import { insertValues } from '../../lib/columns.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { findLiveHold } from '../holds/holds.js';
-import { createPayment, requireExpectedTotal } from '../payments/payments.js';
+import { requireExpectedTotal } from '../payments/expectedAmounts.js';
+import { createPayment } from '../payments/payments.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import attachPhotos from '../photos/photos.attach.service.js';
 import { requireShippingCountry, saveAddress } from './addressBook.js';
-import { lockListing, toHoldSubject } from './listingQueries.js';
-import { lockBuyer } from './orderLocks.js';
+import { toHoldSubject } from './listingQueries.js';
+import { lockBuyer, lockListing } from './locks.js';
 import getOrder from './orders.get.service.js';
 import {
   applyTransition, emitOrderUpdate, getTimerColumns, getUrgencyColumns, writeOrder,

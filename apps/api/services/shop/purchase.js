@@ -4,7 +4,7 @@ import { after } from '@teeward/rules/time';
 import { ConflictError } from '../../lib/errors.js';
 import { findLiveHold } from '../holds/holds.js';
 import { toHoldSubject } from './listingQueries.js';
-import { lockOrder } from './orderLocks.js';
+import { lockOrder } from './locks.js';
 import { applyTransition, emitOrderUpdate } from './orderTransitions.js';
 import { createUnavailableError, getAvailability, holdStock } from './stock.js';
 

@@ -1,6 +1,6 @@
 import { NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
-import { lockOrder } from './orderLocks.js';
+import { lockOrder } from './locks.js';
 import { getOrderRole } from './orderResponse.js';
 import getOrder from './orders.get.service.js';
 

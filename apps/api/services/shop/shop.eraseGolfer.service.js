@@ -3,7 +3,7 @@ import { URGENCY } from '@teeward/rules/shop/orderFlow';
 import { countOf } from '@teeward/rules/text';
 import { ConflictError } from '../../lib/errors.js';
 import { eraseOrderAddresses } from './addressBook.js';
-import { lockSellerListings } from './orderLocks.js';
+import { lockSellerListings } from './locks.js';
 import listOpenSales from './orders.listOpenSales.service.js';
 import withdrawGolferFromShop from './shop.withdrawGolfer.service.js';
 

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { abandonOrders } from './orderAbandonment.js';
-import { lockSellerListings } from './orderLocks.js';
+import { lockSellerListings } from './locks.js';
 import listOpenSales from './orders.listOpenSales.service.js';
 
 /**

@@ -2,13 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext, useContext, useEffect, useState,
 } from 'react';
-import { SECOND } from '@teeward/rules/time';
 import useStableCallback from '../hooks/useStableCallback';
 import useOnline from '../hooks/useOnline';
+import connectWithRetry from '../services/connectWithRetry';
 import { useAuth } from './AuthContext';
 import { useServer } from './ServerContext';
-
-const MAX_RECONNECT_DELAY = 30 * SECOND;
 
 const SocketContext = createContext(null);
 
@@ -21,37 +19,6 @@ export const useSocketEvent = (event, handler) => {
     socket.on(event, listener);
     return () => { socket.off(event, listener); };
   }, [event, listener, socket]);
-};
-
-/** socket.io retries after a transport error, but not after the server rejects or closes it. */
-const connectWithRetry = (socket, refreshToken) => {
-  let retryCount = 0;
-  let timer;
-  let stopped = false;
-
-  const scheduleReconnect = () => {
-    if (stopped || socket.active) return;
-    const delay = Math.min(MAX_RECONNECT_DELAY, (2 ** retryCount - 1) * SECOND);
-    timer = setTimeout(() => socket.connect(), delay);
-    retryCount += 1;
-  };
-  const listeners = Object.entries({
-    connect: () => { retryCount = 0; },
-    disconnect: scheduleReconnect,
-    connect_error: async (error) => {
-      if (error.data?.code === 'unauthenticated') await refreshToken().catch(() => {});
-      scheduleReconnect();
-    },
-  });
-
-  listeners.forEach(([event, listener]) => socket.on(event, listener));
-  socket.connect();
-  return () => {
-    stopped = true;
-    clearTimeout(timer);
-    listeners.forEach(([event, listener]) => socket.off(event, listener));
-    socket.disconnect();
-  };
 };
 
 export function SocketProvider({ children }) {

@@ -1,9 +1,7 @@
 import { useMemo, useRef } from 'react';
-import { z } from 'zod';
 import { OFFERING_KINDS } from '@teeward/rules/academy/labels';
-import { offeringFields } from '@teeward/rules/academy/schemas';
-import { readAmount, typedAmount } from '@teeward/rules/money/amounts';
-import { decimalAmount } from '@teeward/rules/money/format';
+import { readAmount } from '@teeward/rules/money/amounts';
+import { createOfferingFormSchema, toFormValues } from '../../components/academy/offeringFormValues';
 import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
 import DiscardGuard from '../../components/form/DiscardGuard';
@@ -20,33 +18,13 @@ import useIdempotentCreate from '../../hooks/useIdempotentCreate';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createOffering, updateOffering } from '../../services/academyService';
 
-const createFormSchema = (currency) => {
-  const { lat, lng, ...fields } = offeringFields.shape;
-  return z.object({
-    ...fields,
-    priceMinor: typedAmount(currency),
-    point: z.object({ lat, lng }, { error: 'Choose a place.' }),
-  }).transform(({ point, ...values }) => ({ ...values, ...point }));
-};
-
-const toFormValues = (offering) => ({
-  kind: offering?.kind ?? 'lesson',
-  title: offering?.title ?? '',
-  description: offering?.description ?? '',
-  priceMinor: offering ? decimalAmount(offering.priceMinor, offering.currency) : '',
-  venueName: offering?.venueName ?? '',
-  venueAddress: offering?.venueAddress ?? '',
-  point: offering ? { lat: offering.lat, lng: offering.lng, label: offering.cityLabel } : null,
-  active: offering?.active ?? true,
-});
-
 /** Edits the optional `offering` param, or creates an offering. */
 export default function OfferingEditorScreen({ navigation, route }) {
   const offering = route.params?.offering;
   const { currency } = useAbout();
   const saveNewOffering = useIdempotentCreate(createOffering, updateOffering);
   const isSavedRef = useRef(false);
-  const schema = useMemo(() => createFormSchema(currency), [currency]);
+  const schema = useMemo(() => createOfferingFormSchema(currency), [currency]);
   const form = useSchemaForm(schema, toFormValues(offering));
 
   const saveOffering = (api, values) => (

@@ -2,6 +2,12 @@ import sql from 'sql-template-tag';
 import { acquireLock } from '../../lib/advisoryLocks.js';
 import { NotFoundError } from '../../lib/errors.js';
 
+export const lockListing = async (tx, listingId) => {
+  const listing = await tx.db.row(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
+  if (!listing) throw new NotFoundError('listing');
+  return listing;
+};
+
 /** Locks the order's listing and then the order, and returns both rows. */
 export const lockOrder = async (tx, orderId) => {
   const listing = await tx.db.row(sql`

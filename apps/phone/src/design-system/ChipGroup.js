@@ -8,7 +8,7 @@ import { spacing } from './tokens';
  * adds a first chip whose value is null. `scroll` renders one horizontally scrolling row.
  */
 export default function ChipGroup({
-  label, options, value, onChange, multiple = false, anyTitle, scroll = false, disabled,
+  label, options, value, onChange, multiple = false, anyTitle, scroll = false,
 }) {
   const entries = [...(anyTitle ? [[null, anyTitle]] : []), ...Object.entries(options)];
   const isSelected = (key) => (multiple ? value.includes(key) : (value ?? null) === key);
@@ -24,7 +24,6 @@ export default function ChipGroup({
           title={title}
           role={multiple ? 'checkbox' : 'radio'}
           selected={isSelected(key)}
-          disabled={disabled}
           onPress={() => onChange(multiple ? toggleKey(key) : key)}
         />
       ))}

@@ -60,7 +60,5 @@ export default function useApiMutation(sendRequest, {
     mutation.mutate(input);
   });
 
-  return {
-    mutate, isPending: mutation.isPending, error: mutation.error, reset: mutation.reset,
-  };
+  return { mutate, isPending: mutation.isPending, error: mutation.error };
 }

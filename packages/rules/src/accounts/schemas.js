@@ -9,7 +9,7 @@ const utf8Length = (value) => [...value].reduce((bytes, character) => (
   bytes + 1 + [0x7f, 0x7ff, 0xffff].filter((last) => character.codePointAt(0) > last).length
 ), 0);
 
-export const email = z.string(EMAIL_HINT).trim().toLowerCase().max(254)
+const email = z.string(EMAIL_HINT).trim().toLowerCase().max(254)
   .pipe(z.email(EMAIL_HINT));
 
 // Keyboards differ in how they compose accents, so passwords are compared in one normal form.
@@ -19,9 +19,9 @@ const anyPassword = z.string({ error: 'Type your password.' })
 
 export const fitsBcrypt = (value) => utf8Length(value) <= MAX_PASSWORD_BYTES;
 
-export const password = anyPassword.min(1);
+const password = anyPassword.min(1);
 
-export const newPassword = anyPassword
+const newPassword = anyPassword
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .refine(fitsBcrypt, `That password is too long: the most is ${MAX_PASSWORD_BYTES} plain letters, fewer with accents.`);
 

@@ -44,7 +44,7 @@ export const missingToPublish = (listing) => Object.fromEntries(Object.entries(N
   .filter(([field]) => (listing[field] ?? []).length === 0));
 
 /** Each field's own rule. A draft needs only its title. */
-export const listingFields = z.object({
+const listingFields = z.object({
   title: publicText('Title', LISTING_TITLE_LENGTH),
   description: optional(publicText('Description', { max: MAX_DESCRIPTION_LENGTH, multiline: true })),
   brand: optional(publicText('Brand', { max: MAX_BRAND_LENGTH })),

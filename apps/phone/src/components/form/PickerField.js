@@ -5,7 +5,7 @@ import Field from './Field';
 
 /** A button styled as a text field; `onPress` opens the picker. */
 export default function PickerField({
-  label, value, placeholder, icon = 'chevron-down', error, onPress, disabled, ...props
+  label, value, placeholder, icon = 'chevron-down', error, onPress, ...props
 }) {
   const styles = useStyles();
   return (
@@ -13,7 +13,6 @@ export default function PickerField({
       <Touchable
         label={`${label}: ${value || placeholder}`}
         onPress={onPress}
-        disabled={disabled}
         style={[styles.box, error && styles.invalid]}
       >
         <Text color={value ? 'text' : 'muted'} style={styles.value}>{value || placeholder}</Text>

@@ -79,7 +79,7 @@ function EditableGrid({ label, value, onChange }) {
  * Weekly availability. `value` is `boolean[7][4]`, Monday first. With `onChange` the grid is
  * editable; without it the grid is read-only and belongs on a Card.
  */
-export default function AvailabilityGrid({ label = 'Availability', value, onChange }) {
+export default function AvailabilityGrid({ label, value, onChange }) {
   return onChange
     ? <EditableGrid label={label} value={value} onChange={onChange} />
     : <ReadOnlyGrid label={label} value={value} />;

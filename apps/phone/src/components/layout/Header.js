@@ -4,9 +4,7 @@ import {
   IconButton, MIN_TARGET, Row, spacing, Text,
 } from '../../design-system';
 
-export default function Header({
-  title, actions, isModal = false, onBack,
-}) {
+export default function Header({ title, actions, isModal = false }) {
   const navigation = useNavigation();
   const sideStyle = { flexGrow: 1, flexBasis: actions ? 2 * MIN_TARGET : MIN_TARGET };
   return (
@@ -15,7 +13,7 @@ export default function Header({
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       </Row>
       {title ? <Text variant="subheading" role="heading" numberOfLines={1}>{title}</Text> : null}

@@ -36,7 +36,7 @@ function CitySearch({ onSelect }) {
 
 /** Calls `onSelect({ name, label, lat, lng, country, timeZone })`, then `onClose()`. */
 export default function CitySearchSheet({
-  visible, title = 'Choose a city', onSelect, onClose,
+  visible, title, onSelect, onClose,
 }) {
   const selectPlace = (place) => {
     onSelect(place);

@@ -6,20 +6,17 @@ import CityField from './CityField';
 import VenuePointSheet from './VenuePointSheet';
 
 /** The field value is null or `{ lat, lng, label }`, where `label` names the nearest city. */
-export default function VenuePointField({
-  form, name, label = 'Location', disabled, ...props
-}) {
+export default function VenuePointField({ form, name }) {
   const { field } = useController({ control: form.control, name });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Column gap="sm">
-      <CityField form={form} name={name} label={label} disabled={disabled} {...props} />
+      <CityField form={form} name={name} label="Location" />
       {field.value && (
         <MapPreview
           point={field.value}
           icon="pin-outline"
           title="Move the pin"
-          disabled={disabled}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

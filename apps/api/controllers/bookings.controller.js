@@ -1,5 +1,5 @@
 import { bookingSchema, bookingsQuery } from '@teeward/rules/academy/schemas';
-import { expectedRefundSchema } from '@teeward/rules/money/refunds';
+import { expectedRefundSchema } from '@teeward/rules/money/amounts';
 import { parse, parseId } from '../lib/parse.js';
 import cancelBooking from '../services/academy/bookings.cancel.service.js';
 import createBooking from '../services/academy/bookings.create.service.js';

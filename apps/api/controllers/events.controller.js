@@ -1,6 +1,6 @@
 import { discoverQuery, joinSchema, ownEventsQuery } from '@teeward/rules/events/schemas';
 import { pageQuery } from '@teeward/rules/fields';
-import { expectedRefundSchema } from '@teeward/rules/money/refunds';
+import { expectedRefundSchema } from '@teeward/rules/money/amounts';
 import { parse, parseId } from '../lib/parse.js';
 import listAttendees from '../services/events/attendees.list.service.js';
 import getEvent from '../services/events/events.get.service.js';

@@ -49,3 +49,6 @@ export const amountMinor = (name, { min = 0 } = {}) => (
 
 /** The total that the golfer saw. A purchase is refused if the real one differs. */
 export const expectedTotalMinor = z.int({ error: "That total isn't valid." }).min(0).nullish();
+
+/** The body for leaving an event or cancelling a booking: the refund that the golfer was shown. */
+export const expectedRefundSchema = z.object({ expectedRefundMinor: expectedTotalMinor });

@@ -16,7 +16,6 @@ CREATE TABLE events (
   time_zone text NOT NULL,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
-  time_zone_name text NOT NULL,
   venue_starts_at text NOT NULL,
   venue_ends_at text NOT NULL,
   venue_date date NOT NULL,
@@ -63,7 +62,7 @@ CREATE INDEX events_host_idx ON events (host_id, ends_at);
 CREATE INDEX events_remind_idx ON events (remind_at) WHERE remind_at IS NOT NULL;
 CREATE INDEX events_unfinished_idx ON events (ends_at) WHERE completed_at IS NULL AND cancelled_at IS NULL;
 CREATE INDEX events_earnings_due_idx ON events (earnings_due_at) WHERE earnings_due_at IS NOT NULL;
-COMMENT ON COLUMN events.venue_starts_at IS 'starts_at as ISO 8601 with the venue''s offset. Stored, like venue_ends_at and time_zone_name, so that lists do no time-zone conversion.';
+COMMENT ON COLUMN events.venue_starts_at IS 'starts_at as ISO 8601 with the venue''s offset. Stored, like venue_ends_at, so that lists do no time-zone conversion.';
 COMMENT ON COLUMN events.removed_at IS 'Set by the admin. A removed event is hidden from every golfer.';
 COMMENT ON COLUMN events.venue_date IS 'The date at the venue when the event starts.';
 COMMENT ON COLUMN events.promised_start IS 'The start that paid players had fair notice of. Short-notice moves are measured from it, so that small ones cannot add up.';

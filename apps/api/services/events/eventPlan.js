@@ -47,7 +47,6 @@ export const toPlanColumns = (plan) => {
     lat: plan.lat,
     lng: plan.lng,
     timeZone: plan.timeZone,
-    timeZoneName: venueStart.offsetNameLong,
     startsAt: plan.startsAt,
     endsAt: plan.endsAt,
     venueStartsAt: venueIso(plan.startsAt, plan.timeZone),

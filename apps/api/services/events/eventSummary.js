@@ -24,7 +24,7 @@ const selectAvatar = (alias) => raw(`json_build_object(
 export const selectSummaries = (viewerId, now, { source = raw('events'), extraColumns = empty } = {}) => sql`
   SELECT e.id, e.title, e.type, e.visibility, e.status, e.venue_name, e.venue_address, e.city_label,
     e.lat, e.lng, e.starts_at, e.ends_at, e.venue_starts_at, e.venue_ends_at, e.time_zone,
-    e.time_zone_name, e.capacity, e.going_count, e.revision, e.handicap_min, e.handicap_max,
+    e.capacity, e.going_count, e.revision, e.handicap_min, e.handicap_max,
     e.gender_limit, e.price_minor, e.currency, ${selectAvatar('host')} AS host,
     ${MY_STATE} AS my_state, h.reason AS hold_reason, h.expires_at AS hold_expires_at,
     ${countHeldSeats(now)} AS held_count, ${REQUEST_COUNT} AS request_count,
@@ -52,7 +52,6 @@ export const toEventSummary = (row, origin, now) => ({
   startsAt: row.venueStartsAt,
   endsAt: row.venueEndsAt,
   timeZone: row.timeZone,
-  timeZoneName: row.timeZoneName,
   capacity: row.capacity,
   goingCount: row.goingCount,
   spotsLeft: getSpotsLeft(row),

@@ -29,7 +29,7 @@ describe('creating an event', () => {
 
   it("should convert a time with an offset to the venue's zone", async () => {
     const { body } = await postEvent({ ...EDINBURGH, startsAt: '2030-06-01T00:00:00-07:00' });
-    expect(body.event).toMatchObject({ startsAt: '2030-06-01T08:00:00+01:00', timeZone: 'Europe/London', timeZoneName: 'British Summer Time' });
+    expect(body.event).toMatchObject({ startsAt: '2030-06-01T08:00:00+01:00', timeZone: 'Europe/London' });
   });
 
   it('should count guests but not a host who is not playing', async () => {

@@ -75,10 +75,13 @@ module.exports = {
         'no-console': 'off',
         'import/no-relative-packages': 'off',
         'import/no-restricted-paths': 'off',
-        'import/no-extraneous-dependencies': ['error', {
-          packageDir: ['.', 'apps/api', 'apps/phone', 'packages/rules'].map((dir) => `${__dirname}/${dir}`),
-        }],
+        'import/no-extraneous-dependencies': ['error', { devDependencies: true }],
       },
+    },
+    {
+      // dev/preview/package.json only marks Metro's project root.
+      files: ['dev/preview/**'],
+      rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: __dirname }] },
     },
   ],
 };

@@ -25,25 +25,25 @@ const WEEKS = {
   anyTime: { weekday: [80, 70, 40, 10], weekend: [90, 70, 40, 10] },
 };
 
-const levelOf = (handicap) => {
+const getLevel = (handicap) => {
   if (handicap === null) return 'new';
   if (handicap > 25) return 'beginner';
   if (handicap > 10) return 'intermediate';
   return handicap > 2 ? 'advanced' : 'expert';
 };
 
-const profileOf = (ctx, golfer, chance) => {
+const buildProfile = (ctx, golfer, chance) => {
   const city = CITIES[golfer.city];
   const spread = golfer.isTestLogin ? 0 : HOME_SPREAD_DEGREES;
-  const near = (degrees) => degrees + chance.floating({ min: -spread, max: spread });
+  const addJitter = (degrees) => degrees + chance.floating({ min: -spread, max: spread });
   const { weekday, weekend } = WEEKS[golfer.week];
   return {
     ...golfer,
     birthYear: ctx.clock.now().getFullYear() - golfer.age,
     acceptedTerms: true,
-    level: levelOf(golfer.handicap),
-    homeLat: near(city.lat),
-    homeLng: near(city.lng),
+    level: getLevel(golfer.handicap),
+    homeLat: addJitter(city.lat),
+    homeLng: addJitter(city.lng),
     homeLabel: city.label,
     homeCountry: city.country,
     radiusKm: golfer.isTestLogin ? 40 : chance.pickone([30, 40, 50, 60, 80]),
@@ -63,7 +63,7 @@ const signUp = async (ago, golfer) => {
   const email = emailOf(key);
 
   const { id } = await createAccount(ctx, email, await hashPassword(ctx, PASSWORD));
-  const profile = profileOf(ctx, golfer, chance);
+  const profile = buildProfile(ctx, golfer, chance);
   const photoUrl = hasPhoto ? await uploadPortrait(ctx, { ...golfer, id }, chance) : null;
   await saveProfile(ctx, id, parse(profileSchema, { ...profile, photoUrl }));
   await setFlags(ctx, id, golfer);
@@ -74,7 +74,7 @@ const signUp = async (ago, golfer) => {
   };
 };
 
-/** Signs the roster up, months ago, and gives each golfer as a viewer. */
+/** Creates a backdated account for each roster entry, and returns them as viewers. */
 export default function seedCommunity(ago) {
   const golfers = Object.entries(ROSTER).flatMap(([city, locals]) => locals.map((golfer) => ({
     ...golfer, city, isTestLogin: LOGINS.some(({ key }) => key === golfer.key),

@@ -5,7 +5,7 @@ const [BEGUN, DONE] = ['begun', 'done'];
 export const isSeeded = async (store) => await store.read('seed') === DONE;
 
 // Safe because a seed begins only on a database with no accounts, and no request is served until
-// it is done or cleared away.
+// it has finished or been removed.
 const clearUnfinishedSeed = async (db) => {
   const { tables } = await db.row(sql`
     SELECT string_agg(format('%I', tablename), ', ') AS tables

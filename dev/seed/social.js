@@ -29,17 +29,17 @@ const REQUESTS = [['omar', 'morgan']];
 
 const MESSAGE_INTERVAL = 3 * MINUTE;
 
-// A line is [sender, text, kind of gear photo?]. A chat is marked read unless it has `unread`.
+// A line is [sender, text, kind of gear photo?]. A chat is marked read unless `isUnread`.
 const CHATS = [
   {
-    ago: 9 * DAY,
+    ageMs: 9 * DAY,
     lines: [
       ['hana', 'Good round today. That up-and-down on 16 was ridiculous.'],
       ['morgan', "I'll be talking about it until Christmas."],
     ],
   },
   {
-    ago: 53 * HOUR,
+    ageMs: 53 * HOUR,
     lines: [
       ['morgan', 'Did I leave a 56° wedge in your cart?'],
       ['diego', "It's in my trunk. I'll bring it next time, or hold it hostage for a breakfast burrito.", 'wedge'],
@@ -47,7 +47,7 @@ const CHATS = [
     ],
   },
   {
-    ago: 2 * DAY,
+    ageMs: 2 * DAY,
     lines: [
       ['priya', "Fair warning, I've only ever been to the range. Is that OK?"],
       ['nora', 'More than OK. We pick up after eight shots and nobody keeps score.'],
@@ -56,7 +56,7 @@ const CHATS = [
     ],
   },
   {
-    ago: 26 * HOUR,
+    ageMs: 26 * HOUR,
     lines: [
       ['alex', 'Are you around this weekend? Thinking of an early walk at Saguaro Links.'],
       ['morgan', 'I could be. How early is early?'],
@@ -66,16 +66,16 @@ const CHATS = [
     ],
   },
   {
-    ago: 5 * HOUR,
-    unread: true,
+    ageMs: 5 * HOUR,
+    isUnread: true,
     lines: [
       ['alex', 'How did the new putter behave?'],
       ['jordan', "Thirty-one putts. It's allowed to stay."],
     ],
   },
   {
-    ago: 50 * MINUTE,
-    unread: true,
+    ageMs: 50 * MINUTE,
+    isUnread: true,
     lines: [
       ['morgan', 'Range after work on Wednesday?'],
       ['tess', 'Yes please. My driver and I are not on speaking terms.'],
@@ -88,18 +88,18 @@ const listPairs = (table) => Object.entries(table)
   .flatMap(([key, others]) => others.split(' ').map((other) => [key, other]));
 
 const seedChat = async (world, {
-  ago, unread, card, lines,
+  ageMs, isUnread, card, lines,
 }) => {
   const pair = [...new Set(lines.map(([key]) => world.golfers[key]))];
-  const chat = await openConversationWith(world.ago(ago), pair[0], { userId: pair[1].id });
+  const chat = await openConversationWith(world.ago(ageMs), pair[0], { userId: pair[1].id });
   for (const [index, [key, text, gearKind]] of lines.entries()) {
     const [imageUrl] = gearKind ? await world.gearPhotos(world.golfers[key], gearKind) : [];
     const input = parse(messageSchema, {
       id: randomUUID(), conversationId: chat.id, text, imageUrl, card: index === 0 ? card : null,
     });
-    await sendMessage(world.ago(ago - index * MESSAGE_INTERVAL), world.golfers[key], input);
+    await sendMessage(world.ago(ageMs - index * MESSAGE_INTERVAL), world.golfers[key], input);
   }
-  if (unread) return;
+  if (isUnread) return;
   for (const reader of pair) await markRead(world.ctx, reader, chat.id, { seq: lines.length });
 };
 
@@ -111,7 +111,7 @@ export async function seedChats(world) {
     SELECT id FROM listings WHERE seller_id = ${world.golfers.walt.id} AND status = 'active'
     ORDER BY price_minor DESC LIMIT 1`);
   await seedChat(world, {
-    ago: 3 * HOUR,
+    ageMs: 3 * HOUR,
     card: { type: 'listing', id },
     lines: [
       ['morgan', 'Hi Walt. If I order this today, when would it ship?'],
@@ -122,15 +122,17 @@ export async function seedChats(world) {
 
 /** @param {import('./world.js').World} world */
 export async function seedConnections(world) {
-  const connect = (ago, from, to, fromProfile) => createSwipe(world.ago(ago), world.golfers[from], {
-    toUserId: world.golfers[to].id, action: 'connect', fromProfile,
-  });
+  const swipeConnect = (ageMs, from, to, fromProfile) => (
+    createSwipe(world.ago(ageMs), world.golfers[from], {
+      toUserId: world.golfers[to].id, action: 'connect', fromProfile,
+    })
+  );
 
   for (const [one, other] of listPairs(CONNECTIONS)) {
-    const ago = world.chance.integer({ min: 60, max: 110 }) * DAY;
-    await connect(ago + DAY, other, one);
-    await connect(ago, one, other);
+    const ageMs = world.chance.integer({ min: 60, max: 110 }) * DAY;
+    await swipeConnect(ageMs + DAY, other, one);
+    await swipeConnect(ageMs, one, other);
   }
-  for (const [to, from] of listPairs(INCOMING_CONNECTS)) await connect(2 * DAY, from, to);
-  for (const [from, to] of REQUESTS) await connect(7 * HOUR, from, to, true);
+  for (const [to, from] of listPairs(INCOMING_CONNECTS)) await swipeConnect(2 * DAY, from, to);
+  for (const [from, to] of REQUESTS) await swipeConnect(7 * HOUR, from, to, true);
 }

@@ -9,13 +9,13 @@ import seedCommunity from './community.js';
 import { uploadGearPhotos } from './pictures/upload.js';
 
 /**
- * What each area's seed is handed. Areas call the real services, with input parsed by the route's
+ * The argument of each area's seed. Areas call the real services, with input parsed by the route's
  * schema, so the seed can hold nothing that a golfer could not have made.
  *
  * @typedef {object} World
- * @property {object} ctx What services take, at the present. It sends no mail.
+ * @property {object} ctx The service context, at the current time. It sends no mail.
  * @property {(instant: Date | string) => object} at `ctx`, with a clock that runs from `instant`.
- * @property {(ms: number) => object} ago `ctx`, that long ago: `world.ago(3 * DAY)`.
+ * @property {(ms: number) => object} ago `ctx`, with its clock `ms` behind: `world.ago(3 * DAY)`.
  * @property {(city: string, days: number, time: string) => string} localTime The ISO instant at
  *   which a city's clocks show `time`, `days` from today: `localTime('austin', -7, '07:40')`.
  * @property {(city: string, weekday: number) => number} daysUntil 1 to 7 days, to the city's next
@@ -24,7 +24,7 @@ import { uploadGearPhotos } from './pictures/upload.js';
  * @property {Record<string, object>} golfers Viewers, as services take them, by their key in
  *   roster.js. Each also has its `key`, `city` and `email`; sellers have `hasPayoutAccount`.
  * @property {(city: string) => object[]} golfersIn A city's golfers, without the test logins,
- *   whose parts are cast by name.
+ *   which each area refers to by key.
  * @property {(owner: object, kind: string, color?: string) => Promise<string[]>} gearPhotos
  *   Uploads two views and returns their URLs. Kinds: driver, fairwayWood, hybrid, irons, wedge,
  *   putter, polo, jacket, cap, shoes, glove, standBag, balls, rangefinder, pushCart. Colors:

@@ -15,7 +15,8 @@ const createArea = async (profile) => {
   areaCount += 1;
   const point = { lat: 40, lng: -122 + 3 * areaCount };
   const viewer = await api.golfer({ homeLat: point.lat, homeLng: point.lng, ...profile });
-  return { viewer, add: (title, overrides) => createEvent({ title, ...point, ...overrides }) };
+  const addEvent = (title, overrides) => createEvent({ title, ...point, ...overrides });
+  return { viewer, addEvent };
 };
 
 const listTitles = async (viewer, query, path = '/events') => (
@@ -24,21 +25,21 @@ const listTitles = async (viewer, query, path = '/events') => (
 
 describe('discovering events', () => {
   it('should list only upcoming public events within the radius, soonest first', async () => {
-    const { viewer, add } = await createArea({ radiusKm: 40 });
-    await add('Later', { startsIn: 2 * DAY, lat: 40.35 });
-    await add('Sooner', { startsIn: DAY });
-    await add('Too far', { lat: 40.37 });
-    await add('Private', { visibility: 'private' });
-    await add('Started', { startsIn: HOUR });
-    const cancelled = await add('Cancelled');
+    const { viewer, addEvent } = await createArea({ radiusKm: 40 });
+    await addEvent('Later', { startsIn: 2 * DAY, lat: 40.35 });
+    await addEvent('Sooner', { startsIn: DAY });
+    await addEvent('Too far', { lat: 40.37 });
+    await addEvent('Private', { visibility: 'private' });
+    await addEvent('Started', { startsIn: HOUR });
+    const cancelled = await addEvent('Cancelled');
     await cancelled.host.post(`${cancelled.path}/cancel`);
     api.clock.advance(HOUR);
     expect(await listTitles(viewer)).toEqual(['Sooner', 'Later']);
   });
 
   it('should page through events that start at the same time', async () => {
-    const { viewer, add } = await createArea();
-    await Promise.all(['One', 'Two', 'Three'].map((title) => add(title)));
+    const { viewer, addEvent } = await createArea();
+    await Promise.all(['One', 'Two', 'Three'].map((title) => addEvent(title)));
     const { body } = await viewer.get('/events', { limit: 2 });
     const rest = await listTitles(viewer, { cursor: body.pagination.nextCursor });
     expect([...body.events.map(({ title }) => title), ...rest].sort()).toEqual(['One', 'Three', 'Two']);
@@ -51,28 +52,28 @@ describe('discovering events', () => {
     [{ from: '2030-07-01', to: '2030-07-01' }, ['Charity day']],
     [{ from: '2030-07-02' }, ['Dawn nine']],
   ])('should filter by %j', async (query, expected) => {
-    const { viewer, add } = await createArea();
-    await add('Charity day', {
+    const { viewer, addEvent } = await createArea();
+    await addEvent('Charity day', {
       type: 'outing', priceMinor: 9500, venueName: 'Piñon Hills', startsAt: '2030-07-01T23:30',
     });
-    await add('Dawn nine', { startsAt: '2030-07-02T00:10' });
+    await addEvent('Dawn nine', { startsAt: '2030-07-02T00:10' });
     expect(await listTitles(viewer, query)).toEqual(expected);
   });
 
   it('should keep only joinable events under canJoin', async () => {
-    const { viewer, add } = await createArea({ handicap: null });
-    await add('Open', { handicapMin: 30 });
-    await add('Full', { capacity: 2, guests: ['Sam'] });
-    await add('Low handicaps', { handicapMax: 36 });
-    await addPlayer(await add('Already going'), viewer);
-    await startJoin(await add('Last seat held', { capacity: 2, priceMinor: 500 }), await api.golfer());
+    const { viewer, addEvent } = await createArea({ handicap: null });
+    await addEvent('Open', { handicapMin: 30 });
+    await addEvent('Full', { capacity: 2, guests: ['Sam'] });
+    await addEvent('Low handicaps', { handicapMax: 36 });
+    await addPlayer(await addEvent('Already going'), viewer);
+    await startJoin(await addEvent('Last seat held', { capacity: 2, priceMinor: 500 }), await api.golfer());
     expect(await listTitles(viewer, { canJoin: true })).toEqual(['Open']);
   });
 
   it('should keep only same-gender events under sameGenderOnly', async () => {
-    const { viewer, add } = await createArea();
-    await add('Mixed');
-    await add('Women only', { sameGenderOnly: true });
+    const { viewer, addEvent } = await createArea();
+    await addEvent('Mixed');
+    await addEvent('Women only', { sameGenderOnly: true });
     expect(await listTitles(viewer, { sameGenderOnly: true })).toEqual(['Women only']);
   });
 
@@ -82,16 +83,16 @@ describe('discovering events', () => {
   });
 
   it.each([['female', ['Women only'], 200], ['male', [], 404]])('should show a women-only round to a %s golfer as %j', async (gender, titles, status) => {
-    const { viewer, add } = await createArea({ gender });
-    const event = await add('Women only', { sameGenderOnly: true });
+    const { viewer, addEvent } = await createArea({ gender });
+    const event = await addEvent('Women only', { sameGenderOnly: true });
     expect(await listTitles(viewer)).toEqual(titles);
     expect((await viewer.post(`${event.path}/join`)).status).toBe(status);
   });
 
   it('should return a pin for each visible event', async () => {
-    const { viewer, add } = await createArea();
-    await add('Pinned');
-    await api.block((await add('Blocked host')).host, viewer);
+    const { viewer, addEvent } = await createArea();
+    await addEvent('Pinned');
+    await api.block((await addEvent('Blocked host')).host, viewer);
     expect((await viewer.get('/events/pins')).body).toMatchObject({ pins: [{ title: 'Pinned', lat: 40, spotsLeft: 3 }], hasMore: false });
   });
 });

@@ -8,7 +8,7 @@ const {
   addInvitee, addPlayer, confirmPayment, createEvent, getEvent, getNotificationTitles, startJoin,
 } = createEventHelpers(api);
 
-const invite = (event, inviter, invitees) => (
+const sendInvites = (event, inviter, invitees) => (
   inviter.post(`${event.path}/invites`, { toUserIds: invitees.map(({ id }) => id) })
 );
 
@@ -43,7 +43,7 @@ describe('inviting', () => {
     const event = await createEvent();
     const friend = await addConnection(event.host);
     const socket = await friend.socket();
-    await invite(event, event.host, [friend]);
+    await sendInvites(event, event.host, [friend]);
     expect((await socket.waitFor('invite:new')).invite).toMatchObject({ eventId: event.id, state: 'sent' });
   });
 
@@ -51,19 +51,19 @@ describe('inviting', () => {
     const event = await createEvent();
     const invitee = await addInvitee(event);
     await invitee.post(`${event.path}/invites/decline`).expect(200);
-    expect((await invite(event, event.host, [invitee])).body.code).toBe('already_invited');
+    expect((await sendInvites(event, event.host, [invitee])).body.code).toBe('already_invited');
   });
 
   it('should send none when one invitee is not a connection', async () => {
     const event = await createEvent();
     const friend = await addConnection(event.host);
-    await invite(event, event.host, [friend, await api.golfer()]).expect(403);
+    await sendInvites(event, event.host, [friend, await api.golfer()]).expect(403);
     expect((await getEvent(event, friend)).invite).toBeNull();
   });
 
   it('should refuse an inviter who is neither hosting nor going', async () => {
     const golfer = await api.golfer();
-    const response = await invite(await createEvent(), golfer, [await addConnection(golfer)]);
+    const response = await sendInvites(await createEvent(), golfer, [await addConnection(golfer)]);
     expect(response.status).toBe(403);
   });
 

@@ -21,11 +21,19 @@ describe('managing an event', () => {
     expect((await player[method](`${event.path}${suffix}`, { text: 'Hello' })).status).toBe(403);
   });
 
-  it('should refund a removed player at any notice and bar rejoining', async () => {
+  it('should refund a removed player at any notice', async () => {
     const event = await createEvent({ priceMinor: 9500, startsIn: HOUR });
     const player = await addPlayer(event);
     await removePlayer(event, player).expect(200);
     expect(await getPaymentStatus(player)).toBe('refunded');
+  });
+
+  it('should bar a removed player from rejoining', async () => {
+    const event = await createEvent();
+    const player = await addPlayer(event);
+
+    await removePlayer(event, player).expect(200);
+
     expect((await player.post(`${event.path}/join`)).status).toBe(403);
   });
 
@@ -61,16 +69,23 @@ describe('managing an event', () => {
     ]);
   });
 
-  it('should send a repeated announcement once, to those going only', async () => {
-    const event = await createEvent({ capacity: 2 });
+  it('should send a repeated announcement once', async () => {
+    const event = await createEvent();
     const player = await addPlayer(event);
-    const waiting = await addToWaitlist(event);
     const announcement = { id: crypto.randomUUID(), text: 'Frost delay.' };
     await event.host.post(`${event.path}/announcements`, announcement).expect(201);
     await event.host.post(`${event.path}/announcements`, announcement).expect(201);
     expect((await api.mailsTo(player.email)).filter(({ text }) => text.startsWith('Frost delay.'))).toHaveLength(1);
     expect((await getEvent(event, player)).announcements).toMatchObject([announcement]);
-    expect((await getEvent(event, waiting)).announcements).toEqual([]);
+  });
+
+  it('should hide an announcement from the waitlist', async () => {
+    const event = await createEvent({ capacity: 2, guests: ['Sam'] });
+    const waitlisted = await addToWaitlist(event);
+
+    await event.host.post(`${event.path}/announcements`, { text: 'Frost delay.' }).expect(201);
+
+    expect((await getEvent(event, waitlisted)).announcements).toEqual([]);
   });
 
   it('should remind players 24 hours and 2 hours ahead, once each', async () => {

@@ -13,12 +13,12 @@ const {
   addPlayer, addToWaitlist, createEvent, getEvent, getPaymentStatus, startJoin,
 } = createEventHelpers(api);
 
-const block = async (blocker, blocked) => {
+const applyBlock = async (blocker, blocked) => {
   await api.block(blocker, blocked);
   await inTransaction(api.ctx, (tx) => applyBlockToEvents(tx, blocker.id, blocked.id));
 };
 
-const withdraw = (golfer, status) => (
+const withdrawGolfer = (golfer, status) => (
   inTransaction(api.ctx, (tx) => withdrawGolferFromEvents(tx, golfer.id, status))
 );
 
@@ -31,13 +31,13 @@ const createImminentEvent = async () => {
 describe('a block', () => {
   it('should remove and refund a player whom the host blocks', async () => {
     const { event, player } = await createImminentEvent();
-    await block(event.host, player);
+    await applyBlock(event.host, player);
     expect([(await getEvent(event)).goingCount, await getPaymentStatus(player)]).toEqual([1, 'refunded']);
   });
 
   it('should apply the usual terms to a player who blocks the host', async () => {
     const { event, player } = await createImminentEvent();
-    await block(player, event.host);
+    await applyBlock(player, event.host);
     expect([(await getEvent(event)).goingCount, await getPaymentStatus(player)]).toEqual([1, 'succeeded']);
   });
 
@@ -45,22 +45,22 @@ describe('a block', () => {
     const event = await createEvent({ priceMinor: 9500, capacity: 2 });
     const payer = await api.golfer();
     await startJoin(event, payer);
-    await block(await addToWaitlist(event), event.host);
-    await block(event.host, payer);
+    await applyBlock(await addToWaitlist(event), event.host);
+    await applyBlock(event.host, payer);
     expect(await getEvent(event)).toMatchObject({ spotsLeft: 1, waitlistCount: 0 });
   });
 
   it('should not change an event that has started', async () => {
     const { event, player } = await createImminentEvent();
     api.clock.advance(HOUR);
-    await block(event.host, player);
+    await applyBlock(event.host, player);
     expect((await getEvent(event)).goingCount).toBe(2);
   });
 
   it('should hide two players from each other but keep the count true', async () => {
     const event = await createEvent({ hostPlays: false });
     const [blocker, blocked] = [await addPlayer(event), await addPlayer(event)];
-    await block(blocker, blocked);
+    await applyBlock(blocker, blocked);
     const { goingCount, players } = await getEvent(event, blocked);
     expect([goingCount, players.map(({ id }) => id)]).toEqual([2, [blocked.id]]);
   });
@@ -69,13 +69,13 @@ describe('a block', () => {
 describe('withdrawing a golfer', () => {
   it('should cancel and refund the events they host', async () => {
     const { event, player } = await createImminentEvent();
-    await withdraw(event.host, 'suspended');
+    await withdrawGolfer(event.host, 'suspended');
     expect([(await getEvent(event, player)).status, await getPaymentStatus(player)]).toEqual(['cancelled', 'refunded']);
   });
 
   it.each([['suspended', 'refunded'], ['deleted', 'succeeded']])('should free the seat of a %s golfer and leave a late ticket %s', async (status, paymentStatus) => {
     const { event, player } = await createImminentEvent();
-    await withdraw(player, status);
+    await withdrawGolfer(player, status);
     expect((await getEvent(event)).goingCount).toBe(1);
     expect(await getPaymentStatus(player)).toBe(paymentStatus);
   });

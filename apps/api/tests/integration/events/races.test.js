@@ -25,9 +25,9 @@ const joinAndPay = async (event, golfer) => {
   return response.body.payment ? confirmPayment(golfer, response.body.payment) : response;
 };
 
-const pay = (_event, payer) => confirmPayment(payer, payer.payment);
+const payForSeat = (_event, payer) => confirmPayment(payer, payer.payment);
 
-const approve = (event, golfer) => event.host.post(`${event.path}/attendees/${golfer.id}/approve`);
+const approveRequest = (event, golfer) => event.host.post(`${event.path}/attendees/${golfer.id}/approve`);
 
 const countBlockedQueries = (tx) => tx.db.run(sql`
   SELECT FROM pg_locks l JOIN pg_database d ON d.oid = l.database
@@ -74,7 +74,7 @@ describe('50 golfers racing for the last seat', () => {
       api.clock.advance(10 * MINUTE);
     }
     await api.advance();
-    expect(await runRace(event, payers, pay)).toEqual(ONE_WINNER);
+    expect(await runRace(event, payers, payForSeat)).toEqual(ONE_WINNER);
     expect([(await getEvent(event)).players.length, await countCharges(event)]).toEqual([2, 1]);
   });
 
@@ -85,7 +85,7 @@ describe('50 golfers racing for the last seat', () => {
     await Promise.all(golfers.map((golfer) => api.connect(player, golfer)));
     await player.post(`${event.path}/invites`, { toUserIds: golfers.map(({ id }) => id) }).expect(201);
     await Promise.all(golfers.map((golfer) => startJoin(event, golfer)));
-    expect(await runRace(event, golfers, approve)).toEqual(ONE_WINNER);
+    expect(await runRace(event, golfers, approveRequest)).toEqual(ONE_WINNER);
     expect((await getEvent(event)).players).toHaveLength(3);
   });
 

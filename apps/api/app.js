@@ -23,7 +23,7 @@ const parseJson = express.json({
   type: (req) => req.baseUrl !== '/photos' && req.headers['content-length'] !== '0',
 });
 
-/** @param ctx what every service takes: `{ config, db, clock, mailer, gateway, jobs, io, log }` */
+/** @param ctx the dependencies that every service takes, as `startApi` builds them */
 export default function createApp(ctx) {
   const app = express();
   app.request.ctx = ctx;

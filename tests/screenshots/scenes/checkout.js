@@ -1,5 +1,6 @@
 import { buyListing } from '../../../apps/api/tests/support/shop.js';
-import { createMarket, expectHeading, expectText } from '../../browser/support/orders.js';
+import { expectHeading, expectText } from '../../browser/support/locators.js';
+import { createMarket } from '../../browser/support/orders.js';
 import { applyDefaults } from './helpers.js';
 
 const PAYMENT_STEPS = ['Buy', /^Pay/, /^Confirm and pay/];

@@ -4,7 +4,7 @@ import {
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import MessageRow from '../../src/components/messages/MessageRow';
-import { createMessage } from '../support/chatData';
+import { createMessage } from '../support/chatFixtures';
 import { buildListing } from '../support/listingFixtures';
 import createPopulatedApp from '../support/populatedApp';
 

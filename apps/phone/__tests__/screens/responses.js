@@ -2,10 +2,10 @@ import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildBooking, buildOffering, buildSession } from '../support/academyFixtures';
 import {
   CONNECTION, CONVERSATION, createMessage, TESS,
-} from '../support/chatData';
+} from '../support/chatFixtures';
 import { buildEventDetail, buildEventSummary } from '../support/eventFixtures';
 import { buildListing, buildOwnListing } from '../support/listingFixtures';
-import { ADDRESS, buildOrder, PAYMENT } from '../support/orders';
+import { ADDRESS, buildOrder, PAYMENT } from '../support/orderFixtures';
 
 const HOLD_END = '2038-01-01T00:00:00.000Z';
 const PAID_EVENT = buildEventDetail({

@@ -1,4 +1,4 @@
-import { pressByRole, typeText } from '../account/interactions';
+import { pressByRole, typeText } from '../support/interactions';
 
 const SIGNED_OUT = { isSignedIn: false };
 

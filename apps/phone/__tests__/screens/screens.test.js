@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { areaScreens, tabs } from '../../src/navigation/areas';
 import { legalScreens, onboardingScreens, signedOutScreens } from '../../src/navigation/areas/signedOut';
-import { pressButton } from '../account/interactions';
+import { pressButton } from '../support/interactions';
 import createHostingApp from '../support/hostingApp';
 import RESPONSES from './responses';
 import SCREEN_CASES from './screenCases';

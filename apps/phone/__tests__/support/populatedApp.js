@@ -2,10 +2,10 @@ import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildBooking, buildOffering, buildSession } from './academyFixtures';
 import {
   CONNECTION, CONVERSATION, createMessage, TESS,
-} from './chatData';
+} from './chatFixtures';
 import { buildEventDetail, buildEventSummary } from './eventFixtures';
 import { buildListing } from './listingFixtures';
-import { buildOrder } from './orders';
+import { buildOrder } from './orderFixtures';
 import createTestApp from './testApp';
 
 const RESPONSES = {

@@ -11,7 +11,7 @@ const selectTime = (page) => page.getByRole('radio', { name: /left/ }).click();
 
 const getConfirmation = (page) => page.getByRole('heading', { name: "You're booked" });
 
-test('should confirm exactly one booking when two golfers book one seat at once (acceptance check 10)', async ({ api, openApp }) => {
+test('should confirm exactly one booking when two golfers book one seat at once', async ({ api, openApp }) => {
   const lesson = await createLesson(toFactoryApi(api), { seats: 1 });
   const golfers = await Promise.all([api.createGolfer(), api.createGolfer()]);
   const path = lesson.offeringPath;

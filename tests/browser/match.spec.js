@@ -31,7 +31,7 @@ const setRadius = async (page, fraction) => {
   await slider.click({ position: { x: width * fraction, y: height / 2 } });
 };
 
-test('should show both golfers the Matched sheet and a new conversation (acceptance check 2)', async ({ api, openApp }) => {
+test('should show both golfers the Matched sheet and a new conversation', async ({ api, openApp }) => {
   const { morgan, jordan } = await createGolfers(api);
   const morganPage = await openApp({ golfer: morgan });
   const jordanPage = await openApp({ golfer: jordan });

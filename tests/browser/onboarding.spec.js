@@ -24,7 +24,7 @@ async function submitGameStep(page, handicap = '14.2') {
 
 const getHomeAreaField = (page) => page.getByRole('button', { name: /^Home area/ });
 
-test('should show the entered handicap, vibes and availability after onboarding (acceptance check 1)', async ({ api, openApp }) => {
+test('should show the entered handicap, vibes and availability after onboarding', async ({ api, openApp }) => {
   const account = await api.createAccount();
   const page = await openApp();
 
@@ -46,7 +46,7 @@ test('should show the entered handicap, vibes and availability after onboarding 
   expect((await account.get('/profile')).body.user.handicap).toBe(-2.4);
 });
 
-test('should show candidates by distance band when location is denied (acceptance check 12)', async ({ api, openApp }) => {
+test('should show candidates by distance band when location is denied', async ({ api, openApp }) => {
   await api.createGolfer({ displayName: 'Jordan L.', homeLat: 33.6, homeLng: -111.9 });
   const page = await openApp({ golfer: await api.createAccount() });
   await submitIdentityStep(page);

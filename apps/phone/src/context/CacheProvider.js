@@ -21,11 +21,8 @@ export default function CacheProvider({ children }) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-    return () => {
-      subscription.remove();
-      client.clear();
-    };
-  }, [client]);
+    return () => subscription.remove();
+  }, []);
 
   useEffect(() => {
     if (accountId) return;

@@ -69,12 +69,47 @@ export const removeInactiveResponses = (queryClient) => queryClient.removeQuerie
   type: 'inactive', predicate: ({ queryKey }) => queryKey[0] !== STATE_KEY_PREFIX,
 });
 
-const serializeClient = ({ clientState, ...client }) => {
-  const queries = sortByPriority(clientState.queries)
-    .slice(0, MAX_PERSISTED_QUERIES)
-    .map(truncatePages)
-    .map(clearErrorState);
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+const listContents = (queries) => queries.flatMap(({ queryHash, state: { data } }) => (
+  [queryHash, ...(data?.pages ?? [data])]
+));
+
+const areIdentical = (first, second) => (
+  first.length === second.length && first.every((item, index) => item === second[index])
+);
+
+/**
+ * Every cache event triggers a save, including searches and later pages, which are not persisted.
+ * The serializer returns its previous JSON unless the persisted data has changed.
+ */
+const createSerializer = () => {
+  let previous;
+  return ({ clientState, ...client }) => {
+    const queries = sortByPriority(clientState.queries)
+      .slice(0, MAX_PERSISTED_QUERIES)
+      .map(truncatePages)
+      .map(clearErrorState);
+    const contents = listContents(queries);
+    if (!previous || !areIdentical(contents, previous.contents)) {
+      const json = JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+      previous = { contents, json };
+    }
+    return previous.json;
+  };
+};
+
+const createAccountStorage = (storage, session, accountId) => {
+  let storedValue;
+  return {
+    getItem: (key) => storage.getItem(key),
+    removeItem: (key) => storage.removeItem(key),
+    setItem: async (key, value) => {
+      // Writes are throttled, so the last write can run after this account has signed out.
+      const isSignedIn = accountId && session.getCredentials()?.accountId === accountId;
+      if (!isSignedIn || value === storedValue) return;
+      await storage.setItem(key, value);
+      storedValue = value;
+    },
+  };
 };
 
 /** A query's `meta.persist` can be 'always' (a tab's default list) or 'never' (a search). */
@@ -86,16 +121,7 @@ export const createPersistOptions = (storage, session, accountId) => ({
   },
   persister: createAsyncStoragePersister({
     key: CACHE_KEY,
-    serialize: serializeClient,
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
-      // Writes are throttled, so the last write can run after this account has signed out.
-      setItem: async (key, value) => {
-        if (accountId && session.getCredentials()?.accountId === accountId) {
-          await storage.setItem(key, value);
-        }
-      },
-    },
+    serialize: createSerializer(),
+    storage: createAccountStorage(storage, session, accountId),
   }),
 });

@@ -1,6 +1,7 @@
 import { createListing } from '../../apps/api/tests/support/shop.js';
-import { getButton, test } from './support/events.js';
+import { test } from './support/events.js';
 import { expect } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 /** Returns whether the app has evaluated any module whose path contains `pathPart`. */
 const isEvaluated = async (page, pathPart) => {

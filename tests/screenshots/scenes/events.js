@@ -24,7 +24,7 @@ export default applyDefaults({ login: 'morgan', path: '/events' }, {
   'Events-mine': { steps: [clickFirst('tab', /^My events/)], text: 'Sunday loop', emptyText: 'Nothing coming up' },
   'Events-map': { steps: ['Show map'], text: /^\d+ events$/ },
   SharedPinSheet: { steps: ['Show map', clickFirst('button', /and \d+ more$/)], text: 'events here', showsUserText: true },
-  FilterSheet: { steps: ['Filters'], text: 'I can join' },
+  EventFilterSheet: { steps: ['Filters'], text: 'I can join' },
   SearchAreaSheet: { steps: [/^Search area/], text: 'Where to look' },
   CitySearchSheet: {
     steps: [/^Search area/, /^Town or city/, fillField('Search towns and cities', 'st andr')], text: 'Scotland',

@@ -18,7 +18,7 @@ export default applyDefaults({ login: 'morgan' }, {
   Match: {
     path: '/match', text: '% match', loadsData: true, emptyText: "That's everyone for now",
   },
-  MatchFiltersSheet: { path: '/match', steps: ['Filters'], text: 'Show golfers' },
+  MatchFilterSheet: { path: '/match', steps: ['Filters'], text: 'Show golfers' },
   Connections: {
     path: '/connections', text: 'Invite to event', loadsData: true, emptyText: 'No connections yet',
   },

@@ -3,7 +3,7 @@ import {
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { CACHE_KEY } from '../../src/services/cache';
-import { TESS } from '../support/chatData';
+import { TESS } from '../support/chatFixtures';
 import createPopulatedApp from '../support/populatedApp';
 
 // Each deep-link path, with a text that comes from the screen's data.

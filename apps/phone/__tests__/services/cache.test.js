@@ -1,4 +1,6 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { waitFor } from '@testing-library/react-native';
 import { createPersistOptions, createQueryClient, removeInactiveResponses } from '../../src/services/cache';
 import createTestDevice from '../support/testDevice';
 
@@ -43,5 +45,17 @@ describe('removeInactiveResponses', () => {
     removeInactiveResponses(queryClient);
 
     expect(queryClient.getQueriesData({})).toEqual([[['state', 'messageDrafts'], { 'conversation-1': 'See you at 7' }]]);
+  });
+});
+
+describe('invalidateQueries', () => {
+  it('should refetch a query whose first request was in flight', async () => {
+    const queryClient = createQueryClient();
+    const queryFn = jest.fn().mockResolvedValueOnce('shipped').mockResolvedValue('disputed');
+    new QueryObserver(queryClient, { queryKey: ['order'], queryFn, staleTime: Infinity }).subscribe(() => {});
+
+    queryClient.invalidateQueries({ queryKey: ['order'] });
+
+    await waitFor(() => expect(queryClient.getQueryData(['order'])).toBe('disputed'));
   });
 });

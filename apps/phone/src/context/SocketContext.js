@@ -40,12 +40,12 @@ export function SocketProvider({ children }) {
 
   useEffect(() => {
     // Events emitted while the socket is not connected are lost. A reconnection refetches every
-    // active query, and the first connection those that loaded during its handshake.
+    // active query, and the first connection those requested during its handshake.
     const mountedAt = Date.now();
     let wasDisconnected = false;
     const markDisconnected = () => { wasDisconnected = true; };
     const refetchQueries = () => queryClient.invalidateQueries({
-      predicate: ({ state }) => wasDisconnected || state.dataUpdatedAt > mountedAt,
+      predicate: ({ state }) => wasDisconnected || state.dataUpdatedAt > mountedAt || state.fetchStatus === 'fetching',
     });
     socket.on('disconnect', markDisconnected).on('connect_error', markDisconnected).on('connect', refetchQueries);
     return () => { socket.off('disconnect', markDisconnected).off('connect_error', markDisconnected).off('connect', refetchQueries); };

@@ -1,7 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, QueryClient } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { DAY, SECOND } from '@teeward/rules/time';
 import { version } from '../../package.json';
+import RevalidatingQueryClient from './RevalidatingQueryClient';
 
 export const CACHE_KEY = 'teeward.cache';
 export const STATE_KEY_PREFIX = 'state';
@@ -11,7 +12,7 @@ const CACHE_LIFETIME = 14 * DAY;
 const MAX_PERSISTED_QUERIES = 80;
 const MAX_PERSISTED_PAGES = 2;
 
-export const createQueryClient = () => new QueryClient({
+export const createQueryClient = () => new RevalidatingQueryClient({
   defaultOptions: {
     queries: {
       // Garbage collection would also drop the query from the offline cache.

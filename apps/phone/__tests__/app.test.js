@@ -18,6 +18,19 @@ describe('App', () => {
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
   });
 
+  it('should stay mounted when a listener throws while rendering', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const app = createTestApp();
+    await app.render();
+    await screen.findByRole('tab', { name: 'Match' });
+
+    act(() => app.socket.emitFromServer('conversation:matched', { connection: { id: 'connection-1' } }));
+
+    await waitFor(() => expect(String(consoleError.mock.calls)).toContain('MatchedSheet'));
+    expect(screen.getByRole('tab', { name: 'Match' })).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+
   it('should clear the keychain when the refresh token is rejected', async () => {
     const app = createTestApp();
     app.endpoints.setError('GET /profile', { status: 401, code: 'unauthenticated', message: 'Please sign in again.' });

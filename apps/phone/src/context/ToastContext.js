@@ -18,19 +18,23 @@ export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }) {
   const [toastProps, setToastProps] = useState(null);
+  // A timer can fire after a newer toast was set and before it has rendered.
+  const dismissToast = useCallback((props) => (
+    setToastProps((current) => (current === props ? null : current))
+  ), []);
   const showToast = useCallback((message, options) => {
     const props = { message, ...options };
     setToastProps(props);
-    return () => setToastProps((current) => (current === props ? null : current));
-  }, []);
+    return () => dismissToast(props);
+  }, [dismissToast]);
 
   useEffect(() => {
     if (!toastProps) return undefined;
     AccessibilityInfo.announceForAccessibility(toastProps.message);
     const duration = toastProps.action || toastProps.isError ? LONG_DURATION : SHORT_DURATION;
-    const timer = setTimeout(() => setToastProps(null), duration);
+    const timer = setTimeout(() => dismissToast(toastProps), duration);
     return () => clearTimeout(timer);
-  }, [toastProps]);
+  }, [dismissToast, toastProps]);
 
   return (
     <ToastContext value={showToast}>

@@ -62,17 +62,20 @@ describe('a list with several pages', () => {
 });
 
 describe('a chat', () => {
-  const getOldestRowProps = () => screen.UNSAFE_getAllByType(MessageRow.type).at(-1).props;
+  const getRowMessage = (seq) => screen.UNSAFE_getAllByType(MessageRow.type)
+    .map(({ props }) => props.message)
+    .find((message) => message.seq === seq);
 
   it('should pass earlier messages unchanged to their rows when one arrives', async () => {
     const app = createPopulatedApp();
+    app.endpoints.setResponse('GET /conversations/chat-1/messages', createPage('messages', [createMessage(2), createMessage(1)]));
     await app.render('conversations/chat-1');
-    await screen.findByText('Text 1');
-    const { message } = getOldestRowProps();
-
-    await act(async () => app.socket.emitFromServer('message:new', { message: createMessage(2) }));
-
     await screen.findByText('Text 2');
-    expect(getOldestRowProps().message).toBe(message);
+    const earlierMessage = getRowMessage(2);
+
+    await act(async () => app.socket.emitFromServer('message:new', { message: createMessage(3) }));
+
+    await screen.findByText('Text 3');
+    expect(getRowMessage(2)).toBe(earlierMessage);
   });
 });

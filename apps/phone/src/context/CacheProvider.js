@@ -24,6 +24,9 @@ export default function CacheProvider({ children }) {
     return () => subscription.remove();
   }, []);
 
+  // Stops the timers of pending mutations. Clearing the queries too would persist an empty cache.
+  useEffect(() => () => client.getMutationCache().clear(), [client]);
+
   useEffect(() => {
     if (accountId) return;
     storage.removeItem(CACHE_KEY);

@@ -3,6 +3,7 @@ import {
 } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildBooking, buildOffering, buildSession } from '../support/academyFixtures';
+import { pressButton, typeText } from '../support/interactions';
 import createTestApp from '../support/testApp';
 
 const renderOffering = async (session = buildSession()) => {
@@ -28,6 +29,18 @@ describe('Academy', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Change filters' }));
 
     expect(await screen.findByLabelText('Highest price')).toBeOnTheScreen();
+  });
+
+  it('should clear the price filter on Reset', async () => {
+    await createTestApp().render('academy');
+    await pressButton('Filters: Scottsdale · 40 km');
+    await typeText('Highest price', '50');
+    await pressButton('Show lessons');
+
+    await pressButton('Filters: Scottsdale · 40 km · Up to $50');
+    await pressButton('Reset');
+
+    expect(await screen.findByRole('button', { name: 'Filters: Scottsdale · 40 km' })).toBeOnTheScreen();
   });
 });
 

@@ -22,6 +22,14 @@ const emitUpdate = (app, seatCounts) => act(() => (
 ));
 
 describe('Event Detail', () => {
+  it('should name another time zone after the town of the venue', async () => {
+    await renderEvent({
+      cityLabel: 'Eucla, Western Australia, Australia', startsAt: '2038-05-08T07:40:00+08:45', endsAt: '2038-05-08T12:00:00+08:45',
+    });
+
+    expect(screen.getByText('Saturday, May 8, 2038 · Eucla time')).toBeOnTheScreen();
+  });
+
   it('should draw a seat for every guest, hidden player and hold', async () => {
     await renderEvent({
       capacity: 5, goingCount: 3, spotsLeft: 1, guests: ['Sam'],

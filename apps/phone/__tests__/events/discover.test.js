@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildEventSummary } from '../support/eventFixtures';
 import { pressButton } from '../support/interactions';
@@ -33,16 +33,16 @@ describe('Discover', () => {
   it('should render an event from its list row while the detail is loading', async () => {
     const app = await renderEvents();
     app.endpoints.setResponse('GET /events/event-1', () => new Promise(() => {}));
-    fireEvent.press(await screen.findByText('Need a fourth'));
+    await fireEventAsync.press(await screen.findByText('Need a fourth'));
 
     expect(await screen.findByText('1 of 4 going')).toBeOnTheScreen();
   });
 
   it('should send only the filters that are set', async () => {
     const app = await renderEvents();
-    fireEvent.press(await screen.findByRole('radio', { name: 'Social' }));
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Social' }));
     await pressButton('Filters');
-    fireEvent.press(screen.getByRole('switch', { name: 'Free events only' }));
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'Free events only' }));
     await pressButton('Show events');
 
     await waitFor(() => expect(getLastQuery(app, 'GET /events')).toEqual({ type: 'social', free: true, cursor: null }));
@@ -53,7 +53,7 @@ describe('Discover', () => {
     await pressButton('Filters');
     for (const [label, date] of [['Last day', '2038-05-01'], ['First day', '2038-05-08']]) {
       await pressButton(`${label}: Pick a date`);
-      fireEvent.changeText(screen.getByLabelText(`${label} picker`), date);
+      await fireEventAsync.changeText(screen.getByLabelText(`${label} picker`), date);
       await pressButton('Done');
     }
     await pressButton('Show events');
@@ -64,7 +64,7 @@ describe('Discover', () => {
   it('should keep the home point out of the query when only the radius is set', async () => {
     const app = await renderEvents();
     await pressButton('Search area: Scottsdale · 40 km');
-    fireEvent(screen.getByLabelText('Distance'), 'valueChange', 80);
+    await fireEventAsync(screen.getByLabelText('Distance'), 'valueChange', 80);
     await pressButton('Show events');
 
     await waitFor(() => expect(getLastQuery(app, 'GET /events')).toEqual({ radiusKm: 80, cursor: null }));
@@ -74,7 +74,7 @@ describe('Discover', () => {
     const app = await renderEvents([]);
     app.endpoints.setResponse('GET /events/pins', { pins: [buildEventSummary()], hasMore: false });
     await pressButton('Show map');
-    fireEvent(screen.getByLabelText('Map of events'), 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
+    await fireEventAsync(screen.getByLabelText('Map of events'), 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
 
     expect(await screen.findByRole('button', { name: 'Need a fourth' })).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('City search', () => {
     app.endpoints.setResponse('GET /places', { places: [TUCSON] });
     await selectCurrentLocation();
     await screen.findByText(/Location is off/);
-    fireEvent.changeText(screen.getByLabelText('Search towns and cities'), 'tuc');
+    await fireEventAsync.changeText(screen.getByLabelText('Search towns and cities'), 'tuc');
     await pressButton('Tucson, Arizona, United States');
     await pressButton('Show events');
 
@@ -113,8 +113,8 @@ describe('City search', () => {
 describe('My events', () => {
   it('should request the selected list', async () => {
     const app = await renderEvents();
-    fireEvent.press(await screen.findByRole('tab', { name: 'My events' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Waitlisted' }));
+    await fireEventAsync.press(await screen.findByRole('tab', { name: 'My events' }));
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Waitlisted' }));
 
     expect(await screen.findByText("You aren't on a waitlist")).toBeOnTheScreen();
     expect(getLastQuery(app, 'GET /events/mine').state).toBe('waitlisted');

@@ -1,6 +1,7 @@
 import {
   act, fireEventAsync, screen, waitFor,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { pressButton } from '../support/interactions';
 import { ADDRESS, buildOrder, PAYMENT } from '../support/orderFixtures';
@@ -156,6 +157,16 @@ describe('DisputeReply', () => {
 });
 
 describe('Addresses', () => {
+  it("should autofill the apartment field with the platform's own hint", async () => {
+    await renderOrder({}, 'addresses');
+    await pressButton('Add an address');
+
+    expect((await screen.findByLabelText('Apartment or unit (optional)')).props).toMatchObject({
+      android: { autoComplete: 'postal-address-extended' },
+      ios: { textContentType: 'streetAddressLine2' },
+    }[Platform.OS]);
+  });
+
   it('should delete an address after confirmation', async () => {
     const { endpoints } = await renderOrder({}, 'addresses');
     await pressButton('Delete 12 Fairway Dr');

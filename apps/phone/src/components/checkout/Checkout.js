@@ -79,7 +79,9 @@ export default function Checkout({
         title={payment.refundOwed ? 'Refund on its way' : 'Refunded'}
         body={`${payment.refundReason} You get ${total} back.`}
         action={backAction}
-      />
+      >
+        {receipt}
+      </CheckoutResult>
     );
   }
   if (paymentState === 'pending') {
@@ -126,7 +128,7 @@ export default function Checkout({
         secondary={{ title: 'Review', onPress: () => setDismissedIntentId(payment.providerIntentId) }}
       >
         <HoldNotice until={heldUntil} />
-        {payBy ? <Text variant="small" color="muted" center>{`You can try again until ${formatTime(payBy)}.`}</Text> : null}
+        {payBy ? <Text variant="small" color="muted" center>{`You can try again until ${formatTime(payBy)}, but once the hold ends someone else may buy it.`}</Text> : null}
       </CheckoutResult>
     );
   }

@@ -23,5 +23,5 @@ const useStyles = makeStyles((colors) => ({
   banner: {
     paddingHorizontal: spacing.lg, marginBottom: spacing.sm, backgroundColor: colors.warningSoft,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -6,10 +6,9 @@ import {
 
 export default function Header({ title, actions, isModal = false }) {
   const navigation = useNavigation();
-  const sideStyle = { flexGrow: 1, flexBasis: actions ? 2 * MIN_TARGET : MIN_TARGET };
   return (
     <Row gap="none" style={styles.header}>
-      <Row style={sideStyle}>
+      <Row style={styles.side}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
@@ -17,11 +16,13 @@ export default function Header({ title, actions, isModal = false }) {
         />
       </Row>
       {title ? <Text variant="subheading" role="heading" numberOfLines={1}>{title}</Text> : null}
-      <Row gap="none" justify="flex-end" style={sideStyle}>{actions}</Row>
+      <Row gap="none" justify="flex-end" style={styles.side}>{actions}</Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  // Equal sides centre the title. A second action needs a title short enough to leave room for it.
+  side: { flexGrow: 1, flexBasis: MIN_TARGET },
 });

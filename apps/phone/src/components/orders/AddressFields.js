@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import {
   addressOf, addressRules, COUNTRIES, shipsToCountry,
 } from '@teeward/rules/shop/addresses';
@@ -8,6 +9,20 @@ import useMe from '../../hooks/useMe';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import SelectField from '../form/SelectField';
 import TextField from '../form/TextField';
+
+// No `autoComplete` value names these on both platforms: Android reads 'address-line2' as the city.
+const AUTOFILL_PROPS = Platform.select({
+  android: {
+    unit: { autoComplete: 'postal-address-extended' },
+    city: { autoComplete: 'postal-address-locality' },
+    region: { autoComplete: 'postal-address-region' },
+  },
+  default: {
+    unit: { textContentType: 'streetAddressLine2' },
+    city: { textContentType: 'addressCity' },
+    region: { textContentType: 'addressState' },
+  },
+});
 
 /** A form for `address`, or for a new address in one of the `shipsTo` countries (empty: any). */
 export function useAddressForm({ address, shipsTo = [] }) {
@@ -41,11 +56,11 @@ export default function AddressFields({ form, shipsTo = [] }) {
       <SelectField form={form} name="shipCountry" label="Country" options={countries} onChange={resetCountryFields} />
       <AddressInput form={form} name="shipName" label="Full name" autoComplete="name" nextName="shipLine1" />
       <AddressInput form={form} name="shipLine1" label="Street address" autoComplete="street-address" nextName="shipLine2" />
-      <AddressInput form={form} name="shipLine2" label="Apartment or unit (optional)" autoComplete="address-line2" nextName="shipCity" />
-      <AddressInput form={form} name="shipCity" label="City" autoComplete="postal-address-locality" textContentType="addressCity" />
+      <AddressInput form={form} name="shipLine2" label="Apartment or unit (optional)" {...AUTOFILL_PROPS.unit} nextName="shipCity" />
+      <AddressInput form={form} name="shipCity" label="City" {...AUTOFILL_PROPS.city} />
       {region && (region.options
         ? <SelectField form={form} name="shipRegion" label={region.label} options={region.options} />
-        : <AddressInput form={form} name="shipRegion" label={region.label} autoComplete="postal-address-region" textContentType="addressState" />
+        : <AddressInput form={form} name="shipRegion" label={region.label} {...AUTOFILL_PROPS.region} />
       )}
       {postcode && (
         <AddressInput

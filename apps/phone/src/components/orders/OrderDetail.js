@@ -5,7 +5,7 @@ import {
   Button, Card, Column, Notice, Row, Skeleton, Text,
 } from '../../design-system';
 import useOpenChat from '../../hooks/useOpenChat';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDay, formatTime } from '../../utils/dates';
 import { getStatusTag } from './orderText';
 import ActionBar from '../layout/ActionBar';
 import Body from '../layout/Body';
@@ -45,7 +45,7 @@ export default function OrderDetail({ order, query }) {
         </Column>
         {next.dueAt ? (
           <Notice icon="time-outline" tone={order.needsAction ? 'warning' : 'primary'}>
-            {`${next.dueLabel} ${formatDayAndTime(next.dueAt)}`}
+            {`${next.dueLabel} ${formatDay(next.dueAt)} at ${formatTime(next.dueAt)}`}
           </Notice>
         ) : null}
         <Card><ItemSummary order={order} /></Card>

@@ -3,7 +3,7 @@ import { formatMoney } from '@teeward/rules/money/format';
 import {
   Card, Column, Icon, makeStyles, radii, Row, spacing, Text,
 } from '../../design-system';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDate, formatTime } from '../../utils/dates';
 import { joinWithDots } from '../../utils/text';
 
 const ACTOR_LABELS = {
@@ -19,7 +19,7 @@ const buildSteps = (order) => [
     key: index,
     isDone: true,
     label: step.action === 'pay' ? `Paid ${formatMoney(order.totalMinor, order.currency)}` : step.label,
-    detail: joinWithDots(formatDayAndTime(step.at), step.by === order.role ? 'You' : ACTOR_LABELS[step.by]),
+    detail: joinWithDots(formatDate(step.at), formatTime(step.at), step.by === order.role ? 'You' : ACTOR_LABELS[step.by]),
     note: step.note,
   })),
   ...(UPCOMING_LABELS[order.status] ?? []).map((label) => ({ key: label, label, isDone: false })),

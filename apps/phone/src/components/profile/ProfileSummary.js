@@ -4,6 +4,7 @@ import { VIBES } from '@teeward/rules/golfers/vibes';
 import {
   Avatar, Card, Column, Divider, Row, Tag, Text,
 } from '../../design-system';
+import { getCityName } from '../../utils/places';
 import AvailabilityGrid from '../golfers/AvailabilityGrid';
 import RoleTags from '../golfers/RoleTags';
 
@@ -23,7 +24,7 @@ export default function ProfileSummary({ me }) {
         <Avatar golfer={me} size={72} />
         <Column grow gap="xs">
           <Text variant="title" role="heading">{me.displayName}</Text>
-          <Text variant="small" color="muted">{me.homeLabel}</Text>
+          <Text variant="small" color="muted">{getCityName(me.homeLabel)}</Text>
           {(me.isInstructor || me.isShop) && (
             <Row wrap>
               <RoleTags golfer={me} />

@@ -33,7 +33,7 @@ export default function ListingFilterSheet({
           <AmountField grow form={form} name="minPriceMinor" label="Lowest price" currency={currency} />
           <AmountField grow form={form} name="maxPriceMinor" label="Highest price" currency={currency} />
         </Row>
-        <ChoiceField scroll form={form} name="condition" label="Condition" anyTitle="Any" options={CONDITIONS} />
+        <ChoiceField form={form} name="condition" label="Condition" anyTitle="Any" options={CONDITIONS} />
         {includesClubs(filters.category) && (
           <>
             <ChoiceField form={form} name="clubType" label="Club type" anyTitle="Any" options={CLUB_TYPES} />

@@ -11,7 +11,7 @@ import { getNotificationSwitches, NOTIFICATION_SWITCHES_KEY } from '../../servic
 export default function NotificationSettingsScreen() {
   const query = useApiQuery(NOTIFICATION_SWITCHES_KEY, getNotificationSwitches);
   return (
-    <Screen title="Notifications">
+    <Screen title="Notification settings">
       <QueryBoundary query={query}>
         {(switches) => (
           <Body query={query}>

@@ -80,3 +80,14 @@ input, textarea { min-height: 44px; padding: 10px 12px; border: 1px solid var(--
 [type="search"] { flex: 0 1 420px; min-width: 0; }
 ::placeholder { color: var(--muted); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+
+@media (max-width: 799px) {
+  .signed-in header { display: grid; grid-template-columns: 1fr auto; gap: 4px; padding: 8px 16px; }
+  .signed-in main { padding-top: 16px; }
+  header nav { grid-area: 2 / 1 / auto / -1; margin: 0 -8px; font-size: 14px; }
+  header nav a { gap: 4px; padding: 0 8px; }
+  header form small { display: none; }
+  [type="search"] { flex: 1 1 160px; }
+  dl { grid-template-columns: 1fr; gap: 0; }
+  dd + dt { margin-top: 8px; }
+}

@@ -15,7 +15,7 @@ export default applyDefaults({ login: 'morgan' }, {
   ProfileEditor: { path: '/profile/edit', text: 'Save profile' },
   PayoutSetup: { path: '/profile/payout', text: 'Payout account ID' },
   Notifications: {
-    path: '/notifications', text: 'invited you', loadsData: true, emptyText: 'Nothing yet',
+    path: '/notifications', text: 'refunded', loadsData: true, emptyText: 'Nothing yet',
   },
   NotificationSettings: { path: '/settings/notifications', text: 'Choose what reaches you', loadsData: true },
   Settings: { path: '/settings', text: 'Theme' },

@@ -9,7 +9,7 @@ const DISPUTED_SALE = lookUpOrder('3 hybrid, 19°');
 export default {
   ...applyDefaults({ login: 'morgan' }, {
     Orders: {
-      path: '/orders?role=buyer', text: 'Rope cap', loadsData: true, emptyText: 'No purchases yet',
+      path: '/orders?role=buyer', text: '7 wood', loadsData: true, emptyText: 'No purchases yet',
     },
     'Order-unpaid': { path: lookUpOrder('Rope cap'), text: 'Rope cap' },
     'Order-paid': { path: lookUpOrder('7 wood, 21°'), text: 'Message seller' },

@@ -78,8 +78,8 @@ export default Object.fromEntries([
     waitUntilReady: waitForScene,
   },
   {
-    // The browser has no font scale. This enlarges all text but that which the app keeps fixed:
-    // icons, initials, the map, the availability grid and the tab bar.
+    // The browser has no font scale. This enlarges all text except the availability grid, the tab
+    // bar and `aria-hidden` content (icons, initials, the map), which approximates the app's rules.
     name: 'large-text',
     waitUntilReady: async (page, scene) => {
       await waitForScene(page, scene);

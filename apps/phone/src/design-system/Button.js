@@ -45,7 +45,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radii.md,
   },
   small: { minHeight: MIN_TARGET, paddingHorizontal: spacing.md, gap: spacing.xs },
-  grow: { flex: 1, paddingHorizontal: spacing.sm },
+  grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line },
   soft: { backgroundColor: colors.primarySoft },

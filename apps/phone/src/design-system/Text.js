@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { typography } from './tokens';
 
-const shrinkStyle = { flexShrink: 1 };
+const shrinkStyle = { flexShrink: 1, minWidth: 0 };
 const centerStyle = { textAlign: 'center' };
 
 /** `variant` names a typography token and `color` a palette token. */

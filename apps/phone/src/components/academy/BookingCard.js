@@ -15,8 +15,8 @@ export default function BookingCard({ booking }) {
         <Text variant="label" color="primary">
           {joinWithDots(formatVenueTime(booking.startsAt), getForeignZoneName(booking))}
         </Text>
-        <Text variant="subheading">{booking.title}</Text>
-        <Text variant="small" color="muted">{joinWithDots(booking.instructor?.displayName, booking.venueName)}</Text>
+        <Text variant="subheading" numberOfLines={2}>{booking.title}</Text>
+        <Text variant="small" color="muted" numberOfLines={2}>{joinWithDots(booking.instructor?.displayName, booking.venueName)}</Text>
       </Column>
       <Row justify="space-between" wrap>
         <BookingTag booking={booking} />

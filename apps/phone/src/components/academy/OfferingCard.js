@@ -21,8 +21,8 @@ export default function OfferingCard({ offering }) {
       <Row gap="md" align="flex-start">
         <Avatar golfer={offering.instructor} size={48} />
         <Column grow>
-          <Text variant="subheading">{offering.title}</Text>
-          <Text variant="small" color="muted">
+          <Text variant="subheading" numberOfLines={2}>{offering.title}</Text>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {joinWithDots(OFFERING_KINDS[offering.kind], offering.instructor.displayName)}
           </Text>
           <VenueAndDistance activity={offering} />

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   scope: {
     minHeight: MIN_TARGET,
     maxWidth: '100%',
+    paddingVertical: spacing.md,
     marginTop: -spacing.lg,
     marginBottom: -spacing.sm,
     alignSelf: 'flex-start',

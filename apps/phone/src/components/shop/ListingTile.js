@@ -11,7 +11,8 @@ import { formatListingPrice, summarizeListing } from './listingText';
 const MIN_WIDTH_FOR_INLINE_SHIPPING = 385;
 
 function ListingTile({ listing, onOpen }) {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_SHIPPING;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_SHIPPING;
   const { shippingMinor, currency } = listing;
   const shipping = shippingMinor === 0 ? 'Free shipping' : `+ ${formatPrice(shippingMinor, currency)} ship`;
   const summary = joinWithDots(summarizeListing(listing), listing.seller.isShop && 'Pro shop');

@@ -26,7 +26,7 @@ export default function useShippingQueue() {
   return {
     query,
     order: useOrderQuery(currentId).data,
-    isFinished: !isLoading && !nextOrder && !hasNextPage,
+    isFinished: !isLoading && !query.isError && !nextOrder && !hasNextPage,
     skippedCount: remainingOrders.filter(({ id }) => skippedIds.includes(id)).length,
     completeOrder: () => { setCompletedIds([...completedIds, currentId]); setCurrentId(null); },
     skipOrder: () => { setSkippedIds([...skippedIds, currentId]); setCurrentId(null); },

@@ -1,15 +1,11 @@
 import { PASSWORD } from '../../apps/api/tests/support/profiles.js';
-import { expectHome, expectWelcome, signIn } from './support/account.js';
+import {
+  expectHome, expectWelcome, signIn, waitForCode,
+} from './support/account.js';
 import { expect, test } from './support/fixtures.js';
 import { getAlert, getButton, getTextbox } from './support/locators.js';
 
 const NEW_PASSWORD = 'draw-over-the-bunker';
-
-async function waitForCode(api, email, mailCount = 1) {
-  await expect.poll(() => api.getMails(email)).toHaveLength(mailCount);
-  const [newestMail] = await api.getMails(email);
-  return /\d{6}/.exec(newestMail.text)[0];
-}
 
 async function requestSignUpCode(page, email) {
   await getButton(page, 'Create account').click();

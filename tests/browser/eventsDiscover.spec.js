@@ -1,3 +1,4 @@
+import { restartOffline } from './support/badSignal.js';
 import { getDateIn, getEventCard, test } from './support/events.js';
 import { expect } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
@@ -7,10 +8,7 @@ test('should open the cached list after an offline start, with Join disabled', a
   const page = await openApp({ golfer: await api.createGolfer(), path: '/events' });
   await page.waitForFunction(() => localStorage.getItem('teeward.cache')?.includes('Saturday foursome'));
 
-  // `setOffline` would also block the bundle, which a phone loads from its own storage.
-  await page.route(`${api.url}/**`, (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.reload();
+  await restartOffline(page, api);
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await getEventCard(page, 'Saturday foursome').click();

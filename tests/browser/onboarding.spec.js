@@ -1,26 +1,12 @@
 import { PASSWORD } from '../../apps/api/tests/support/profiles.js';
-import { expectHome, selectCity, signIn } from './support/account.js';
+import {
+  expectHome, selectCity, signIn, submitGameStep, submitIdentityStep,
+} from './support/account.js';
 import { expect, test } from './support/fixtures.js';
 import { getAlert, getButton, getTextbox } from './support/locators.js';
 import choosePhotos from './support/photos.js';
 
 const SCOTTSDALE_LABEL = 'Scottsdale, Arizona, United States';
-
-async function submitIdentityStep(page, birthYear = '1990') {
-  await getTextbox(page, 'Display name').fill('Robin K.');
-  await getTextbox(page, 'Birth year').fill(birthYear);
-  await page.getByRole('radio', { name: 'Woman' }).click();
-  await page.getByRole('switch', { name: "I'm 18 or older and accept the terms" }).click();
-  await getButton(page, 'Continue').click();
-}
-
-async function submitGameStep(page, handicap = '14.2') {
-  await getTextbox(page, 'Handicap').fill(handicap);
-  await page.getByRole('radio', { name: 'Advanced' }).click();
-  await page.getByRole('checkbox', { name: 'Walking' }).click();
-  await page.getByRole('checkbox', { name: 'Music on' }).click();
-  await getButton(page, 'Continue').click();
-}
 
 const getHomeAreaField = (page) => page.getByRole('button', { name: /^Home area/ });
 

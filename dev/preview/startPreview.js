@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import Metro from 'metro';
 import { SECOND } from '@teeward/rules/time';
 import { metroConfig } from './metroConfig.js';
-import createPreviewApp, { BUNDLE_URL } from './previewApp.js';
+import startPreviewServer, { BUNDLE_URL } from './previewServer.js';
 
 const PROGRESS_INTERVAL = 5 * SECOND;
 
@@ -22,17 +21,15 @@ const createProgressReporter = (onProgress) => {
 export default async function startPreview({ apiUrl, port, onProgress }) {
   const reporter = createProgressReporter(onProgress);
   const metro = await Metro.createConnectMiddleware({ ...metroConfig, reporter });
-  const server = createPreviewApp({ apiUrl, serveBundle: metro.middleware }).listen(port, '127.0.0.1');
-  await once(server, 'listening');
+  const server = await startPreviewServer({ apiUrl, serveBundle: metro.middleware, port });
 
-  const url = `http://127.0.0.1:${port}`;
   // A build error is not fatal: the page displays it, and a reload rebuilds.
-  const response = await fetch(url + BUNDLE_URL);
+  const response = await fetch(server.url + BUNDLE_URL);
   await response.body.cancel();
 
   const stop = async () => {
-    server.close();
+    server.stop();
     await metro.end();
   };
-  return { url, stop };
+  return { url: server.url, stop };
 }

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { createAppContext, startPreviewServer } from './preview.js';
+import { createAppContext, startPrebuiltPreview } from './preview.js';
 import startTestApi from './testApi.js';
 
 export const test = baseTest.extend({
@@ -13,7 +13,7 @@ export const test = baseTest.extend({
   },
 
   previewUrl: async ({ api }, use) => {
-    const preview = await startPreviewServer(api.url);
+    const preview = await startPrebuiltPreview(api.url);
     await use(preview.url);
     preview.stop();
   },

@@ -1,17 +1,12 @@
-import { once } from 'node:events';
-import createPreviewApp, { serveFile } from '../../../dev/preview/previewApp.js';
+import startPreviewServer, { serveFile } from '../../../dev/preview/previewServer.js';
 import createStorageState from '../../../dev/preview/storageState.js';
 
 // Chromium logs these itself for every 4xx response and failed connection, handled or not.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
-/** Serves the prebuilt preview bundle against `apiUrl`. */
-export async function startPreviewServer(apiUrl) {
-  const serveBundle = serveFile(process.env.PREVIEW_BUNDLE_FILE);
-  const server = createPreviewApp({ apiUrl, serveBundle }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
-}
+export const startPrebuiltPreview = (apiUrl) => (
+  startPreviewServer({ apiUrl, serveBundle: serveFile(process.env.PREVIEW_BUNDLE_FILE) })
+);
 
 /** Creates a browser context signed in as `golfer`. `onError` receives console and page errors. */
 export async function createAppContext(browser, {

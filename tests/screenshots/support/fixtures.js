@@ -1,6 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
-import { startPreviewServer } from '../../browser/support/preview.js';
+import { startPrebuiltPreview } from '../../browser/support/preview.js';
 import startTestApi from '../../browser/support/testApi.js';
 import createSceneRunner from './sceneRunner.js';
 
@@ -11,7 +11,7 @@ export const test = baseTest.extend({
     if (TEMPLATE_PHOTO_DIRECTORY) {
       await cp(TEMPLATE_PHOTO_DIRECTORY, api.ctx.config.photoDir, { recursive: true });
     }
-    const preview = await startPreviewServer(api.url);
+    const preview = await startPrebuiltPreview(api.url);
     const runner = createSceneRunner({ api, browser, previewUrl: preview.url });
     await use(runner);
     await runner.closePage();

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
@@ -15,11 +16,7 @@ const FONT_FILES = {
 
 export const serveFile = (file) => (_req, res) => res.sendFile(file, { dotfiles: 'allow' });
 
-/**
- * Creates the Express app that serves the browser preview against the API at `apiUrl`.
- * `serveBundle` is Metro's middleware, or `serveFile` with a prebuilt bundle.
- */
-export default function createPreviewApp({ apiUrl, serveBundle }) {
+function createPreviewApp({ apiUrl, serveBundle }) {
   const app = express();
   app.set('views', fileURLToPath(new URL('views', import.meta.url)));
   app.get([BUNDLE_PATH, '/assets/'], serveBundle);
@@ -33,4 +30,14 @@ export default function createPreviewApp({ apiUrl, serveBundle }) {
     res.render('app.ejs', { apiUrl, bundleUrl: BUNDLE_URL });
   });
   return app;
+}
+
+/**
+ * Serves the browser preview on loopback, against the API at `apiUrl`. `serveBundle` is Metro's
+ * middleware, or `serveFile` with a prebuilt bundle.
+ */
+export default async function startPreviewServer({ apiUrl, serveBundle, port = 0 }) {
+  const server = createPreviewApp({ apiUrl, serveBundle }).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
 }

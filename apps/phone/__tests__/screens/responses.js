@@ -1,11 +1,10 @@
 import { createPage } from '../../../../dev/stand-ins/endpoints';
 import { buildBooking, buildOffering, buildSession } from '../support/academyFixtures';
-import {
-  CONNECTION, CONVERSATION, createMessage, TESS,
-} from '../support/chatFixtures';
-import { buildEventDetail, buildEventSummary } from '../support/eventFixtures';
-import { buildListing, buildOwnListing } from '../support/listingFixtures';
+import { CONVERSATION, TESS } from '../support/chatFixtures';
+import { buildEventDetail } from '../support/eventFixtures';
+import { buildOwnListing } from '../support/listingFixtures';
 import { ADDRESS, buildOrder, PAYMENT } from '../support/orderFixtures';
+import { POPULATED_RESPONSES } from '../support/populatedApp';
 
 const HOLD_END = '2038-01-01T00:00:00.000Z';
 const PAID_EVENT = buildEventDetail({
@@ -24,14 +23,9 @@ const NOTIFICATION = {
 
 /** The response body of each route that a screen reads, beyond those of `createHostingApp`. */
 export default {
+  ...POPULATED_RESPONSES,
   'POST /auth/sign-up': {},
-  'GET /candidates': { candidates: [TESS], hasMore: false },
-  'GET /connections': createPage('connections', [CONNECTION]),
   'GET /users/golfer-1': { user: { ...TESS, relation: 'request_received' } },
-  'GET /conversations': createPage('conversations', [CONVERSATION]),
-  'GET /conversations/chat-1': { conversation: CONVERSATION },
-  'GET /conversations/chat-1/messages': createPage('messages', [createMessage(1)]),
-  'GET /events': createPage('events', [buildEventSummary()]),
   'GET /events/event-2': { event: PAID_EVENT },
   'POST /events/event-2/join': { event: PAID_EVENT, payment: PAID_EVENT.payment },
   'GET /offerings': createPage('offerings', [OFFERING]),
@@ -39,13 +33,10 @@ export default {
   'GET /offerings/offering-1': { offering: OFFERING },
   'GET /offerings/offering-2': { offering: OWN_OFFERING },
   'GET /offerings/offering-1/sessions/session-1/bookings': createPage('bookings', [{ id: 'booking-1', user: TESS }]),
-  'GET /bookings': createPage('bookings', [buildBooking()]),
   'GET /bookings/booking-1': { booking: HELD_BOOKING },
   'POST /bookings': { booking: HELD_BOOKING, payment: { ...PAYMENT, subjectId: 'booking-1' } },
   'GET /applications': { applications: [] },
-  'GET /listings': createPage('listings', [buildListing()]),
   'GET /listings/mine': createPage('listings', [buildOwnListing()]),
-  'GET /listings/listing-1': { listing: buildListing() },
   'GET /orders': createPage('orders', [buildOrder()]),
   'GET /orders/to-ship': createPage('orders', [SALE]),
   'GET /orders/order-1': { order: buildOrder({ actions: ['pay', 'dispute'] }) },

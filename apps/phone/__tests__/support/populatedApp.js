@@ -8,12 +8,12 @@ import { buildListing } from './listingFixtures';
 import { buildOrder } from './orderFixtures';
 import createTestApp from './testApp';
 
-const RESPONSES = {
+/** One row in each main list, and that row's detail. Each test app sets its own event detail. */
+export const POPULATED_RESPONSES = {
   'GET /candidates': { candidates: [TESS] },
   'GET /connections': createPage('connections', [CONNECTION]),
   [`GET /users/${TESS.id}`]: { user: { ...TESS, relation: 'connected' } },
   'GET /events': createPage('events', [buildEventSummary()]),
-  'GET /events/event-1': { event: buildEventDetail() },
   'GET /offerings': createPage('offerings', [buildOffering()]),
   'GET /offerings/offering-1': { offering: buildOffering({ sessions: [buildSession()] }) },
   'GET /bookings': createPage('bookings', [buildBooking()]),
@@ -27,10 +27,11 @@ const RESPONSES = {
   'GET /conversations/chat-1/messages': createPage('messages', [createMessage(1)]),
 };
 
-/** A test app with one row in each main list, and that row's detail. */
 export default function createPopulatedApp() {
   const app = createTestApp();
-  Object.entries(RESPONSES).forEach(([route, body]) => app.endpoints.setResponse(route, body));
+  Object.entries(POPULATED_RESPONSES)
+    .forEach(([route, body]) => app.endpoints.setResponse(route, body));
+  app.endpoints.setResponse('GET /events/event-1', { event: buildEventDetail() });
 
   /** Delays every later request. Returns a function that releases the ones delayed so far. */
   const delayRequests = () => {

@@ -14,12 +14,12 @@ test('should let an attendee invite a connection once', async ({ api, openApp })
   const friend = await createConnection(api, golfer, 'Erin East');
   const page = await openApp({ golfer, path: event.path });
 
-  await clickButton(page, /^Invite friends$/);
+  await clickButton(page, 'Invite friends');
   await page.getByRole('checkbox', { name: 'Erin East' }).click();
   await clickButton(page, 'Send 1 invite');
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await clickButton(page, /^Invite friends$/);
+  await clickButton(page, 'Invite friends');
   await expect(page.getByText('Already invited')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Erin East' })).toBeHidden();
 
@@ -39,7 +39,7 @@ test('should invite from Connections to a private event, for the host to approve
   const friend = await createConnection(api, await seatPlayer(event, golfer), 'Erin East');
   const page = await openApp({ golfer, path: '/connections' });
 
-  await clickButton(page, /^Invite Erin/);
+  await clickButton(page, 'Invite to event: Erin East');
   await page.getByRole('radio', { name: 'Saturday foursome' }).click();
   await clickButton(page, 'Send invite');
   await expect(page.getByText('1 invite sent')).toBeVisible();

@@ -9,7 +9,7 @@ import SCREEN_CASES from './screenCases';
 const COMPONENTS_BY_NAME = Object.fromEntries(
   [tabs, areaScreens, signedOutScreens, onboardingScreens, legalScreens]
     .flat()
-    .map(({ name, component }) => [name, component]),
+    .map(({ name, load }) => [name, load().default]),
 );
 
 describe('registered screens', () => {

@@ -138,3 +138,32 @@ describe('ChatScreen', () => {
     expect(screen.queryByText('Text 1')).toBeNull();
   });
 });
+
+describe('outbox', () => {
+  it('should store an unacknowledged message without a delay', async () => {
+    const app = await renderChat();
+
+    await sendText('Running late');
+
+    expect(await app.device.storage.getItem('teeward.outbox')).toContain('Running late');
+  });
+
+  it('should send a stored message when there is no query cache', async () => {
+    const app = createChatApp();
+    const entry = { id: 'message-9', conversationId: 'chat-1', text: 'Running late' };
+    await app.device.storage.setItem('teeward.outbox', JSON.stringify([{ ...entry, error: { retryable: true } }]));
+
+    await app.render();
+
+    await waitFor(() => expect(app.socket.sentEvents).toContainEqual({ event: 'message:send', payload: entry }));
+  });
+
+  it('should erase stored messages when signed out', async () => {
+    const app = createTestApp({ isSignedIn: false });
+    await app.device.storage.setItem('teeward.outbox', '[]');
+
+    await app.render();
+
+    await waitFor(async () => expect(await app.device.storage.getItem('teeward.outbox')).toBeNull());
+  });
+});

@@ -2,7 +2,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { CACHE_KEY, createQueryClient, createPersistOptions } from '../services/cache';
+import {
+  CACHE_KEY, createQueryClient, createPersistOptions, OUTBOX_KEY,
+} from '../services/cache';
 import { useAuth } from './AuthContext';
 import { useDevice } from './DeviceContext';
 import { useServer } from './ServerContext';
@@ -30,6 +32,7 @@ export default function CacheProvider({ children }) {
   useEffect(() => {
     if (accountId) return;
     storage.removeItem(CACHE_KEY);
+    storage.removeItem(OUTBOX_KEY);
     notifications.cancelAll();
   }, [accountId, notifications, storage]);
 

@@ -5,6 +5,7 @@ import { version } from '../../package.json';
 import RevalidatingQueryClient from './RevalidatingQueryClient';
 
 export const CACHE_KEY = 'teeward.cache';
+export const OUTBOX_KEY = 'teeward.outbox';
 export const STATE_KEY_PREFIX = 'state';
 
 const CACHE_LIFETIME = 14 * DAY;

@@ -3,10 +3,12 @@ import { useSocketEvent } from '../../context/SocketContext';
 import { CONVERSATIONS_KEY, getCardKey } from '../../services/conversationsService';
 import { cacheMessage, refreshConversationList, restartQueries } from './threadCache';
 import useOutboxSender from './useOutboxSender';
+import useOutboxStorage from './useOutboxStorage';
 
 /** Sends the outbox and applies socket events to the cached conversations, on every screen. */
 export default function MessagesListener() {
   const queryClient = useQueryClient();
+  useOutboxStorage();
   useOutboxSender();
 
   // The first connection counts too: a message can arrive between a request and the handshake.

@@ -7,7 +7,7 @@ import useCachedState from '../../hooks/useCachedState';
  * An entry without `error` is queued; `useOutboxSender` sends it.
  */
 export default function useOutbox() {
-  const [entries, setEntries] = useCachedState('outbox', [], { persist: 'always' });
+  const [entries, setEntries] = useCachedState('outbox', [], { persist: 'never' });
 
   const actions = useMemo(() => {
     const updateEntries = (predicate, changes) => setEntries((previous) => (
@@ -23,6 +23,10 @@ export default function useOutbox() {
       addEntry: (entry) => {
         retryEntries();
         setEntries((previous) => [...previous, entry]);
+      },
+      restoreEntries: (storedEntries) => {
+        setEntries((previous) => [...storedEntries, ...previous]);
+        retryEntries();
       },
       removeEntry: (id) => setEntries((previous) => previous.filter((entry) => entry.id !== id)),
     };

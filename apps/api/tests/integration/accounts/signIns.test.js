@@ -1,6 +1,7 @@
 import jwt from 'jsonwebtoken';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import createExpiredToken from '../../support/expiredToken.js';
 import { openSocket } from '../../support/recordingSocket.js';
 import createHttpClient from '../../support/httpClient.js';
 import { PASSWORD } from '../../support/profiles.js';
@@ -12,9 +13,10 @@ const refresh = ({ refreshToken }) => api.anonymous.post('/auth/refresh', { refr
 
 describe('access tokens', () => {
   it('should last 15 minutes, for routes and sockets alike', async () => {
-    const { iat, exp, ...claims } = jwt.decode((await api.golfer()).accessToken);
+    const golfer = await api.golfer();
+    const { iat, exp } = jwt.decode(golfer.accessToken);
     expect(exp - iat).toBe(900);
-    const expired = jwt.sign(claims, api.ctx.config.secretKey, { expiresIn: -1 });
+    const expired = createExpiredToken(api, golfer);
     await createHttpClient(api.url, expired).get('/profile').expect(401);
     await expect(openSocket(api.url, expired)).rejects.toMatchObject({ data: { code: 'unauthenticated' } });
   });

@@ -100,6 +100,15 @@ describe('ShipOrder', () => {
 });
 
 describe('ShippingQueue', () => {
+  it('should offer Retry when the queue fails to load', async () => {
+    const app = createTestApp();
+    app.endpoints.setTimeoutError('GET /orders/to-ship');
+
+    await app.render('orders/to-ship');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   it('should copy the address as parcel lines', async () => {
     const { device } = await renderOrder(SALE, 'orders/to-ship');
 

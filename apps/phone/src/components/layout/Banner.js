@@ -1,5 +1,5 @@
 import {
-  Button, Icon, makeStyles, Row, spacing, Text,
+  Button, Column, Icon, makeStyles, Row, spacing, Text,
 } from '../../design-system';
 
 /** A warning under the header that the displayed data may be stale. */
@@ -10,10 +10,10 @@ export default function Banner({
   return (
     <Row role="status" style={styles.banner}>
       <Icon name={icon} color="warning" />
-      <Text variant="small" color="warning" style={styles.text}>
+      <Column grow style={styles.text}>
         <Text variant="label" color="warning">{title}</Text>
-        {' · Showing what was saved'}
-      </Text>
+        <Text variant="caption" color="warning">Showing what was saved</Text>
+      </Column>
       <Button small variant="link" title="Retry" label={retryLabel} onPress={onRetry} />
     </Row>
   );
@@ -23,5 +23,5 @@ const useStyles = makeStyles((colors) => ({
   banner: {
     paddingHorizontal: spacing.lg, marginBottom: spacing.sm, backgroundColor: colors.warningSoft,
   },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { paddingVertical: spacing.xs },
 }));

@@ -72,5 +72,5 @@ test("should list another city's events in venue time", async ({ api, events, op
   await getButton(page, 'Edinburgh, Scotland, United Kingdom').click();
   await getButton(page, 'Show events').click();
 
-  await expect(getEventCard(page, /10:20 AM Links day.*(Greenwich Mean|British Summer|GMT)/)).toBeVisible();
+  await expect(getEventCard(page, /10:20 AM Links day.*Musselburgh time/)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import Text from './Text';
 import { spacing } from './tokens';
 
 // In a shorter window the full size would put the action under a tab's floating button.
-const MIN_FULL_SIZE_HEIGHT = 600;
+const MIN_FULL_SIZE_HEIGHT = 650;
 
 /** `action` holds the Button props for the next step. */
 export default function EmptyState({

@@ -5,6 +5,12 @@ import { createMarket, listIntentStatuses, payTotal } from './support/orders.js'
 
 const CONFIRM_ROUTE = '**/payments/*/confirm';
 
+// An earlier change could reach the listing screen through a refetch, before Buy is pressed.
+const runBeforeOrderRequest = (page, changeListing) => page.route('**/orders', async (route) => {
+  await changeListing();
+  await route.continue();
+}, { times: 1 });
+
 const openListing = async ({ api, openApp }, marketOptions) => {
   const market = await createMarket(api, marketOptions);
   const page = await openApp({ golfer: market.buyer, path: `/listings/${market.listing.id}` });
@@ -154,7 +160,7 @@ test('should report the refund when a pending payment succeeds too late', async 
 
 test('should say that a sold item is no longer available', async ({ api, openApp }) => {
   const { page, listing } = await openListing({ api, openApp });
-  await buyListing(await api.createGolfer(), listing);
+  await runBeforeOrderRequest(page, async () => buyListing(await api.createGolfer(), listing));
 
   await clickButton(page, 'Buy');
 
@@ -163,7 +169,7 @@ test('should say that a sold item is no longer available', async ({ api, openApp
 
 test('should show a changed price before charging it', async ({ api, openApp }) => {
   const { page, seller, listing } = await openListing({ api, openApp });
-  await seller.patch(`/listings/${listing.id}`, { priceMinor: 12000 });
+  await runBeforeOrderRequest(page, () => seller.patch(`/listings/${listing.id}`, { priceMinor: 12000 }));
 
   await clickButton(page, 'Buy');
   await expectText(page, 'The total is now $132.50.');

@@ -68,7 +68,7 @@ test('should save the payout account and return to the previous screen', async (
   await getTextbox(page, 'Payout account ID').fill(' acct_4417 ');
   await getButton(page, 'Save payout account').click();
 
-  await expect(getButton(page, 'Payout account Set up')).toBeVisible();
+  await expect(getButton(page, 'Payout account Ready for payouts')).toBeVisible();
   expect((await golfer.get('/profile')).body.user.payoutAccountId).toBe('acct_4417');
 });
 

@@ -12,7 +12,13 @@ const createSetUp = (marketOptions) => async (api) => {
 
 const setGateway = (confirm) => ({ api }) => api.setGatewayBehaviour({ confirm });
 
-const waitForListing = ({ page }) => expectText(page, 'Total with shipping');
+// An earlier change could be refetched before Buy is pressed.
+const changeOnOrder = (changeListing) => (context) => (
+  context.page.route(`${context.api.url}/orders`, async (route) => {
+    await changeListing(context);
+    await route.continue();
+  }, { times: 1 })
+);
 
 const removeListing = ({ seller, path }) => seller.delete(path);
 
@@ -35,11 +41,11 @@ export default applyDefaults({ setUp: createSetUp(), tearDown: removeListing }, 
   'OrderCheckout-pending': { steps: [setGateway('pending'), ...PAYMENT_STEPS], text: 'Payment pending' },
   'OrderCheckout-connection-lost': { steps: [disconnectOnConfirm, ...PAYMENT_STEPS], text: 'Connection lost' },
   'OrderCheckout-unavailable': {
-    steps: [waitForListing, async ({ api, listing }) => buyListing(await api.createGolfer(), listing), 'Buy'],
+    steps: [changeOnOrder(async ({ api, listing }) => buyListing(await api.createGolfer(), listing)), 'Buy'],
     text: 'No longer available',
   },
   'OrderCheckout-price-changed': {
-    steps: [waitForListing, ({ seller, path }) => seller.patch(path, { priceMinor: 12000 }), 'Buy'],
+    steps: [changeOnOrder(({ seller, path }) => seller.patch(path, { priceMinor: 12000 })), 'Buy'],
     text: 'New price',
   },
   'OrderCheckout-late-refund': {

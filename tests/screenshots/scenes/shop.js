@@ -6,6 +6,9 @@ const DRIVER = lookUpByTitle('listings', 'Tour driver, 10.5°');
 const POLO = lookUpByTitle('listings', 'Piqué polo, navy');
 const POLO_EDITOR = lookUpByTitle('listings', 'Piqué polo, navy', '/sell?id=:id');
 
+// The viewer gets its role only once it has faded in.
+const waitForDialog = ({ page }) => page.getByRole('dialog').waitFor();
+
 export default {
   ...applyDefaults({ login: 'morgan', path: '/shop' }, {
     Shop: { text: 'Tour driver', loadsData: true },
@@ -14,7 +17,7 @@ export default {
     ListingFilterSheet: { steps: ['Filter and sort'], text: 'Show results' },
     Listing: { path: DRIVER, text: 'Total with shipping', loadsData: true },
     'Listing-pro-shop': { path: POLO, text: 'Verified pro shop' },
-    'Listing-photos': { path: DRIVER, steps: ['Photo 1 of 2'], text: '1 of 2' },
+    'Listing-photos': { path: DRIVER, steps: ['Photo 1 of 2', waitForDialog], text: '1 of 2' },
     SellerListings: { path: lookUpByLogin('/sellers/:id', 'walt'), text: 'Piqué polo', loadsData: true },
     MyListings: {
       path: '/my-listings', text: 'Old travel cover', loadsData: true, emptyText: 'No listings yet',

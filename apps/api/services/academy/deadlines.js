@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import forEachDue from '../../lib/forEachDue.js';
+import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { releaseEarnings } from '../payments/earnings.js';
 import { endBooking, findBookings } from './bookingTransitions.js';
@@ -12,7 +13,7 @@ const forEachLockedSession = (ctx, sessions, handleSession) => forEachDue(sessio
 // A booking with a pending attempt holds no seat by now, and waits for the gateway's outcome.
 const expireUnpaidBookings = async (ctx) => {
   const isExpired = sql`
-    b.state = 'pending_payment' AND b.expires_at <= ${ctx.clock.now()} AND p.pending_since IS NULL`;
+    b.state = 'pending_payment' AND ${isDueBy('b.expires_at', ctx.clock.now())} AND p.pending_since IS NULL`;
   const sessions = await ctx.db.rows(sql`
     SELECT DISTINCT b.session_id AS id FROM bookings b JOIN payments p ON p.id = b.payment_id WHERE ${isExpired}`);
   await forEachLockedSession(ctx, sessions, async (tx, session) => {
@@ -23,7 +24,7 @@ const expireUnpaidBookings = async (ctx) => {
 };
 
 const releaseSessionEarnings = async (ctx) => {
-  const isDue = sql`earnings_due_at <= ${ctx.clock.now()}`;
+  const isDue = sql`${isDueBy('earnings_due_at', ctx.clock.now())}`;
   const sessions = await ctx.db.rows(sql`SELECT id FROM sessions WHERE ${isDue}`);
   await forEachLockedSession(ctx, sessions, async (tx, session) => {
     const rowCount = await tx.db.run(sql`

@@ -3,11 +3,12 @@ import { formatPreview } from '@teeward/rules/chat/labels';
 import { MAIL_UNREAD_AFTER } from '@teeward/rules/chat/limits';
 import { before } from '@teeward/rules/time';
 import forEachDue from '../../lib/forEachDue.js';
+import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
 import notify from '../notifications/notify.js';
 import { conversationView, selectConversations } from './conversationView.js';
 
-const isDue = (ctx) => sql`unread_since <= ${before(ctx.clock.now(), MAIL_UNREAD_AFTER)} AND NOT unread_mailed`;
+const isDue = (ctx) => sql`${isDueBy('unread_since', before(ctx.clock.now(), MAIL_UNREAD_AFTER))} AND NOT unread_mailed`;
 
 const notifyUnreadMember = async (tx, { conversationId, userId }) => {
   const claimed = await tx.db.run(sql`

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { getNextReminderAt } from '@teeward/rules/events/plan';
 import forEachDue from '../../lib/forEachDue.js';
+import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { subjectsWithLapsedHolds } from '../holds/holds.js';
 import { releaseEarnings } from '../payments/earnings.js';
@@ -30,19 +31,19 @@ const sendReminder = async (tx, event) => {
 };
 
 const sendReminders = async (ctx) => {
-  const events = await ctx.db.rows(sql`SELECT id FROM events WHERE remind_at <= ${ctx.clock.now()}`);
+  const events = await ctx.db.rows(sql`SELECT id FROM events WHERE ${isDueBy('remind_at', ctx.clock.now())}`);
   await forEachLockedEvent(ctx, events, sendReminder);
 };
 
 const completeEvents = (ctx) => ctx.db.run(sql`
   UPDATE events SET completed_at = ends_at WHERE id IN (
-    SELECT id FROM events WHERE ends_at <= ${ctx.clock.now()} AND completed_at IS NULL AND cancelled_at IS NULL
+    SELECT id FROM events WHERE ${isDueBy('ends_at', ctx.clock.now())} AND completed_at IS NULL AND cancelled_at IS NULL
     ORDER BY id FOR NO KEY UPDATE)`);
 
 const releaseTakings = (ctx) => inTransaction(ctx, async (tx) => {
   const events = await tx.db.rows(sql`
     UPDATE events SET earnings_due_at = NULL WHERE id IN (
-      SELECT id FROM events WHERE earnings_due_at <= ${tx.clock.now()} ORDER BY id FOR NO KEY UPDATE)
+      SELECT id FROM events WHERE ${isDueBy('earnings_due_at', tx.clock.now())} ORDER BY id FOR NO KEY UPDATE)
     RETURNING id`);
   await releaseEarnings(tx, 'event', events.map(({ id }) => id));
 });

@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { UNUSED_PHOTO_LIFETIME } from '@teeward/rules/photos';
 import { before } from '@teeward/rules/time';
+import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { queueFileRemoval } from './photoFiles.js';
 
@@ -16,7 +17,7 @@ const startIdleTimers = (ctx) => ctx.db.run(sql`
 const removeUnusedPhotos = (ctx) => inTransaction(ctx, async (tx) => {
   const due = await tx.db.rows(sql`
     SELECT id FROM photos
-    WHERE maybe_unused AND idle_since <= ${before(tx.clock.now(), UNUSED_PHOTO_LIFETIME)}
+    WHERE maybe_unused AND ${isDueBy('idle_since', before(tx.clock.now(), UNUSED_PHOTO_LIFETIME))}
     ORDER BY idle_since LIMIT ${raw(String(BATCH_SIZE))} FOR UPDATE SKIP LOCKED`);
   if (due.length === 0) return;
 

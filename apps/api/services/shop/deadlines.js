@@ -1,16 +1,17 @@
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { ORDER_TIMERS } from '@teeward/rules/shop/orderFlow';
 import forEachDue from '../../lib/forEachDue.js';
+import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { lockOrder } from './locks.js';
 import { notifyDeadline } from './orderNotifications.js';
 import { applyTransition } from './orderTransitions.js';
 
-const DEADLINE_COLUMNS = { dueAt: raw('due_at'), remindAt: raw('remind_at') };
+const DEADLINE_COLUMNS = { dueAt: 'due_at', remindAt: 'remind_at' };
 
 const forEachOverdueOrder = async (ctx, deadline, handleOrder) => {
   const now = ctx.clock.now();
-  const rows = await ctx.db.rows(sql`SELECT id FROM orders WHERE ${DEADLINE_COLUMNS[deadline]} <= ${now}`);
+  const rows = await ctx.db.rows(sql`SELECT id FROM orders WHERE ${isDueBy(DEADLINE_COLUMNS[deadline], now)}`);
   await forEachDue(rows, ({ id }) => inTransaction(ctx, async (tx) => {
     const { order } = await lockOrder(tx, id);
     // A golfer or another node may have changed the order since it was selected.

@@ -1,7 +1,9 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { MAX_AMOUNT_MINOR } from '@teeward/rules/money/limits';
 
-const FIRST_ROWS_COUNT = raw('600');
+// A price comparison costs far less per row than a text match.
+const SEARCHED_ROW_COUNT = raw('600');
+const PRICE_CHECKED_ROW_COUNT = raw('8000');
 
 // The listings in the three newest position buckets. The expression matches listings_search_idx.
 const IS_RECENT = raw(`ARRAY[l.position / 8192] && (
@@ -31,8 +33,9 @@ export default function buildListingScans(query, paging, searchQuery) {
   const filters = [searchFilter, !isSortedByPrice && priceFilter].filter(Boolean);
   if (filters.length === 0) return [selectListings];
 
+  const rowCount = searchFilter ? SEARCHED_ROW_COUNT : PRICE_CHECKED_ROW_COUNT;
   const firstRowsScan = sql`
-    SELECT * FROM (${selectListings} ${paging.orderBy} LIMIT ${FIRST_ROWS_COUNT}) l
+    SELECT * FROM (${selectListings} ${paging.orderBy} LIMIT ${rowCount}) l
     WHERE ${join(filters, ' AND ')}`;
 
   // The inner OFFSET 0 selects the condition's index; the outer one sorts before the seller join.

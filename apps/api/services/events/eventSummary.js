@@ -13,6 +13,12 @@ const SORT_COLUMNS = [['e.starts_at', 'startsAt', 'timestamptz'], ['e.id', 'id',
 export const soonestFirst = keyset('ASC', SORT_COLUMNS);
 export const latestFirst = keyset('DESC', SORT_COLUMNS);
 
+export const SUMMARY_COLUMNS = raw(`
+  e.id, e.title, e.type, e.visibility, e.status, e.venue_name, e.venue_address, e.city_label,
+  e.lat, e.lng, e.starts_at, e.ends_at, e.venue_starts_at, e.venue_ends_at, e.time_zone,
+  e.capacity, e.going_count, e.revision, e.handicap_min, e.handicap_max,
+  e.gender_limit, e.price_minor, e.currency`);
+
 export const REQUEST_COUNT = raw(`CASE WHEN e.host_id = me.id THEN (
   SELECT count(*) FROM event_attendees WHERE event_id = e.id AND state = 'requested') ELSE 0 END`);
 
@@ -22,10 +28,7 @@ const selectAvatar = (alias) => raw(`json_build_object(
 
 /** Selects the summaries that `viewerId` may see. Ends in a WHERE clause to extend with AND. */
 export const selectSummaries = (viewerId, now, { source = raw('events'), extraColumns = empty } = {}) => sql`
-  SELECT e.id, e.title, e.type, e.visibility, e.status, e.venue_name, e.venue_address, e.city_label,
-    e.lat, e.lng, e.starts_at, e.ends_at, e.venue_starts_at, e.venue_ends_at, e.time_zone,
-    e.capacity, e.going_count, e.revision, e.handicap_min, e.handicap_max,
-    e.gender_limit, e.price_minor, e.currency, ${selectAvatar('host')} AS host,
+  SELECT ${SUMMARY_COLUMNS}, ${selectAvatar('host')} AS host,
     ${MY_STATE} AS my_state, h.reason AS hold_reason, h.expires_at AS hold_expires_at,
     ${countHeldSeats(now)} AS held_count, ${REQUEST_COUNT} AS request_count,
     to_json(ARRAY(

@@ -10,12 +10,13 @@ import { getHomePoint, publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { venueIso } from '../places/venueTime.js';
 import { IS_HOST_OR_GOING, joinGolfer } from './eventSql.js';
-import { REQUEST_COUNT, toEventSummary } from './eventSummary.js';
+import { REQUEST_COUNT, SUMMARY_COLUMNS, toEventSummary } from './eventSummary.js';
 import { getShareUrl } from './eventText.js';
-import { requireVisible, selectViewerEventColumns } from './viewerEvents.js';
+import { requireVisible, selectViewerColumns } from './viewerEvents.js';
 
 const selectDetail = (viewerId, eventId, now) => sql`
-  SELECT ${selectViewerEventColumns(viewerId, now)}, ${publicGolfer('host')} AS host,
+  SELECT ${SUMMARY_COLUMNS}, e.host_id, e.description, e.host_plays, e.guests, e.cancel_reason,
+    e.nearby_alerted_at, ${selectViewerColumns(viewerId, now)}, ${publicGolfer('host')} AS host,
     ${REQUEST_COUNT} AS request_count, i.id AS invite_id, i.state AS invite_state,
     to_json(ARRAY(
       SELECT json_build_object('golfer', ${publicGolfer('u')}, 'isConnection', EXISTS (
@@ -50,12 +51,12 @@ export default async function getEvent(ctx, viewer, eventId, { includeHidden = f
   const row = await ctx.db.row(selectDetail(viewer.id, eventId, now));
   if (!includeHidden) requireVisible(row);
   const payment = row.latestPaymentId && await getOwnPayment(ctx, viewer.id, row.latestPaymentId);
-  const players = row.players.map(({ golfer, isConnection }) => ({ ...golfer, isConnection }));
+  const players = row.players.map(({ golfer, isConnection }) => ({ isConnection, ...golfer }));
   const leaveTerms = getLeaveTerms(row, now);
   const toVenueIso = (instant) => venueIso(new Date(instant), row.timeZone);
 
-  return {
-    ...toEventSummary(row, getHomePoint(viewer), now),
+  // Object.assign, because V8 is slow to add this many properties after a spread.
+  return Object.assign(toEventSummary(row, getHomePoint(viewer), now), {
     players,
     description: row.description,
     hostPlays: row.hostPlays,
@@ -78,5 +79,5 @@ export default async function getEvent(ctx, viewer, eventId, { includeHidden = f
       ...announcement, createdAt: toVenueIso(announcement.createdAt),
     })),
     actions: getEventActions(row, now),
-  };
+  });
 }

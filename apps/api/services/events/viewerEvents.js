@@ -6,9 +6,9 @@ import {
   countHeldSeats, isEventVisible, joinGolfer, MY_STATE,
 } from './eventSql.js';
 
-/** The columns of a ViewerEvent (see `@teeward/rules/events/viewerEvent`). */
-export const selectViewerEventColumns = (userId, now) => sql`
-  e.*, me.id AS user_id, me.display_name AS my_name, me.handicap AS my_handicap,
+/** The columns that a ViewerEvent adds to an event (see `@teeward/rules/events/viewerEvent`). */
+export const selectViewerColumns = (userId, now) => sql`
+  me.id AS user_id, me.display_name AS my_name, me.handicap AS my_handicap,
   ${MY_STATE} AS my_state, ${isEventVisible(userId)} IS TRUE AS is_visible,
   a.payment_id, a.free_leave_until, i.from_user_id AS inviter_id,
   (i.from_user_id = e.host_id) IS TRUE AS invited_by_host,
@@ -18,7 +18,7 @@ export const selectViewerEventColumns = (userId, now) => sql`
 export const findViewerEvent = (ctx, eventId, userId) => {
   const now = ctx.clock.now();
   return ctx.db.row(sql`
-    SELECT ${selectViewerEventColumns(userId, now)}, EXISTS (
+    SELECT e.*, ${selectViewerColumns(userId, now)}, EXISTS (
       SELECT FROM holds WHERE subject_id = e.id AND subject_type = 'event' AND expires_at <= ${now}
     ) AS has_expired_holds
     FROM events e ${joinGolfer(userId, now)} WHERE e.id = ${eventId}`);

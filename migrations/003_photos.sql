@@ -11,6 +11,14 @@ COMMENT ON COLUMN photos.id IS 'Random and made by the server. It names the file
 COMMENT ON COLUMN photos.maybe_unused IS 'New, or taken off something since the sweep last found it shown. The sweep reads only these.';
 COMMENT ON COLUMN photos.idle_since IS 'The upload, or the first sweep after the photo was last taken off something.';
 
+CREATE TABLE photo_requests (
+  owner_id uuid NOT NULL,
+  client_id uuid NOT NULL,
+  photo_id uuid NOT NULL UNIQUE REFERENCES photos ON DELETE CASCADE,
+  PRIMARY KEY (owner_id, client_id)
+);
+COMMENT ON TABLE photo_requests IS 'Maps a client-made id to its first complete upload. That id could be guessable, so it never names the files.';
+
 CREATE TABLE photo_uses (
   subject_type text NOT NULL,
   subject_id uuid NOT NULL,

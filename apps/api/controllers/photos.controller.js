@@ -1,5 +1,7 @@
 import { PHOTO_URL_PATTERN } from '@teeward/rules/photos';
+import { photoUploadSchema } from '@teeward/rules/photoSchemas';
 import { NotFoundError } from '../lib/errors.js';
+import { parse } from '../lib/parse.js';
 import { storedPathOf } from '../services/photos/photoFiles.js';
 import uploadPhoto from '../services/photos/photos.upload.service.js';
 
@@ -9,8 +11,9 @@ const FILE_HEADERS = {
   'Cross-Origin-Resource-Policy': 'cross-origin',
 };
 
-export const upload = async (req, res) => {
-  const photo = await uploadPhoto(req.ctx, req.viewer.id, req.file.buffer);
+export const handleUpload = async (req, res) => {
+  const { id } = parse(photoUploadSchema, req.body);
+  const photo = await uploadPhoto(req.ctx, req.viewer.id, req.file.buffer, id);
   res.status(201).json({ success: true, photo });
 };
 

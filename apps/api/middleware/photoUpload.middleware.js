@@ -2,7 +2,11 @@ import multer from 'multer';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '@teeward/rules/photos';
 import { invalidField, TooLargeError } from '../lib/errors.js';
 
-const readForm = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } }).single('photo');
+const readForm = multer({
+  limits: {
+    fileSize: MAX_PHOTO_BYTES, files: 1, fields: 1, fieldSize: 100,
+  },
+}).single('photo');
 
 /** Puts the form's one photo in `req.file`. Whatever multer cannot read is the sender's mistake. */
 export default function photoUpload(req, res, next) {

@@ -6,6 +6,6 @@ import perMinute from '../middleware/rateLimit.middleware.js';
 
 const router = express.Router();
 
-router.post('/', perMinute(PHOTO_UPLOADS_PER_MINUTE), photoUpload, photos.upload);
+router.post('/', perMinute(PHOTO_UPLOADS_PER_MINUTE), photoUpload, photos.handleUpload);
 
 export default router;

@@ -16,7 +16,23 @@ const download = async (url) => (await api.anonymous.get(url)).body;
 const stored = async (bytes) => download((await upload(bytes)).body.photo.url);
 const smallJpeg = () => plainPicture(40, 30).jpeg().toBuffer();
 
+const uploadWithId = async (account, id) => (
+  (await postPhoto(api, account, await smallJpeg()).field('id', id).expect(201)).body.photo
+);
+
 describe('POST /photos', () => {
+  it('should return the first photo for a repeated id', async () => {
+    const [account, id] = [await api.account(), randomUUID()];
+    const firstPhoto = await uploadWithId(account, id);
+    expect(await uploadWithId(account, id)).toEqual(firstPhoto);
+  });
+
+  it("should not return another account's photo for the same id", async () => {
+    const id = randomUUID();
+    const firstPhoto = await uploadWithId(await api.account(), id);
+    expect(await uploadWithId(await api.account(), id)).not.toEqual(firstPhoto);
+  });
+
   it('should store a resized JPEG and a thumbnail', async () => {
     const { status, body } = await upload(plainPicture(3200, 2400).webp().toBuffer());
     expect(status).toBe(201);

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { id } from './fields.js';
+
+export const photoUploadSchema = z.object({ id: id.optional() });

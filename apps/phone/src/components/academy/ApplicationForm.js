@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { applicationSchema } from '@teeward/rules/academy/schemas';
 import { Notice, Text } from '../../design-system';
 import useApiMutation from '../../hooks/useApiMutation';
-import useClientId from '../../hooks/useClientId';
+import useInputId from '../../hooks/useInputId';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { ACADEMY_KEY, createApplication } from '../../services/academyService';
 import DiscardGuard from '../form/DiscardGuard';
@@ -24,13 +24,13 @@ const TEXT_BY_ROLE = {
 };
 
 export default function ApplicationForm({ role, rejectedApplication, onSubmitted }) {
-  const id = useClientId();
+  const addId = useInputId();
   // Submitting replaces the form in place, so no navigation has to bypass the guard.
   const isSavedRef = useRef(false);
   const form = useSchemaForm(applicationSchema, {
-    id, role, shopName: rejectedApplication?.shopName ?? '', details: rejectedApplication?.details ?? '',
+    role, shopName: rejectedApplication?.shopName ?? '', details: rejectedApplication?.details ?? '',
   });
-  const submission = useApiMutation(createApplication, {
+  const submission = useApiMutation((api, input) => createApplication(api, addId(input)), {
     form, invalidates: [ACADEMY_KEY], onSuccess: onSubmitted,
   });
   const { introduction, ...detailsProps } = TEXT_BY_ROLE[role];

@@ -2,7 +2,7 @@ import { REPORT_TARGETS } from '@teeward/rules/safety/labels';
 import { reportFormSchema } from '@teeward/rules/safety/schemas';
 import { useToast } from '../../context/ToastContext';
 import { Button, Sheet } from '../../design-system';
-import useClientId from '../../hooks/useClientId';
+import useInputId from '../../hooks/useInputId';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useApiMutation from '../../hooks/useApiMutation';
 import { sendReport } from '../../services/safetyService';
@@ -10,16 +10,16 @@ import TextField from '../form/TextField';
 
 /** The report form for `target` (`{ type, id }`), visible while mounted. */
 export default function ReportSheet({ target, onClose }) {
-  const id = useClientId();
+  const addId = useInputId();
   const showToast = useToast();
   const form = useSchemaForm(reportFormSchema, { reason: '' });
   const report = useApiMutation(sendReport, {
     form,
     onSuccess: () => { onClose(); showToast("Report sent. We'll look into it."); },
   });
-  const submitReport = form.handleSubmit(({ reason }) => report.mutate({
-    id, targetType: target.type, targetId: target.id, reason,
-  }));
+  const submitReport = form.handleSubmit(({ reason }) => report.mutate(addId({
+    targetType: target.type, targetId: target.id, reason,
+  })));
 
   return (
     <Sheet title={`Report this ${REPORT_TARGETS[target.type]}`} onClose={onClose}>

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { SECOND } from '@teeward/rules/time';
 import createApp from './app.js';
 import handlers from './jobs/handlers.js';
 import startQueue from './jobs/queue.js';
 import { createDb, createPool } from './lib/database.js';
+import createHttpServer from './lib/httpServer.js';
 import migrate from './lib/migrate.js';
 import createIo from './realtime/io.js';
 import { acceptSockets } from './realtime/sockets.js';
@@ -17,9 +16,10 @@ const BACKGROUND_POOL_SIZE = 4;
 /**
  * Migrates the database and serves the API and its sockets with the dependencies that an entry
  * point injects. The entry point starts the workers, and stops them before it calls `stop`.
+ * `wrapApp(app, ctx)` returns the request listener.
  */
 export default async function startApi({
-  config, clock, mailer, gateway, log, createHandler = createApp,
+  config, clock, mailer, gateway, log, wrapApp = (app) => app,
 }) {
   await migrate(config.databaseUrl, log);
   const pool = createPool(config.databaseUrl, config.databasePoolSize, log);
@@ -30,26 +30,25 @@ export default async function startApi({
     await Promise.all([pool.end(), backgroundPool.end()]);
   };
 
-  // Longer than a proxy's usual minute, so that the proxy is the one to close idle connections.
-  const server = createServer({ keepAliveTimeout: 65 * SECOND });
+  const db = createDb(pool);
+  const ctx = {
+    config, clock, mailer, gateway, log, jobs, db, viewerLoader: createViewerLoader(db),
+  };
+  const app = createApp(ctx);
+  const server = createHttpServer(app);
   await once(server.listen(config.port, config.host), 'listening').catch(async (error) => {
     await disconnect();
     throw error;
   });
 
-  const io = createIo(backgroundPool, log);
-  const db = createDb(pool);
-  const ctx = {
-    config, clock, mailer, gateway, log, jobs, io, db, viewerLoader: createViewerLoader(db),
-  };
-  server.on('request', createHandler(ctx));
-  io.attach(server);
+  server.on('request', wrapApp(app, ctx));
+  ctx.io = createIo(backgroundPool, log).attach(server);
   acceptSockets(ctx);
 
   const stop = async () => {
     // In-flight requests finish, and each connection is closed once it is idle.
     const idleCloseTimer = setInterval(() => server.closeIdleConnections(), 50);
-    await io.close();
+    await ctx.io.close();
     clearInterval(idleCloseTimer);
     await disconnect();
   };

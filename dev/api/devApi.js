@@ -3,7 +3,6 @@ import { EventEmitter, once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express from 'express';
-import createApp from '../../apps/api/app.js';
 import { startWorkers } from '../../apps/api/jobs/workers.js';
 import readConfig from '../../apps/api/lib/config.js';
 import { createDb, createPool } from '../../apps/api/lib/database.js';
@@ -34,8 +33,7 @@ const getPhotoDirectory = (databaseUrl) => (
 );
 
 /** Every request, including /health, awaits `ready`, so that none reads a partial seed. */
-const createHandlerFactory = (standIns, ready) => (ctx) => {
-  const app = createApp(ctx);
+const createAppWrapper = (standIns, ready) => (app, ctx) => {
   const devApp = express().use('/dev', devRoutes(ctx, standIns));
   devApp.request.ctx = ctx;
   return (req, res) => allowPreview(req, res, async () => {
@@ -99,7 +97,7 @@ export default async function startDevApi({
       log,
       mailer,
       gateway: createGateway(store),
-      createHandler: createHandlerFactory({ inbox, store }, once(seeding, 'finished')),
+      wrapApp: createAppWrapper({ inbox, store }, once(seeding, 'finished')),
     });
     stopCallbacks.push(api.stop);
     // With port 0, the address is known only now.

@@ -11,7 +11,7 @@ try {
   const log = createLogger(config.logLevel);
   const gateway = config.gatewayModule ? await loadPaymentGateway(config.gatewayModule) : null;
   const api = await startApi({
-    config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config),
+    config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config, log),
   });
   const stopWorkers = startWorkers(api.ctx);
   log.info({ port: api.port, payments: Boolean(gateway) }, 'Teeward is listening');

@@ -88,7 +88,7 @@ export default async function startDevApi({
 
     const secret = await store.update('secret', (stored = freshSecret) => stored);
     const config = { ...createConfig(secret, inbox.smtpUrl), passwordCost: PASSWORD_COST };
-    const mailer = createSmtpMailer(config);
+    const mailer = createSmtpMailer(config, log);
     stopCallbacks.push(mailer.close);
     const seeding = new EventEmitter();
     const api = await startApi({

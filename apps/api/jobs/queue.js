@@ -4,7 +4,7 @@ import { acquireLock } from '../lib/advisoryLocks.js';
 import { createDb } from '../lib/database.js';
 import { afterCommit, inTransaction } from '../lib/transaction.js';
 
-const BATCH_SIZE = 20;
+export const BATCH_SIZE = 20;
 
 // Jobs are retried without limit. A job whose node crashed is retried once it expires.
 // The delay is fixed because pg-boss's backoff cannot be capped below 18 hours.

@@ -1,9 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@teeward/rules/time';
 import handlers from './handlers.js';
+import { BATCH_SIZE } from './queue.js';
 import repeat from './repeat.js';
 import sweep from './sweep.js';
 
 const QUEUE_POLL = 2 * SECOND;
+// Fetching costs the same for one job as for a full batch, so jobs accumulate after a partial one.
+const PARTIAL_BATCH_DELAY_MS = 50;
 const SWEEP_INTERVAL = MINUTE;
 
 const runBatch = (ctx, name) => ctx.jobs.runBatch(name, (data) => handlers[name](ctx, data));
@@ -19,7 +23,9 @@ export const drainQueues = async (ctx) => {
 export const startWorkers = (ctx) => {
   const loops = Object.keys(handlers).map((name) => {
     const loop = repeat(async () => {
-      if (await runBatch(ctx, name) > 0) loop.wake();
+      const jobCount = await runBatch(ctx, name);
+      if (jobCount === BATCH_SIZE) loop.wake();
+      else if (jobCount > 0) await setTimeout(PARTIAL_BATCH_DELAY_MS);
     }, QUEUE_POLL, ctx.log);
     ctx.jobs.arrivals.on(name, loop.wake);
     return loop;

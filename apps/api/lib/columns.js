@@ -1,8 +1,11 @@
 import sql, { join, raw } from 'sql-template-tag';
+import memoize from './memoize.js';
 
-const toColumn = (key) => raw(`"${key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`).replace(/\W/g, '')}"`);
+const toColumn = memoize((key) => (
+  raw(`"${key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`).replace(/\W/g, '')}"`)
+));
 const joinColumns = (row) => join(Object.keys(row).map(toColumn));
-const joinValues = (row) => join(Object.values(row).map((value) => sql`${value ?? null}`));
+const joinValues = (row) => join(Object.values(row).map((value) => value ?? null));
 
 // Each takes an object with a fixed set of keys, so that each call site is one prepared statement.
 

@@ -6,7 +6,11 @@ export const signInRoom = (signInId) => `sign-in:${signInId}`;
 export const BROADCASTS_EVENT = 'broadcasts';
 
 export const emitToLocalSockets = (io, broadcasts) => {
-  for (const { rooms, event, payload } of broadcasts) io.local.to(rooms).emit(event, payload);
+  const occupiedRooms = io.sockets.adapter.rooms;
+  for (const { rooms, event, payload } of broadcasts) {
+    // socket.io would serialise the payload even with no recipient.
+    if (rooms.some((room) => occupiedRooms.has(room))) io.local.to(rooms).emit(event, payload);
+  }
 };
 
 // One NOTIFY carries all of a transaction's events to the other nodes, in order.

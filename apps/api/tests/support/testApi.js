@@ -42,7 +42,12 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
   const databaseUrl = scratchDatabaseUrl('test');
   const clock = createStillClock();
   const mails = [];
-  const mailer = { send: async (mail) => mails.push(mail) };
+  const mailer = {
+    async send(mail) {
+      mails.push(mail);
+      return true;
+    },
+  };
 
   const api = {
     clock,

@@ -52,7 +52,8 @@ describe('a failing job', () => {
       },
     });
     onTestFinished(smtp.stop);
-    const mailer = createSmtpMailer({ ...api.ctx.config, smtpUrl: smtp.url });
+    const mailer = createSmtpMailer({ ...api.ctx.config, smtpUrl: smtp.url }, api.ctx.log);
+    onTestFinished(mailer.close);
     await api.ctx.jobs.enqueue(api.ctx, 'mail', [MAIL]);
 
     await drainQueues({ ...api.ctx, mailer });

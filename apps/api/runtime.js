@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import createApp from './app.js';
 import handlers from './jobs/handlers.js';
 import startQueue from './jobs/queue.js';
+import createBatchQueue from './lib/batchQueue.js';
 import { createDb, createPool } from './lib/database.js';
 import createHttpServer from './lib/httpServer.js';
 import migrate from './lib/migrate.js';
@@ -31,8 +32,9 @@ export default async function startApi({
   };
 
   const db = createDb(pool);
+  const viewerLoader = createViewerLoader(db);
   const ctx = {
-    config, clock, mailer, gateway, log, jobs, db, viewerLoader: createViewerLoader(db),
+    config, clock, mailer, gateway, log, jobs, db, viewerLoader, joinQueue: createBatchQueue(),
   };
   const app = createApp(ctx);
   const server = createHttpServer(app);

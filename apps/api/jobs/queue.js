@@ -24,7 +24,8 @@ export default async function startQueue(pool, names, log) {
   boss.on('error', (err) => log.warn({ err }, 'job queue maintenance failed'));
   await inTransaction({ db: createDb(pool), log }, async (tx) => {
     // Concurrent `createQueue` calls deadlock, so nodes that start together are serialised.
-    await acquireLock(tx, 'queue-setup');
+    acquireLock(tx, 'queue-setup');
+    await tx.db.waitForSent();
     await boss.start();
     for (const name of names) await boss.createQueue(name, QUEUE_OPTIONS);
   });

@@ -10,7 +10,7 @@ export default async function isRepeatedCreate(tx, {
   table, ownerColumn, id, ownerId,
 }) {
   if (!id) return false;
-  await acquireLock(tx, `create:${id}`);
+  acquireLock(tx, `create:${id}`);
   const existing = await tx.db.row(sql`
     SELECT ${raw(ownerColumn)} AS owner_id FROM ${raw(table)} WHERE id = ${id}`);
   if (existing && existing.ownerId !== ownerId) throw new ConflictError('wrong_state', 'That id is already in use.');

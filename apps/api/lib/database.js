@@ -1,16 +1,16 @@
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import memoize from './memoize.js';
+import { parseJsonRow, toRows } from './rows.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-const toCamelCase = memoize((column) => (
-  column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase())
-));
 // Each distinct text is prepared once per connection, so lists go in as arrays: `= ANY(${ids})`.
-const getStatementName = memoize((_text, index) => `s${index}`);
+// The options are inherited, because pg copies a config's own properties on every call.
+const getQueryConfig = memoize((text, index) => Object.create({ name: `s${index}`, text, rowMode: 'array' }));
 
 // SQLSTATE classes for a lost connection, exhausted resources and a server that is shutting down.
 const OUTAGE = /^(08|53|57P)/;
@@ -33,7 +33,11 @@ export const createPool = (connectionString, max, log) => {
     connectionString,
     max,
     types,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
+    // Ends a query whose server vanished without closing the connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     options: SESSION_OPTIONS,
     // Releases the locks of a node that froze or lost power without closing its connections.
     idle_in_transaction_session_timeout: 30_000,
@@ -45,27 +49,47 @@ export const createPool = (connectionString, max, log) => {
   return pool;
 };
 
+const runQuery = (connection, { text, values }) => (
+  connection.query(getQueryConfig(text), values).catch(flagOutage)
+);
+
+const createQueryMethods = (execute) => ({
+  rows: async (statement) => toRows(await execute(statement)),
+  row: async (statement) => toRows(await execute(statement))[0] ?? null,
+  /**
+   * Like `row`, for a SELECT of many columns, each of which pg would describe on every execution.
+   * They are fetched as one JSON value, so their names must suit `parseJsonRow`.
+   */
+  async wideRow(select) {
+    const { rows } = await execute(sql`SELECT to_json(wide) FROM (${select}) wide`);
+    return rows.length > 0 ? parseJsonRow(rows[0][0]) : null;
+  },
+  /** Returns the affected row count. */
+  run: async (statement) => (await execute(statement)).rowCount,
+});
+
 /** Runs `sql` templates on a pool or a client, and returns rows with camelCase keys. */
-export const createDb = (connection) => {
-  const runQuery = ({ text, values }) => connection.query({
-    name: getStatementName(text), text, values, rowMode: 'array',
-  }).catch(flagOutage);
+export const createDb = (connection) => ({
+  connection, ...createQueryMethods((statement) => runQuery(connection, statement)),
+});
 
-  const rows = async (statement) => {
-    const result = await runQuery(statement);
-    const keys = result.fields.map((field) => toCamelCase(field.name));
-    return result.rows.map((values) => {
-      const row = {};
-      for (let index = 0; index < keys.length; index += 1) row[keys[index]] = values[index];
-      return row;
-    });
+/**
+ * Like `createDb`, with `send(statement)`, which saves a round trip by not waiting for the result.
+ * PostgreSQL still runs statements in order, and the next awaited one throws a sent one's error.
+ */
+export const createPipelinedDb = (client) => {
+  let lastSent;
+  let firstError;
+  const waitForSent = async () => {
+    await lastSent;
+    if (firstError) throw firstError;
   };
-
+  const send = (statement) => {
+    lastSent = runQuery(client, statement).catch((error) => { firstError ??= error; });
+  };
   return {
-    connection,
-    rows,
-    row: async (statement) => (await rows(statement))[0] ?? null,
-    /** Returns the affected row count. */
-    run: async (statement) => (await runQuery(statement)).rowCount,
+    send,
+    waitForSent,
+    ...createQueryMethods((statement) => runQuery(client, statement).finally(waitForSent)),
   };
 };

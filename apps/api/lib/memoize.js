@@ -2,7 +2,11 @@
 export default function memoize(compute) {
   const cache = new Map();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key, cache.size));
-    return cache.get(key);
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key, cache.size);
+      cache.set(key, value);
+    }
+    return value;
   };
 }

@@ -1,4 +1,5 @@
-import { createDb, flagOutage } from './database.js';
+import sql from 'sql-template-tag';
+import { createPipelinedDb, flagOutage } from './database.js';
 
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
@@ -13,15 +14,17 @@ const flushBatches = async (tx) => {
 
 const runTransaction = async (ctx, work) => {
   const client = await ctx.db.connection.connect().catch(flagOutage);
+  const db = createPipelinedDb(client);
   const tx = {
-    ...ctx, db: createDb(client), batches: new Map(), onCommit: [],
+    ...ctx, db, batches: new Map(), onCommit: [],
   };
   let result;
   let isConnectionBroken;
   try {
-    await client.query('BEGIN').catch(flagOutage);
+    db.send(sql`BEGIN`);
     result = await work(tx);
     await flushBatches(tx);
+    await db.waitForSent();
     await client.query('COMMIT').catch(flagOutage);
   } catch (error) {
     isConnectionBroken = error.databaseUnreachable;

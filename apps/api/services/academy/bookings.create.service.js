@@ -40,7 +40,7 @@ const startCheckout = async (tx, session, booking) => {
 
 /** Returns the id of the viewer's booking, new or existing. */
 const reserveSeat = async (tx, viewer, { id, sessionId, expectedTotalMinor }) => {
-  await lockGolfer(tx, viewer.id);
+  lockGolfer(tx, viewer.id);
   const session = await lockSession(tx, sessionId);
   if (session.instructorId === viewer.id) throw new ForbiddenError("You can't book your own lesson.");
   const existing = await findReusableBooking(tx, session, viewer.id);

@@ -11,7 +11,7 @@ export const isOfferedTo = (viewerId) => sql`(o.active AND u.is_instructor AND $
 
 /** Rereads the viewer under the golfer lock, so that a concurrent suspension is seen. */
 export const lockInstructor = async (tx, viewer) => {
-  await lockGolfer(tx, viewer.id);
+  lockGolfer(tx, viewer.id);
   const { status, isInstructor } = await findViewer(tx, viewer.id);
   if (status !== 'active' || !isInstructor) throw new ForbiddenError('Only verified instructors can offer lessons.');
 };

@@ -10,7 +10,7 @@ import { findUser } from './userQueries.js';
 /** Deletes a user's account. Unlike deletion by the user, it refunds their tickets in full. */
 export default function removeUser(ctx, userId, reason) {
   return inTransaction(ctx, async (tx) => {
-    await lockGolfersExclusively(tx, [userId]);
+    lockGolfersExclusively(tx, [userId]);
     const { email, status } = await findUser(tx, userId);
     if (status === 'deleted') throw new ConflictError('wrong_state', 'This account is already deleted.');
 

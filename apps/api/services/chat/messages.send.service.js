@@ -12,7 +12,7 @@ import messageView from './messageView.js';
 
 const storeMessage = async (tx, viewer, input) => {
   const { id, imageUrl, card } = input;
-  await lockGolfer(tx, viewer.id);
+  lockGolfer(tx, viewer.id);
   const isRepeat = await isRepeatedCreate(tx, {
     table: 'messages', ownerColumn: 'sender_id', id, ownerId: viewer.id,
   });

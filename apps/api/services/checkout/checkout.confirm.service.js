@@ -1,28 +1,30 @@
-import sql from 'sql-template-tag';
 import { formatMoney } from '@teeward/rules/money/format';
 import { ConflictError, PaymentFailedError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { createIntent } from '../payments/gateway.js';
-import { getOwnPayment } from '../payments/payments.js';
+import { getOwnPayment, lockPayment } from '../payments/payments.js';
 import { paymentView } from '../payments/paymentView.js';
-import lockPurchase from './purchases.js';
+import { recordAttempt } from './attempts.js';
+import { getPurchase, lockSubject } from './purchases.js';
 import settle from './settle.js';
 
 const needsAttempt = (payment) => !payment.succeededAt && !payment.pendingSince;
 
+const holdAndRecordAttempt = (ctx, snapshot, intent) => inTransaction(ctx, async (tx) => {
+  const subject = await lockSubject(tx, snapshot);
+  const payment = await lockPayment(tx, snapshot.id);
+  if (!needsAttempt(payment)) return payment;
+  await getPurchase(payment).hold(tx, payment, subject);
+  if (payment.closedAt) throw new ConflictError('wrong_state', 'This checkout has ended. Please start again.');
+  return recordAttempt(tx, payment, intent);
+});
+
 // The attempt is committed before the gateway is asked to charge, so no crash can lose a charge.
-const startAttempt = async (ctx, unlocked) => {
-  const intent = await createIntent(ctx, unlocked);
-  return inTransaction(ctx, async (tx) => {
-    const { purchase, subject, payment } = await lockPurchase(tx, unlocked);
-    if (!needsAttempt(payment)) return payment;
-    await purchase.hold(tx, payment, subject);
-    if (payment.closedAt) throw new ConflictError('wrong_state', 'This checkout has ended. Please start again.');
-    return tx.db.row(sql`
-      UPDATE payments SET status = 'created', failure_message = NULL, pending_since = ${tx.clock.now()},
-        provider_intent_id = ${intent.intentId}, pay_url = ${intent.payUrl}
-      WHERE id = ${payment.id} RETURNING *`);
-  });
+const startAttempt = async (ctx, payment) => {
+  const intent = await createIntent(ctx, payment);
+  const isHeld = getPurchase(payment).isHeld?.(payment, ctx.clock.now());
+  const attempt = isHeld && await recordAttempt(ctx, payment, intent, isHeld);
+  return attempt ?? holdAndRecordAttempt(ctx, payment, intent);
 };
 
 /** Pays, or reports on the attempt already made. Gives a succeeded or a pending payment. */

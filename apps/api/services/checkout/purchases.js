@@ -1,6 +1,5 @@
 import booking from '../academy/purchase.js';
 import event from '../events/purchase.js';
-import { lockPayment } from '../payments/payments.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import order from '../shop/purchase.js';
 
@@ -11,6 +10,8 @@ import order from '../shop/purchase.js';
  * @typedef {object} Purchase
  * @property {Function} lock Locks the event, session or listing, then the order or booking.
  * @property {Function} hold Before an attempt: keeps or takes a live hold, or throws the refusal.
+ * @property {Function} [isHeld] Takes `(payment, now)` instead, and returns an SQL condition under
+ *   which `hold` would do nothing for an open payment.
  * @property {Function} fulfil After a charge: checks again and hands the thing over. If it cannot
  *   (a closed payment included), it ends the purchase and returns the refusal, an ApiError whose
  *   message names nobody. Checkout then refunds and tells the golfer.
@@ -18,10 +19,10 @@ import order from '../shop/purchase.js';
  */
 const purchases = { booking, event, order };
 
-/** Takes a payment's locks in the one order, and gives everything as it stands under them. */
-export default async function lockPurchase(tx, unlocked) {
-  const purchase = purchases[unlocked.purpose];
-  await lockGolfer(tx, unlocked.payerId);
-  const subject = await purchase.lock(tx, unlocked);
-  return { purchase, subject, payment: await lockPayment(tx, unlocked.id) };
-}
+export const getPurchase = (payment) => purchases[payment.purpose];
+
+/** Takes the locks that precede the payment's own, and returns the subject under them. */
+export const lockSubject = async (tx, payment) => {
+  lockGolfer(tx, payment.payerId);
+  return getPurchase(payment).lock(tx, payment);
+};

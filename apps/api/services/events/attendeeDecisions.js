@@ -12,7 +12,7 @@ import { applyExpiredHolds } from './waitlist.js';
 export default async function decideOnAttendee(ctx, host, { eventId, userId }, decide) {
   await getHostedEvent(ctx, eventId, host.id);
   await inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, userId);
+    lockGolfer(tx, userId);
     const event = await lockViewerEvent(tx, eventId, userId);
     if (!event?.isVisible) throw new NotFoundError('golfer');
     await decide(tx, await applyExpiredHolds(tx, event));

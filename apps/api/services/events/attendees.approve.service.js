@@ -6,7 +6,7 @@ import { formatVenueTime } from '../places/venueTime.js';
 import decideOnAttendee from './attendeeDecisions.js';
 import { notifyAboutEvent } from './recipients.js';
 import {
-  deleteAttendee, holdSeat, publishSeats, seatGolfer,
+  deleteAttendee, holdSeat, publishSeats, seatGolfers,
 } from './seats.js';
 
 const holdApprovedSeat = async (tx, event) => {
@@ -24,7 +24,7 @@ const holdApprovedSeat = async (tx, event) => {
 export default function approveRequest(ctx, viewer, eventId, userId) {
   return decideOnAttendee(ctx, viewer, { eventId, userId }, async (tx, event) => {
     throwIfRefused(getApproveRefusal(event, tx.clock.now()));
-    if (event.priceMinor === 0) await seatGolfer(tx, event);
+    if (event.priceMinor === 0) await seatGolfers(tx, [event]);
     else await holdApprovedSeat(tx, event);
   });
 }

@@ -45,7 +45,7 @@ export default async function createEvent(ctx, viewer, { id: clientId, ...input 
       table: 'events', ownerColumn: 'host_id', id: clientId, ownerId: viewer.id,
     });
     if (isRepeat) return;
-    await lockGolfer(tx, viewer.id);
+    lockGolfer(tx, viewer.id);
     // Read under the lock: a suspension or deletion may have committed since authentication.
     const host = await findViewer(tx, viewer.id);
     if (host.status !== 'active') throw new UnauthenticatedError();

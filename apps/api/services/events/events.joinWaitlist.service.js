@@ -9,7 +9,7 @@ import { applyExpiredHolds } from './waitlist.js';
 
 export default async function joinWaitlist(ctx, viewer, eventId) {
   await inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, viewer.id);
+    lockGolfer(tx, viewer.id);
     const lockedEvent = requireVisible(await lockViewerEvent(tx, eventId, viewer.id));
     const event = await applyExpiredHolds(tx, lockedEvent);
     throwIfRefused(getWaitlistRefusal(event, tx.clock.now()));

@@ -40,7 +40,7 @@ const requireInvitable = ({
 
 export default function createInvites(ctx, viewer, eventId, { id, toUserIds }) {
   return inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, viewer.id);
+    lockGolfer(tx, viewer.id);
     const event = await lockForAction(tx, eventId, viewer.id, getInviteRefusal);
     const sentInvites = id ? await findSentInvites(tx, viewer.id, eventId, { id, toUserIds }) : [];
     if (sentInvites.length > 0) return sentInvites;

@@ -1,7 +1,7 @@
 import { getJoinRefusal, getPaidSeatRefusal } from '@teeward/rules/events/refusals';
 import { needsApproval } from '@teeward/rules/events/viewerEvent';
 import { throwIfRefused, toRefusalError } from '../../lib/refusals.js';
-import { seatGolfer } from './seats.js';
+import { seatGolfers } from './seats.js';
 import { holdSeatForPayment, refundEarliestLateLeaver } from './tickets.js';
 import { lockViewerEvent } from './viewerEvents.js';
 import { applyExpiredHolds } from './waitlist.js';
@@ -31,7 +31,7 @@ export default {
   async fulfil(tx, payment, event) {
     const refusal = getFulfilRefusal(event, payment, tx.clock.now());
     if (refusal) return toRefusalError(refusal);
-    await seatGolfer(tx, event, payment);
+    await seatGolfers(tx, [event], payment);
     await refundEarliestLateLeaver(tx, event.id);
     return null;
   },

@@ -37,19 +37,23 @@ export const publishSeats = async (tx, eventId) => {
   return event;
 };
 
-/** Upserts the attendee row of `event.userId`, last in order, and resolves their invite. */
-export const setAttendeeState = (tx, event, state, paymentId = event.paymentId ?? null) => {
+/** Upserts the attendee rows, last in order and in the order given, and resolves their invites. */
+const upsertAttendees = (tx, eventId, userIds, { state, paymentId = null }) => {
   const isEntering = ['going', 'requested', 'waitlisted'].includes(state);
   return tx.db.run(sql`
     WITH resolved_invite AS (
       UPDATE event_invites SET state = ${isEntering ? 'accepted' : 'declined'}
-      WHERE event_id = ${event.id} AND to_user_id = ${event.userId} AND (${isEntering} OR state = 'sent')
+      WHERE event_id = ${eventId} AND to_user_id = ANY(${userIds}) AND (${isEntering} OR state = 'sent')
     )
     INSERT INTO event_attendees (event_id, user_id, state, payment_id, joined_at)
-    VALUES (${event.id}, ${event.userId}, ${state}, ${paymentId}, ${tx.clock.now()})
+    SELECT ${eventId}, unnest(${userIds}::uuid[]), ${state}, ${paymentId}, ${tx.clock.now()}
     ON CONFLICT (event_id, user_id) DO UPDATE SET state = excluded.state, position = excluded.position,
       payment_id = excluded.payment_id, joined_at = excluded.joined_at, free_leave_until = NULL`);
 };
+
+export const setAttendeeState = (tx, { id, userId, paymentId }, state) => (
+  upsertAttendees(tx, id, [userId], { state, paymentId })
+);
 
 export const deleteAttendee = (tx, eventId, userId) => tx.db.run(sql`
   DELETE FROM event_attendees WHERE event_id = ${eventId} AND user_id = ${userId}`);
@@ -61,25 +65,41 @@ export const holdSeat = async (tx, event, { userId, reason, durationMs }) => {
   return expiresAt;
 };
 
-/** Seats `event.userId`, whose eligibility the caller has checked, and sends the confirmation. */
-export const seatGolfer = async (tx, event, payment = null) => {
-  if (event.holdReason || event.hasExpiredHolds) {
-    await releaseHolds(tx, toEventSubject(event), event.userId);
+const notifyHostOfJoins = async (tx, event, viewerEvents) => {
+  let goingCount = event.goingCount - viewerEvents.length;
+  for (const { userId, myName, myState } of viewerEvents) {
+    goingCount += 1;
+    // The host has just approved a request, so needs no notification of it.
+    if (myState !== 'requested') {
+      await notifyAboutEvent(tx, event, [event.hostId], {
+        title: `${myName} joined ${event.title}`,
+        body: `${goingCount} of ${event.capacity} are going.`,
+        actorId: userId,
+      });
+    }
   }
-  await setAttendeeState(tx, event, 'going', payment?.id ?? null);
-  const updated = await publishSeats(tx, event.id);
+};
+
+/**
+ * Seats the golfer of each ViewerEvent, whose eligibility the caller has checked, and sends the
+ * confirmations. `payment` is the ticket of a single golfer.
+ */
+export const seatGolfers = async (tx, viewerEvents, payment = null) => {
+  const eventId = viewerEvents[0].id;
+  const userIds = viewerEvents.map(({ userId }) => userId);
+  for (const event of viewerEvents) {
+    if (event.holdReason || event.hasExpiredHolds) {
+      await releaseHolds(tx, toEventSubject(event), event.userId);
+    }
+  }
+  await upsertAttendees(tx, eventId, userIds, { state: 'going', paymentId: payment?.id });
+  const event = await publishSeats(tx, eventId);
 
   const receipt = payment ? ` You paid ${formatMoney(payment.amountMinor, payment.currency)}.` : '';
-  await notifyAboutEvent(tx, event, [event.userId], {
+  await notifyAboutEvent(tx, event, userIds, {
     title: `You're going to ${event.title}`,
     body: `${formatTimeAndVenue(event)}.${receipt}`,
-    mail: { icalEvent: buildCalendarFile(tx, updated) },
+    mail: { icalEvent: buildCalendarFile(tx, event) },
   });
-  // The host has just approved a request, so needs no notification of it.
-  if (event.myState === 'requested') return;
-  await notifyAboutEvent(tx, event, [event.hostId], {
-    title: `${event.myName} joined ${event.title}`,
-    body: `${updated.goingCount} of ${updated.capacity} are going.`,
-    actorId: event.userId,
-  });
+  await notifyHostOfJoins(tx, event, viewerEvents);
 };

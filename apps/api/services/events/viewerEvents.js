@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { getManageRefusal } from '@teeward/rules/events/refusals';
 import { NotFoundError } from '../../lib/errors.js';
 import { throwIfRefused } from '../../lib/refusals.js';
@@ -14,13 +14,15 @@ export const selectViewerColumns = (userId, now) => sql`
   (i.from_user_id = e.host_id) IS TRUE AS invited_by_host,
   h.reason AS hold_reason, h.expires_at AS hold_expires_at, ${countHeldSeats(now)} AS held_count`;
 
+const selectHasExpiredHolds = (now) => sql`EXISTS (
+  SELECT FROM holds WHERE subject_id = e.id AND subject_type = 'event' AND expires_at <= ${now}
+) AS has_expired_holds`;
+
 /** Returns the ViewerEvent for `userId`, visible to them or not, or null if either is unknown. */
 export const findViewerEvent = (ctx, eventId, userId) => {
   const now = ctx.clock.now();
   return ctx.db.row(sql`
-    SELECT e.*, ${selectViewerColumns(userId, now)}, EXISTS (
-      SELECT FROM holds WHERE subject_id = e.id AND subject_type = 'event' AND expires_at <= ${now}
-    ) AS has_expired_holds
+    SELECT e.*, ${selectViewerColumns(userId, now)}, ${selectHasExpiredHolds(now)}
     FROM events e ${joinGolfer(userId, now)} WHERE e.id = ${eventId}`);
 };
 
@@ -46,11 +48,26 @@ export const lockEvent = async (tx, eventId) => {
   return event;
 };
 
-/** Reads in a second statement, whose snapshot includes what the previous lock holder committed. */
-export const lockViewerEvent = async (tx, eventId, userId) => {
-  await lockEvent(tx, eventId);
-  return findViewerEvent(tx, eventId, userId);
+/**
+ * Locks the event and returns a ViewerEvent for each distinct golfer in `userIds`. They are read in
+ * a second statement, whose snapshot includes what the previous lock holder committed.
+ */
+export const lockViewerEvents = async (tx, eventId, userIds) => {
+  const event = await lockEvent(tx, eventId);
+  const now = tx.clock.now();
+  const userId = raw('viewer.id');
+  // OFFSET 0 keeps each golfer's lookups on their primary keys, whatever the estimated row count.
+  const rows = await tx.db.rows(sql`
+    SELECT participation.* FROM unnest(${[...new Set(userIds)]}::uuid[]) viewer (id) CROSS JOIN LATERAL (
+      SELECT ${selectViewerColumns(userId, now)}, ${selectHasExpiredHolds(now)}
+      FROM events e ${joinGolfer(userId, now)} WHERE e.id = ${eventId} OFFSET 0
+    ) participation`);
+  return rows.map((row) => ({ ...event, ...row }));
 };
+
+export const lockViewerEvent = async (tx, eventId, userId) => (
+  (await lockViewerEvents(tx, eventId, [userId]))[0] ?? null
+);
 
 /** Locks the event for `userId`, and throws 404 or the refusal that `getRefusal` returns. */
 export const lockForAction = async (tx, eventId, userId, getRefusal) => {

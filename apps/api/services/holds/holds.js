@@ -10,23 +10,30 @@ export const heldCount = (subject, now, { exceptUserId = null } = {}) => sql`(
   SELECT coalesce(sum(qty), 0) FROM holds
   WHERE ${of(subject)} AND expires_at > ${now} AND holds.user_id IS DISTINCT FROM ${exceptUserId})`;
 
-export const findLiveHold = (ctx, subject, userId) => ctx.db.row(sql`
-  SELECT qty, reason, expires_at FROM holds
-  WHERE ${of(subject)} AND user_id = ${userId} AND expires_at > ${ctx.clock.now()}`);
+/** Selects the expiry of the golfer's live hold. `subject.id` and `userId` may be `raw` columns. */
+export const selectLiveHold = (subject, userId, now) => sql`
+  SELECT expires_at FROM holds WHERE ${of(subject)} AND user_id = ${userId} AND expires_at > ${now}`;
+
+export const findLiveHold = (ctx, subject, userId) => (
+  ctx.db.row(selectLiveHold(subject, userId, ctx.clock.now()))
+);
 
 /** Replaces the golfer's hold on the subject, if they have one. */
-export const placeHold = (tx, subject, {
+export const buildHoldUpsert = (subject, {
   userId, expiresAt, qty = 1, reason = 'payment',
-}) => tx.db.run(sql`
+}) => sql`
   INSERT INTO holds (subject_type, subject_id, user_id, qty, reason, expires_at)
   VALUES (${subject.type}, ${subject.id}, ${userId}, ${qty}, ${reason}, ${expiresAt})
   ON CONFLICT (subject_id, subject_type, user_id) DO UPDATE
-  SET qty = excluded.qty, reason = excluded.reason, expires_at = excluded.expires_at`);
+  SET qty = excluded.qty, reason = excluded.reason, expires_at = excluded.expires_at`;
 
-/** Releases one golfer's hold, or everyone's. Gives the holds released. */
-export const releaseHolds = (tx, subject, userId = null) => tx.db.rows(sql`
-  DELETE FROM holds WHERE ${of(subject)} AND user_id = coalesce(${userId}, user_id)
-  RETURNING user_id, reason, expires_at`);
+export const placeHold = (tx, subject, hold) => tx.db.run(buildHoldUpsert(subject, hold));
+
+/** Deletes one golfer's hold, or everyone's. */
+export const buildHoldDelete = (subject, userId = null) => sql`
+  DELETE FROM holds WHERE ${of(subject)} AND user_id = coalesce(${userId}, user_id)`;
+
+export const releaseHolds = (tx, subject, userId) => tx.db.run(buildHoldDelete(subject, userId));
 
 export const subjectsWithLapsedHolds = (ctx, type) => ctx.db.rows(sql`
   SELECT DISTINCT subject_type AS type, subject_id AS id FROM holds

@@ -41,8 +41,8 @@ const tellOnce = async (tx, viewer, toUserId) => {
 export default function createSwipe(ctx, viewer, { toUserId, action, fromProfile = false }) {
   if (toUserId === viewer.id) throw invalidField('toUserId', 'Choose a golfer other than yourself.');
   return inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, viewer.id);
-    await lockPair(tx, viewer.id, toUserId);
+    lockGolfer(tx, viewer.id);
+    lockPair(tx, viewer.id, toUserId);
     await getVisibleGolfer(tx, viewer.id, toUserId);
     const connection = await findConnection(tx, viewer.id, toUserId);
     if (connection) return connection;

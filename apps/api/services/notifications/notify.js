@@ -7,46 +7,52 @@ import { actorVisibleTo, notificationView } from './notificationView.js';
 
 const MAIL_FOOTER = 'Open Teeward to see more. You choose which e-mails you get under Profile, Settings, Notifications.';
 
-const insertNotifications = (tx, notices) => {
-  const records = notices.flatMap((notice, noticeIndex) => (
-    [...new Set(notice.userIds)].map((userId) => ({
-      notice_index: noticeIndex,
-      id: randomUUID(),
-      user_id: userId,
-      actor_id: notice.actorId,
-      kind: notice.kind,
-      title: notice.title,
-      body: notice.body,
-      subject_type: notice.subject?.type,
-      subject_id: notice.subject?.id,
-    }))
-  ));
-  // OFFSET 0 keeps the recipient lookup on the primary key, whatever the estimated record count.
-  return tx.db.rows(sql`
-    WITH deliverable AS (
-      SELECT n.*, ${tx.clock.now()}::timestamptz AS created_at, recipient.*
-      FROM json_to_recordset(${JSON.stringify(records)}) AS n (notice_index integer, id uuid, user_id uuid,
-        actor_id uuid, kind text, title text, body text, subject_type text, subject_id uuid)
-      CROSS JOIN LATERAL (
-        SELECT a.email, n.kind = ANY(u.muted_kinds) AS muted FROM users u JOIN accounts a ON a.id = u.id
-        WHERE u.id = n.user_id AND u.status <> 'deleted' OFFSET 0
-      ) recipient
-      WHERE ${actorVisibleTo(raw('n.user_id'), raw('n.actor_id'))}
-    ), inserted AS (
-      INSERT INTO notifications (id, user_id, actor_id, kind, title, body, subject_type, subject_id, created_at)
-      SELECT id, user_id, actor_id, kind, title, body, subject_type, subject_id, created_at FROM deliverable
-    )
-    SELECT *, NULL AS read_at FROM deliverable`);
-};
+/** Inserts the deliverable notifications, and returns `{ index, email, muted }` for each. */
+const insertNotifications = (tx, notifications, createdAt) => tx.db.rows(sql`
+  WITH deliverable AS (
+    SELECT n.*, ${createdAt}::timestamptz AS created_at, recipient.*
+    FROM json_to_recordset(${JSON.stringify(notifications)}) AS n (index integer, id uuid, "userId" uuid,
+      "actorId" uuid, kind text, title text, body text, "subjectType" text, "subjectId" uuid)
+    CROSS JOIN LATERAL (
+      SELECT a.email, n.kind = ANY(u.muted_kinds) AS muted FROM users u JOIN accounts a ON a.id = u.id
+      WHERE u.id = n."userId" AND u.status <> 'deleted'
+      OFFSET 0 -- Keeps the lookup on the primary key, whatever the estimated record count.
+    ) recipient
+    WHERE ${actorVisibleTo(raw('n."userId"'), raw('n."actorId"'))}
+  ), inserted AS (
+    INSERT INTO notifications (id, user_id, actor_id, kind, title, body, subject_type, subject_id, created_at)
+    SELECT id, "userId", "actorId", kind, title, body, "subjectType", "subjectId", created_at FROM deliverable
+  )
+  SELECT index, email, muted FROM deliverable`);
+
+const toNotification = ({ notice, userId }, index) => ({
+  index,
+  id: randomUUID(),
+  userId,
+  actorId: notice.actorId,
+  kind: notice.kind,
+  title: notice.title,
+  body: notice.body,
+  subjectType: notice.subject?.type ?? null,
+  subjectId: notice.subject?.id,
+});
 
 const sendNotices = async (tx, notices) => {
+  const createdAt = tx.clock.now();
+  const deliveries = notices.flatMap((notice) => (
+    [...new Set(notice.userIds)].map((userId) => ({ notice, userId }))
+  ));
+  const notifications = deliveries.map(toNotification);
+
   const mails = [];
-  for (const row of await insertNotifications(tx, notices)) {
-    emitToUsers(tx, [row.userId], 'notification:new', { notification: notificationView(row), muted: row.muted });
-    const { mail = {} } = notices[row.noticeIndex];
-    if (mail && !row.muted && NOTIFICATION_KINDS[row.kind].mailed) {
+  for (const { index, email, muted } of await insertNotifications(tx, notifications, createdAt)) {
+    const { notice, userId } = deliveries[index];
+    const notification = notificationView({ createdAt, readAt: null, ...notifications[index] });
+    emitToUsers(tx, [userId], 'notification:new', { notification, muted });
+    if (notice.mail !== false && !muted && NOTIFICATION_KINDS[notice.kind].mailed) {
+      const { text = notice.body, icalEvent } = notice.mail ?? {};
       mails.push({
-        ...mail, to: row.email, subject: row.title, text: `${mail.text ?? row.body}\n\n${MAIL_FOOTER}`,
+        to: email, subject: notice.title, text: `${text}\n\n${MAIL_FOOTER}`, icalEvent,
       });
     }
   }

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { ConflictError } from '../../lib/errors.js';
 
-export const holdEarnings = (tx, payment) => tx.db.run(sql`
+export const holdEarnings = (tx, payment) => tx.db.send(sql`
   INSERT INTO earnings (payment_id, user_id, gross_minor, fee_minor, currency, created_at)
   VALUES (${payment.id}, ${payment.payeeId}, ${payment.amountMinor}, ${payment.feeMinor},
     ${payment.currency}, ${tx.clock.now()})`);

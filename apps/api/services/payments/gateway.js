@@ -1,4 +1,3 @@
-import pTimeout from 'p-timeout';
 import { UnavailableError } from '../../lib/errors.js';
 import { isInTransaction } from '../../lib/transaction.js';
 
@@ -12,8 +11,12 @@ const call = async (ctx, method, ...args) => {
   requireGateway(ctx);
   // A slow processor must never keep a seat's or a listing's row locked.
   if (isInTransaction(ctx)) throw new Error(`gateway.${method} was called inside a transaction.`);
-  const answer = Promise.resolve(ctx.gateway[method](...args));
-  return pTimeout(answer, { milliseconds: ctx.config.gatewayTimeout });
+  const response = Promise.resolve(ctx.gateway[method](...args));
+  const { gatewayTimeout } = ctx.config;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`gateway.${method} timed out after ${gatewayTimeout} ms.`)), gatewayTimeout);
+    response.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 };
 
 export const createIntent = async (ctx, { purpose, amountMinor, currency }) => {

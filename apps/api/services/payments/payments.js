@@ -4,7 +4,7 @@ import { NotFoundError } from '../../lib/errors.js';
 import { requireGateway } from './gateway.js';
 
 export const getOwnPayment = async (ctx, payerId, paymentId) => {
-  const payment = await ctx.db.row(sql`SELECT * FROM payments WHERE id = ${paymentId} AND payer_id = ${payerId}`);
+  const payment = await ctx.db.wideRow(sql`SELECT * FROM payments WHERE id = ${paymentId} AND payer_id = ${payerId}`);
   if (!payment) throw new NotFoundError('payment');
   return payment;
 };
@@ -23,15 +23,13 @@ export const closePayments = (tx, { purpose, subjectId, payerId = null }) => tx.
     AND succeeded_at IS NULL AND closed_at IS NULL`);
 
 /**
- * Inserts the first payment of a new subject.
  * @param {{
- *   purpose, subjectId, payerId, payeeId, description, amountMinor, feeMinor?, currency
+ *   id?, purpose, subjectId, payerId, payeeId, description, amountMinor, feeMinor?, currency
  * }} fields
  */
-export const createPayment = (tx, fields) => {
-  requireGateway(tx);
-  const payment = { feeMinor: 0, ...fields, createdAt: tx.clock.now() };
-  return tx.db.row(sql`INSERT INTO payments ${insertValues(payment)} RETURNING *`);
+export const buildPaymentInsert = (ctx, fields) => {
+  requireGateway(ctx);
+  return sql`INSERT INTO payments ${insertValues({ feeMinor: 0, createdAt: ctx.clock.now(), ...fields })}`;
 };
 
 /** Returns or creates the payer's one unsettled payment. Requires the subject's row lock. */
@@ -48,5 +46,5 @@ export const openPayment = async (tx, fields) => {
     RETURNING *`);
   if (unsettled?.pendingSince || unsettled?.amountMinor === amountMinor) return unsettled;
   if (unsettled) await closePayments(tx, fields);
-  return createPayment(tx, fields);
+  return tx.db.row(sql`${buildPaymentInsert(tx, fields)} RETURNING *`);
 };

@@ -1,16 +1,20 @@
 import { acquireLock, acquireSharedLock } from '../../lib/advisoryLocks.js';
 
 // Advisory locks, because a row lock on users would also block every foreign key check against it.
-const getLockName = (userId) => `golfer:${userId}`;
+const getLockNames = (userIds) => userIds.map((userId) => `golfer:${userId}`).sort();
 
 /**
- * The first lock of any transaction that creates a seat, an order or a listing for `userId`. A
+ * The first lock of any transaction that creates a seat, an order or a listing for `userIds`. A
  * block, suspension or deletion then commits either before it, and later statements see that, or
  * after it, and finds the new row to undo.
  */
-export const lockGolfer = (tx, userId) => acquireSharedLock(tx, getLockName(userId));
+export const lockGolfers = (tx, userIds) => {
+  for (const name of getLockNames(userIds)) acquireSharedLock(tx, name);
+};
+
+export const lockGolfer = (tx, userId) => lockGolfers(tx, [userId]);
 
 /** For blocking, suspending and deleting. Conflicts with `lockGolfer`. */
-export const lockGolfersExclusively = async (tx, userIds) => {
-  for (const userId of [...userIds].sort()) await acquireLock(tx, getLockName(userId));
+export const lockGolfersExclusively = (tx, userIds) => {
+  for (const name of getLockNames(userIds)) acquireLock(tx, name);
 };

@@ -12,7 +12,7 @@ import eraseProfile from './eraseProfile.js';
 /** Deletes an account, with or without a profile. Throws 409 `open_orders` if it has open sales. */
 export default function eraseAccount(ctx, userId) {
   return inTransaction(ctx, async (tx) => {
-    await lockGolfersExclusively(tx, [userId]);
+    lockGolfersExclusively(tx, [userId]);
     // First, because a concurrent profile save locks the account row before the user row.
     await tx.db.run(sql`UPDATE accounts SET email = NULL, password_hash = NULL WHERE id = ${userId}`);
     // Before the withdrawals, so that their notifications do not name the user.

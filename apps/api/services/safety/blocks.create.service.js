@@ -13,7 +13,7 @@ export default async function createBlock(ctx, viewer, { blockedId }) {
   if (blockedId === viewer.id) throw invalidField('blockedId', "You can't block yourself.");
 
   await inTransaction(ctx, async (tx) => {
-    await lockGolfersExclusively(tx, [viewer.id, blockedId]);
+    lockGolfersExclusively(tx, [viewer.id, blockedId]);
     const existingBlock = await tx.db.row(sql`
       SELECT 1 FROM blocks WHERE blocker_id = ${viewer.id} AND blocked_id = ${blockedId}`);
     if (existingBlock) return;

@@ -23,17 +23,16 @@ export const toAddressColumns = (source) => {
 
 /**
  * Saves `source` as the most recently used address, updating an equivalent one if there is one.
- * Returns the row, or null when MAX_SAVED_ADDRESSES is reached. Requires `lockBuyer`.
+ * Writes nothing when MAX_SAVED_ADDRESSES is reached. Requires `lockBuyer`.
  */
-export const saveAddress = (tx, userId, source, id = randomUUID()) => {
+export const buildAddressUpsert = (userId, source, id = randomUUID()) => {
   const columns = toAddressColumns(source);
-  return tx.db.row(sql`
+  return sql`
     INSERT INTO addresses ${insertSelect({ ...columns, id, userId })}
     WHERE (
       SELECT count(*) FROM addresses WHERE user_id = ${userId} AND fingerprint <> ${columns.fingerprint}
     ) < ${MAX_SAVED_ADDRESSES}
-    ON CONFLICT (user_id, fingerprint) DO UPDATE SET position = DEFAULT, ${assignments(columns)}
-    RETURNING *`);
+    ON CONFLICT (user_id, fingerprint) DO UPDATE SET position = DEFAULT, ${assignments(columns)}`;
 };
 
 export const requireShippingCountry = (listing, { shipCountry }) => {

@@ -7,7 +7,7 @@ import { lockBuyer } from './locks.js';
 
 export default function updateAddress(ctx, viewer, addressId, changes) {
   return inTransaction(ctx, async (tx) => {
-    await lockBuyer(tx, viewer.id);
+    lockBuyer(tx, viewer.id);
     const row = await tx.db.row(sql`
       SELECT * FROM addresses WHERE id = ${addressId} AND user_id = ${viewer.id} FOR UPDATE`);
     if (!row) throw new NotFoundError('address');

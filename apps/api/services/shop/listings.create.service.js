@@ -29,7 +29,7 @@ const insertListing = async (tx, seller, { quantity = 1, ...input }) => {
 export default async function createListing(ctx, viewer, input) {
   const id = input.id ?? randomUUID();
   await inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, viewer.id);
+    lockGolfer(tx, viewer.id);
     const isRepeat = await isRepeatedCreate(tx, {
       table: 'listings', ownerColumn: 'seller_id', id: input.id, ownerId: viewer.id,
     });

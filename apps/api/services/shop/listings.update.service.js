@@ -66,7 +66,7 @@ const saveChanges = async (tx, seller, listing, changes) => {
 
 export default async function updateListing(ctx, viewer, listingId, changes) {
   await inTransaction(ctx, async (tx) => {
-    await lockGolfer(tx, viewer.id);
+    lockGolfer(tx, viewer.id);
     const listing = await lockListing(tx, listingId);
     if (listing.sellerId !== viewer.id) {
       // Throws 404 when the viewer may not see the listing at all.

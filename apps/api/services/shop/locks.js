@@ -1,25 +1,27 @@
 import sql from 'sql-template-tag';
-import { acquireLock } from '../../lib/advisoryLocks.js';
 import { NotFoundError } from '../../lib/errors.js';
+import { lockGolfersExclusively } from '../people/golferLocks.js';
 
 export const lockListing = async (tx, listingId) => {
-  const listing = await tx.db.row(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
+  const listing = await tx.db.wideRow(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
   if (!listing) throw new NotFoundError('listing');
   return listing;
 };
 
 /** Locks the order's listing and then the order, and returns both rows. */
 export const lockOrder = async (tx, orderId) => {
-  const listing = await tx.db.row(sql`
-    SELECT id, seller_id, status, quantity, ships_to FROM listings
-    WHERE id = (SELECT listing_id FROM orders WHERE id = ${orderId}) FOR NO KEY UPDATE`);
-  if (!listing) throw new NotFoundError('order');
-  const order = await tx.db.row(sql`SELECT * FROM orders WHERE id = ${orderId} FOR NO KEY UPDATE`);
-  return { listing, order };
+  const order = await tx.db.wideRow(sql`
+    WITH listing AS (
+      SELECT id, seller_id AS "sellerId", status, quantity, ships_to AS "shipsTo" FROM listings
+      WHERE id = (SELECT listing_id FROM orders WHERE id = ${orderId}) FOR NO KEY UPDATE
+    )
+    SELECT o.*, to_json(listing) AS listing FROM listing, orders o WHERE o.id = ${orderId} FOR NO KEY UPDATE OF o`);
+  if (!order) throw new NotFoundError('order');
+  return { order, listing: order.listing };
 };
 
-/** Serialises the per-buyer limits on unpaid orders and saved addresses. Precedes row locks. */
-export const lockBuyer = (tx, buyerId) => acquireLock(tx, `buyer:${buyerId}`);
+/** Takes the place of `lockGolfer`, and also serialises the limits on orders and addresses. */
+export const lockBuyer = (tx, buyerId) => lockGolfersExclusively(tx, [buyerId]);
 
 /** Blocks new orders and payments for all of a seller's listings, and returns their ids. */
 export const lockSellerListings = async (tx, sellerId) => {

@@ -1,26 +1,28 @@
 import sql from 'sql-template-tag';
 import { OPEN_STATUSES } from '@teeward/rules/shop/orderFlow';
+import combineWrites from '../../lib/combineWrites.js';
 import { releaseEarnings } from '../payments/earnings.js';
 import { closePayments } from '../payments/payments.js';
 import oweRefunds from '../payments/payments.oweRefunds.service.js';
 import { eraseOrderAddresses } from './addressBook.js';
 import { getRefundReason } from './orderNotifications.js';
-import { adjustStock, releaseStockHold } from './stock.js';
+import { buildStockRelease, buildStockUpdate } from './stock.js';
 
 /** What entering each status does to stock and money. */
 const STATUS_EFFECTS = {
-  paid: async (tx, order, { from }) => {
+  paid: (tx, order, { from }) => {
     if (from !== 'pending_payment') return;
-    await adjustStock(tx, order.listingId, -order.qty);
-    await releaseStockHold(tx, order);
+    tx.db.send(combineWrites([
+      buildStockUpdate(order.listingId, -order.qty), buildStockRelease(order),
+    ]));
   },
   cancelled: async (tx, order) => {
-    await releaseStockHold(tx, order);
+    await tx.db.run(buildStockRelease(order));
     await closePayments(tx, { purpose: 'order', subjectId: order.id });
   },
   refunded: async (tx, order, step) => {
     await oweRefunds(tx, [order.paymentId], getRefundReason(step));
-    if (!order.trackingNo) await adjustStock(tx, order.listingId, order.qty);
+    if (!order.trackingNo) await tx.db.run(buildStockUpdate(order.listingId, order.qty));
   },
   delivered: async (tx, order) => {
     await releaseEarnings(tx, 'order', [order.id]);

@@ -3,6 +3,7 @@ import { TIMELINE_LABELS } from '@teeward/rules/shop/labels';
 import { ORDER_TIMERS, transition, urgencyFor } from '@teeward/rules/shop/orderFlow';
 import { after } from '@teeward/rules/time';
 import { assignments } from '../../lib/columns.js';
+import combineWrites from '../../lib/combineWrites.js';
 import { toRefusalError } from '../../lib/refusals.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import applyStatusEffects from './orderEffects.js';
@@ -28,14 +29,11 @@ export const getUrgencyColumns = (order) => ({
   buyerUrgency: urgencyFor(order, 'buyer'), sellerUrgency: urgencyFor(order, 'seller'),
 });
 
-/** Runs an INSERT or UPDATE of one order and appends `step` to its timeline, in one round trip. */
-export const writeOrder = (tx, statement, { action, actor, note = null }) => tx.db.row(sql`
-  WITH written AS (${statement} RETURNING *), step AS (
-    INSERT INTO order_steps (order_id, action, status, actor, note, created_at)
-    SELECT id, ${action}, status, ${actor}, ${note}, updated_at FROM written
-    WHERE ${action in TIMELINE_LABELS}
-  )
-  SELECT * FROM written`);
+/** Appends `step` to the timeline of `order`, which has its new `status` and `updatedAt`. */
+export const buildStepInsert = (order, { action, actor, note = null }) => sql`
+  INSERT INTO order_steps (order_id, action, status, actor, note, created_at)
+  SELECT ${order.id}, ${action}, ${order.status}, ${actor}, ${note}, ${order.updatedAt}
+  WHERE ${action in TIMELINE_LABELS}`;
 
 /** The seller receives no event until the order is paid. */
 export const emitOrderUpdate = (tx, order) => {
@@ -61,9 +59,11 @@ export const applyTransition = async (tx, order, { columns, shouldNotify = true,
   const changes = {
     status, updatedAt: now, ...(hasStatusChanged && getTimerColumns(status, now)), ...columns,
   };
-  const updated = await writeOrder(tx, sql`
-    UPDATE orders SET ${assignments({ ...changes, ...getUrgencyColumns({ ...order, ...changes }) })}
-    WHERE id = ${order.id}`, step);
+  const updated = { ...order, ...changes };
+  tx.db.send(combineWrites([
+    sql`UPDATE orders SET ${assignments(changes)}, ${assignments(getUrgencyColumns(updated))} WHERE id = ${order.id}`,
+    buildStepInsert(updated, step),
+  ]));
 
   if (hasStatusChanged) await applyStatusEffects(tx, updated, { ...step, from: order.status });
   if (shouldNotify) await notifyTransition(tx, updated, step);

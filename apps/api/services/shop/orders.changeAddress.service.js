@@ -1,5 +1,5 @@
 import { inTransaction } from '../../lib/transaction.js';
-import { mergeAddress, requireShippingCountry, saveAddress } from './addressBook.js';
+import { buildAddressUpsert, mergeAddress, requireShippingCountry } from './addressBook.js';
 import { lockBuyer } from './locks.js';
 import { applyTransition, requireTransition } from './orderTransitions.js';
 import runOrderAction from './runOrderAction.js';
@@ -11,11 +11,11 @@ export default function changeOrderAddress(ctx, viewer, orderId, changes) {
     const address = mergeAddress(order, changes);
     requireShippingCountry(listing, address);
     await applyTransition(tx, order, { ...step, columns: address });
-    if (changes.saveAddress) await saveAddress(tx, viewer.id, address);
+    if (changes.saveAddress) await tx.db.run(buildAddressUpsert(viewer.id, address));
   };
 
   return inTransaction(ctx, async (tx) => {
-    await lockBuyer(tx, viewer.id);
+    lockBuyer(tx, viewer.id);
     return runOrderAction(tx, viewer, orderId, updateAddress);
   });
 }

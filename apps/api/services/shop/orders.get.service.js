@@ -19,14 +19,20 @@ const HISTORY_COLUMNS = sql`,
     FROM disputes d WHERE d.order_id = o.id ORDER BY d.opened_at, d.from_status
   ) AS disputes`;
 
-export default async function getOrder(ctx, viewer, orderId) {
-  const row = await ctx.db.row(sql`
+export const getOrderRow = async (ctx, viewer, orderId) => {
+  const row = await ctx.db.wideRow(sql`
     ${selectOrders(ctx, viewer.id, HISTORY_COLUMNS)}
     WHERE o.id = ${orderId} AND ${viewer.id} IN (o.buyer_id, o.seller_id)`);
   if (!row) throw new NotFoundError('order');
-  return {
-    ...toOrderResponse(row, viewer.id, ctx.clock.now()),
-    timeline: row.timeline.map((step) => ({ ...step, label: TIMELINE_LABELS[step.action] })),
-    disputes: row.disputes,
-  };
+  return row;
+};
+
+export const toOrderDetail = (row, viewerId, now) => ({
+  ...toOrderResponse(row, viewerId, now),
+  timeline: row.timeline.map((step) => ({ ...step, label: TIMELINE_LABELS[step.action] })),
+  disputes: row.disputes,
+});
+
+export default async function getOrder(ctx, viewer, orderId) {
+  return toOrderDetail(await getOrderRow(ctx, viewer, orderId), viewer.id, ctx.clock.now());
 }

@@ -6,7 +6,9 @@ import { findLiveHold } from '../holds/holds.js';
 import { toHoldSubject } from './listingQueries.js';
 import { lockOrder } from './locks.js';
 import { applyTransition, emitOrderUpdate } from './orderTransitions.js';
-import { createUnavailableError, getAvailability, holdStock } from './stock.js';
+import {
+  buildStockHold, createUnavailableError, getAvailability, selectOrderHold,
+} from './stock.js';
 
 const createCancelledError = () => new ConflictError('wrong_state', 'This order has been cancelled.');
 
@@ -21,12 +23,16 @@ const isPayable = (tx, order) => order.status === 'pending_payment' && tx.clock.
 export default {
   lock: (tx, payment) => lockOrder(tx, payment.subjectId),
 
+  // Whatever else makes an order unpayable cancels it, which closes its payment.
+  isHeld: (payment, now) => sql`EXISTS (
+    SELECT FROM orders o WHERE o.id = ${payment.subjectId} AND (${selectOrderHold(now)}) IS NOT NULL)`,
+
   async hold(tx, _payment, { order, listing }) {
     const stockError = await findStockError(tx, { order, listing });
     if (stockError) throw stockError;
     if (!isPayable(tx, order)) throw createCancelledError();
     const liveHold = await findLiveHold(tx, toHoldSubject(listing.id), order.buyerId);
-    if (!liveHold) await holdStock(tx, order);
+    if (!liveHold) await tx.db.run(buildStockHold(order, tx.clock.now()));
   },
 
   async fulfil(tx, _payment, { order, listing }) {

@@ -1,12 +1,14 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { PAYMENT_HOLD } from '@teeward/rules/money/limits';
 import { after, earliest } from '@teeward/rules/time';
 import { ConflictError } from '../../lib/errors.js';
-import { heldCount, placeHold, releaseHolds } from '../holds/holds.js';
+import {
+  buildHoldDelete, buildHoldUpsert, heldCount, selectLiveHold,
+} from '../holds/holds.js';
 import { visibleTo } from '../people/visibility.js';
 import { toHoldSubject } from './listingQueries.js';
 
-// Every function here requires the listing's row lock.
+// Every write here, and `getAvailability`, requires the listing's row lock.
 
 export const UNAVAILABLE_MESSAGE = 'This item is no longer available.';
 
@@ -26,19 +28,23 @@ export const createUnavailableError = (available) => new ConflictError(
   { available },
 );
 
-export const holdStock = (tx, order) => placeHold(tx, toHoldSubject(order.listingId), {
+/** Selects the expiry of the live hold of the `orders` row `o`, if it is unpaid. */
+export const selectOrderHold = (now) => sql`
+  ${selectLiveHold(toHoldSubject(raw('o.listing_id')), raw('o.buyer_id'), now)} AND o.status = 'pending_payment'`;
+
+export const buildStockHold = (order, now) => buildHoldUpsert(toHoldSubject(order.listingId), {
   userId: order.buyerId,
   qty: order.qty,
-  expiresAt: earliest(after(tx.clock.now(), PAYMENT_HOLD), order.dueAt),
+  expiresAt: earliest(after(now, PAYMENT_HOLD), order.dueAt),
 });
 
-export const releaseStockHold = (tx, order) => (
-  releaseHolds(tx, toHoldSubject(order.listingId), order.buyerId)
+export const buildStockRelease = (order) => (
+  buildHoldDelete(toHoldSubject(order.listingId), order.buyerId)
 );
 
 /** Adds `delta` to the quantity of a listing that is not removed, and updates its status. */
-export const adjustStock = (tx, listingId, delta) => tx.db.run(sql`
+export const buildStockUpdate = (listingId, delta) => sql`
   UPDATE listings SET quantity = quantity + ${delta}, sold_quantity = sold_quantity - ${delta},
     highest_quantity = greatest(highest_quantity, quantity + ${delta}),
     status = CASE WHEN status = 'draft' THEN status WHEN quantity + ${delta} = 0 THEN 'sold_out' ELSE 'active' END
-  WHERE id = ${listingId} AND status <> 'removed'`);
+  WHERE id = ${listingId} AND status <> 'removed'`;

@@ -1,10 +1,12 @@
 import sql from 'sql-template-tag';
 import {
-  describe, expect, it, vi,
+  afterAll, beforeAll, describe, expect, it, vi,
 } from 'vitest';
 import { HOUR, MINUTE } from '@teeward/rules/time';
 import { inTransaction } from '../../../lib/transaction.js';
+import startApi from '../../../runtime.js';
 import createEventHelpers from '../../support/events.js';
+import createHttpClient from '../../support/httpClient.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
@@ -14,6 +16,21 @@ const {
 
 const RACER_COUNT = 50;
 const ONE_WINNER = { ok: 1, full: 49 };
+
+// One node serialises its joins to an event, so only several nodes contend for the row lock.
+const extraNodes = [];
+
+beforeAll(async () => {
+  const dependencies = { ...api.ctx, config: { ...api.ctx.config, databasePoolSize: 2 } };
+  extraNodes.push(await startApi(dependencies), await startApi(dependencies));
+});
+
+afterAll(() => Promise.all(extraNodes.map((node) => node.stop())));
+
+const assignToNode = (golfer, index) => {
+  const urls = [api.url, ...extraNodes.map(({ port }) => `http://127.0.0.1:${port}`)];
+  return { ...golfer, ...createHttpClient(urls[index % urls.length], golfer.accessToken) };
+};
 
 const countOutcomes = (responses) => responses.reduce((counts, { body }) => {
   const outcome = body.code ?? 'ok';
@@ -38,9 +55,10 @@ const countBlockedQueries = (tx) => tx.db.run(sql`
  * until several requests are blocked on it, so that their transactions overlap in every run.
  */
 const runRace = async (event, golfers, sendRequest) => {
+  const clients = golfers.map(assignToNode);
   const { responses } = await inTransaction(api.ctx, async (tx) => {
     await tx.db.run(sql`SELECT FROM events WHERE id = ${event.id} FOR UPDATE`);
-    const pendingResponses = Promise.all(golfers.map((golfer) => sendRequest(event, golfer)));
+    const pendingResponses = Promise.all(clients.map((client) => sendRequest(event, client)));
     await vi.waitUntil(async () => await countBlockedQueries(tx) >= 3, { timeout: 15_000 });
     return { responses: pendingResponses };
   });
@@ -51,7 +69,7 @@ const runRace = async (event, golfers, sendRequest) => {
 const countCharges = async ({ priceMinor }) => (await api.gateway.intents())
   .filter(({ amountMinor, status }) => amountMinor === priceMinor && status !== 'created').length;
 
-describe('50 golfers racing for the last seat', () => {
+describe('50 golfers on three nodes racing for the last seat', () => {
   it('should seat one in a free event', async () => {
     const event = await createEvent({ capacity: 2 });
     const golfers = await api.golfers(RACER_COUNT);

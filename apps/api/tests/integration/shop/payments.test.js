@@ -3,6 +3,8 @@ import {
   describe, expect, it, vi,
 } from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
+import eraseAccount from '../../../services/safety/account.erase.service.js';
+import suspendAccount from '../../../services/safety/account.suspend.service.js';
 import {
   confirmPayment, createListing, createSale, getListing, getMailSubjects, getOrder, ORDER_REQUESTS,
   placeOrder, requestOrder, trackCharges,
@@ -50,6 +52,24 @@ describe('paying for an order', () => {
 
     expect(await listCharges()).toEqual(['succeeded']);
     expect((await getListing(buyer, listing)).quantity).toBe(4);
+  });
+
+  it.each([
+    ['the buyer cancels', ({ buyer, order }) => ORDER_REQUESTS.cancel(buyer, order).expect(200)],
+    ['the buyer replaces the order', ({ buyer, listing }) => placeOrder(buyer, listing, { shipLine1: '9 Bunker Rd' })],
+    ['the seller unpublishes', ({ seller, listing }) => seller.patch(`/listings/${listing.id}`, { status: 'draft' }).expect(200)],
+    ['the seller removes the listing', ({ seller, listing }) => seller.patch(`/listings/${listing.id}`, { status: 'removed' }).expect(200)],
+    ['the seller blocks the buyer', ({ seller, buyer }) => seller.post('/blocks', { blockedId: buyer.id }).expect(201)],
+    ['the seller is suspended', ({ seller }) => suspendAccount(api.ctx, seller.id, 'Repeated reports.')],
+    ['the seller is deleted', ({ seller }) => eraseAccount(api.ctx, seller.id)],
+  ])('should not charge when %s during the hold', async (_name, invalidateOrder) => {
+    const sale = await createSale(api, 'pending_payment');
+    const listCharges = await trackCharges(api);
+    await invalidateOrder(sale);
+
+    await confirmPayment(sale.buyer, sale.order).expect(409);
+
+    expect(await listCharges()).toEqual([]);
   });
 
   it('should leave no attempt when the gateway cannot create an intent', async () => {

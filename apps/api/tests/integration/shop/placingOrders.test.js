@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { MINUTE } from '@teeward/rules/time';
+import { inTransaction } from '../../../lib/transaction.js';
+import { recordAttempt } from '../../../services/checkout/attempts.js';
+import { waitForLockWaiters } from '../../support/races.js';
 import {
   buyListing, confirmPayment, createListing, createMarket, createSale, getListing, getOrder,
   ORDER_REQUESTS, placeOrder, requestOrder, trackCharges,
@@ -97,6 +100,19 @@ describe('repeated orders', () => {
     await confirmPayment(buyer, order).expect(202);
 
     expect((await placeOrder(buyer, listing, { qty: 2 })).id).toBe(order.id);
+  });
+
+  it('should return the unpaid order when its payment starts concurrently', async () => {
+    const { buyer, listing, order } = await createSale(api, 'pending_payment');
+
+    const { response } = await inTransaction(api.ctx, async (tx) => {
+      await recordAttempt(tx, order.payment, await api.gateway.createIntent('order', 11250, 'USD'));
+      const pendingResponse = placeOrder(buyer, listing, { id: randomUUID() });
+      await waitForLockWaiters(api, 1);
+      return { response: pendingResponse };
+    });
+
+    expect(await response).toMatchObject({ id: order.id, status: 'pending_payment' });
   });
 
   it("should reject a new order while a cancelled one's payment is pending", async () => {

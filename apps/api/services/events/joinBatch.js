@@ -1,0 +1,95 @@
+import { getJoinRefusal } from '@teeward/rules/events/refusals';
+import { needsApproval } from '@teeward/rules/events/viewerEvent';
+import { describeHandicap } from '@teeward/rules/golfers/handicap';
+import { throwIfRefused } from '../../lib/refusals.js';
+import { requireExpectedTotal } from '../payments/expectedAmounts.js';
+import { requireGateway } from '../payments/gateway.js';
+import { openPayment } from '../payments/payments.js';
+import { lockGolfers } from '../people/golferLocks.js';
+import { notifyAboutEvent } from './recipients.js';
+import { publishSeats, seatGolfers, setAttendeeState } from './seats.js';
+import { holdSeatForPayment } from './tickets.js';
+import { lockViewerEvents, requireVisible } from './viewerEvents.js';
+import { applyExpiredHolds } from './waitlist.js';
+
+const isRepeatedJoin = (event, now) => event.status !== 'cancelled' && event.startsAt > now
+  && (event.myState === 'going' || (event.myState === 'requested' && needsApproval(event)));
+
+const takesOpenSeat = (event) => !needsApproval(event) && !event.holdReason;
+
+/** Throws unless `event.userId` may join after the `accepted` joins, which are not yet written. */
+const validateJoin = (tx, event, expectedTotalMinor, accepted) => {
+  const takenCount = accepted.filter((other) => other !== event && takesOpenSeat(other)).length;
+  const heldCount = event.heldCount + takenCount;
+  throwIfRefused(getJoinRefusal({ ...event, heldCount }, tx.clock.now()));
+  requireExpectedTotal(expectedTotalMinor, event.priceMinor, event.currency);
+  if (event.priceMinor > 0 && !needsApproval(event)) requireGateway(tx);
+};
+
+const requestSeat = async (tx, event) => {
+  await setAttendeeState(tx, event, 'requested');
+  await publishSeats(tx, event.id);
+  await notifyAboutEvent(tx, event, [event.hostId], {
+    title: `${event.myName} asked to join ${event.title}`,
+    body: `${describeHandicap(event.myHandicap)}. Approve or decline the request under Manage.`,
+    actorId: event.userId,
+  });
+};
+
+const startCheckout = async (tx, event) => {
+  await holdSeatForPayment(tx, event);
+  return openPayment(tx, {
+    purpose: 'event',
+    subjectId: event.id,
+    payerId: event.userId,
+    payeeId: event.hostId,
+    description: event.title,
+    amountMinor: event.priceMinor,
+    currency: event.currency,
+  });
+};
+
+/** Returns the payments that are due, by golfer id. */
+const writeJoins = async (tx, accepted) => {
+  const paymentsByUserId = new Map();
+  const freeJoins = [];
+  for (const event of accepted) {
+    if (needsApproval(event)) await requestSeat(tx, event);
+    else if (event.priceMinor === 0) freeJoins.push(event);
+    else paymentsByUserId.set(event.userId, await startCheckout(tx, event));
+  }
+  if (freeJoins.length > 0) await seatGolfers(tx, freeJoins);
+  return paymentsByUserId;
+};
+
+/**
+ * Decides `requests` in order. Returns for each the payment that is due, null, or its error.
+ * @param {{ userId: string, expectedTotalMinor?: number }[]} requests
+ */
+export default async function processJoins(tx, eventId, requests) {
+  const userIds = requests.map(({ userId }) => userId);
+  lockGolfers(tx, userIds);
+  const eventsByUserId = new Map();
+  for (const event of await lockViewerEvents(tx, eventId, userIds)) {
+    eventsByUserId.set(event.userId, await applyExpiredHolds(tx, event));
+  }
+
+  const accepted = new Set();
+  const errorsByRequest = new Map();
+  for (const request of requests) {
+    try {
+      const event = requireVisible(eventsByUserId.get(request.userId));
+      if (!isRepeatedJoin(event, tx.clock.now())) {
+        validateJoin(tx, event, request.expectedTotalMinor, [...accepted]);
+        accepted.add(event);
+      }
+    } catch (error) {
+      errorsByRequest.set(request, error);
+    }
+  }
+
+  const paymentsByUserId = await writeJoins(tx, accepted);
+  return requests.map((request) => (
+    errorsByRequest.get(request) ?? paymentsByUserId.get(request.userId) ?? null
+  ));
+}

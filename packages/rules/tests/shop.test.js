@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { addressLines, COUNTRIES, readPostcode } from '../src/shop/addresses.js';
 import { addressSchema } from '../src/shop/addressSchemas.js';
 import { orderAmounts } from '../src/shop/amounts.js';
-import { carrierName, suggestCarrier, trackingUrl } from '../src/shop/carriers.js';
+import { carrierName, trackingUrl } from '../src/shop/carriers.js';
+import { suggestCarrier } from '../src/shop/suggestCarrier.js';
 import { missingToPublish, readLoft } from '../src/shop/listingSchemas.js';
 
 const STREET = { shipName: 'Sam Ortiz', shipLine1: '12 Fairway Dr', shipCity: 'Springfield' };

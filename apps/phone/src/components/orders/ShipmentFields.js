@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CARRIERS, suggestCarrier } from '@teeward/rules/shop/carriers';
+import { CARRIERS } from '@teeward/rules/shop/carriers';
+import { suggestCarrier } from '@teeward/rules/shop/suggestCarrier';
 import { useDevice } from '../../context/DeviceContext';
 import { Button, ChipGroup, spacing } from '../../design-system';
 import Field from '../form/Field';

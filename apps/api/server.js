@@ -5,11 +5,13 @@ import createLogger from './lib/logger.js';
 import createSmtpMailer from './lib/mailer.js';
 import loadPaymentGateway from './lib/paymentGateway.js';
 import startApi from './runtime.js';
+import { loadGazetteer } from './services/places/gazetteer.js';
 
 try {
   const config = readConfig(process.env);
   const log = createLogger(config.logLevel);
   const gateway = config.gatewayModule ? await loadPaymentGateway(config.gatewayModule) : null;
+  await loadGazetteer();
   const api = await startApi({
     config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config, log),
   });

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import GeoJSONVT from 'geojson-vt';
-import { gazetteer } from '../../apps/api/services/places/gazetteer.js';
+import readCityList from '../../apps/api/services/places/cityList.js';
 import readFeatures from './naturalEarth.js';
 
 const OUTPUT_DIRECTORY = new URL('../../apps/phone/src/components/map/tiles/', import.meta.url);
@@ -44,10 +44,10 @@ const toSvgPath = ({ type, geometry }) => geometry.map((points) => {
 }).join('');
 
 /** Returns GeoJSON points in descending order of population. */
-const readTowns = () => {
+const readTowns = async () => {
   const {
     names, lats, lngs, populations, districts,
-  } = gazetteer();
+  } = await readCityList();
   return [...names.keys()]
     .filter((id) => !districts.has(id))
     .sort((first, second) => populations[second] - populations[first])
@@ -104,7 +104,7 @@ if (!inputDirectory) {
   process.exit(1);
 }
 
-const features = [...await readFeatures(inputDirectory), ...readTowns()];
+const features = [...await readFeatures(inputDirectory), ...await readTowns()];
 for (const tileset of TILESETS) {
   const json = `${JSON.stringify(cutTileset(features, tileset), null, 1)}\n`;
   await writeFile(new URL(`${tileset.name}.json`, OUTPUT_DIRECTORY), json);

@@ -1,4 +1,4 @@
-import { Piscina } from 'piscina';
+import createThread from './createThread.js';
 
 // One per job in a batch, so that a hanging server cannot make queued jobs expire.
 const MAX_CONNECTIONS = 20;
@@ -8,17 +8,10 @@ const MAX_CONNECTIONS = 20;
  * worker thread, because one mail costs as much CPU time as a request.
  */
 export default function createSmtpMailer({ smtpUrl, mailFrom }, log) {
-  const threadPool = new Piscina({
-    filename: new URL('./smtpWorker.js', import.meta.url).href,
+  const thread = createThread(new URL('./smtpWorker.js', import.meta.url), {
     workerData: { smtpUrl, mailFrom, maxConnections: MAX_CONNECTIONS },
-    minThreads: 1,
-    maxThreads: 1,
     concurrentTasksPerWorker: MAX_CONNECTIONS,
-    // The default blocks an idle thread, which would then not see the server close a connection.
-    atomics: 'disabled',
-    recordTiming: false,
-    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 128 },
   });
-  threadPool.on('error', (err) => log.error({ err }, 'the SMTP worker thread failed'));
-  return { send: (mail) => threadPool.run(mail), close: () => threadPool.destroy() };
+  thread.on('error', (err) => log.error({ err }, 'the SMTP worker thread failed'));
+  return { send: (mail) => thread.run(mail), close: () => thread.destroy() };
 }

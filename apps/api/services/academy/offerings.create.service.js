@@ -16,7 +16,7 @@ export default async function createOffering(ctx, viewer, input) {
 
     await lockInstructor(tx, viewer);
     const offering = {
-      ...toOfferingColumns(input),
+      ...await toOfferingColumns(input),
       id,
       instructorId: viewer.id,
       currency: tx.config.currency,

@@ -3,8 +3,8 @@ import { ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { lockGolfer } from '../people/golferLocks.js';
 import { findViewer, requirePayoutAccount } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
-import nearestPlace from '../places/places.nearest.service.js';
-import { timeZoneAt } from '../places/venueTime.js';
+import findNearestPlace from '../places/places.nearest.service.js';
+import { findTimeZone } from '../places/venueTime.js';
 
 /** SQL condition: offering `o`, whose instructor is `u`, is open to `viewerId` for booking. */
 export const isOfferedTo = (viewerId) => sql`(o.active AND u.is_instructor AND ${visibleTo(viewerId, 'u')})`;
@@ -35,16 +35,16 @@ export const requirePayoutForPrice = (viewer, { priceMinor, active }) => {
   if (priceMinor > 0 && active) requirePayoutAccount(viewer, 'publish a paid lesson');
 };
 
-export const toOfferingColumns = (input) => ({
+export const toOfferingColumns = async (input) => ({
   kind: input.kind,
   title: input.title,
   description: input.description,
   priceMinor: input.priceMinor,
   venueName: input.venueName,
   venueAddress: input.venueAddress,
-  cityLabel: nearestPlace(input).label,
+  cityLabel: (await findNearestPlace(input)).label,
   lat: input.lat,
   lng: input.lng,
-  timeZone: timeZoneAt(input),
+  timeZone: await findTimeZone(input),
   active: input.active ?? true,
 });

@@ -19,7 +19,7 @@ const requireNoSessions = async (tx, offeringId) => {
 export default async function updateOffering(ctx, viewer, offeringId, changes) {
   await inTransaction(ctx, async (tx) => {
     const current = await lockOwnOffering(tx, viewer, offeringId);
-    const updated = toOfferingColumns({ ...current, ...changes });
+    const updated = await toOfferingColumns({ ...current, ...changes });
     requirePayoutForPrice(viewer, updated);
     if (updated.timeZone !== current.timeZone) await requireNoSessions(tx, offeringId);
     await tx.db.run(sql`UPDATE offerings SET ${assignments(updated)} WHERE id = ${offeringId}`);

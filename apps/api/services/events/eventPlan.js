@@ -7,15 +7,15 @@ import { after } from '@teeward/rules/time';
 import { InvalidError } from '../../lib/errors.js';
 import { requireGateway } from '../payments/gateway.js';
 import { requirePayoutAccount } from '../people/golfers.js';
-import nearestPlace from '../places/places.nearest.service.js';
-import { readVenueTime, timeZoneAt, venueIso } from '../places/venueTime.js';
+import findNearestPlace from '../places/places.nearest.service.js';
+import { findTimeZone, readVenueTime, venueIso } from '../places/venueTime.js';
 
 // A plan is the host-editable fields of an event, with `timeZone` and with times as Dates.
 
 /** Merges parsed request `input` over `base`, which is the defaults or the stored event. */
-export const mergePlan = (base, input) => {
+export const mergePlan = async (base, input) => {
   const merged = { ...base, ...input };
-  const timeZone = timeZoneAt(merged);
+  const timeZone = await findTimeZone(merged);
   const readTime = (field) => input[field] && readVenueTime(input[field], timeZone, field);
   const startsAt = readTime('startsAt') ?? base.startsAt;
   const durationMs = base.endsAt ? base.endsAt - base.startsAt : USUAL_DURATION;
@@ -35,7 +35,7 @@ export const requireCanCharge = (ctx, host) => {
   requirePayoutAccount(host, 'host a paid event');
 };
 
-export const toPlanColumns = (plan) => {
+export const toPlanColumns = async (plan) => {
   const venueStart = DateTime.fromJSDate(plan.startsAt, { zone: plan.timeZone, locale: 'en-US' });
   return {
     title: plan.title,
@@ -43,7 +43,7 @@ export const toPlanColumns = (plan) => {
     visibility: plan.visibility,
     venueName: plan.venueName,
     venueAddress: plan.venueAddress,
-    cityLabel: nearestPlace(plan).label,
+    cityLabel: (await findNearestPlace(plan)).label,
     lat: plan.lat,
     lng: plan.lng,
     timeZone: plan.timeZone,

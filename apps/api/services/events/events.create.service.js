@@ -17,7 +17,7 @@ import { setAttendeeState } from './seats.js';
 
 const insertEvent = async (tx, host, id, input) => {
   const now = tx.clock.now();
-  const plan = mergePlan(EVENT_DEFAULTS, input);
+  const plan = await mergePlan(EVENT_DEFAULTS, input);
   requireValidPlan(plan, now);
   if (plan.priceMinor > 0) requireCanCharge(tx, host);
   if (plan.sameGenderOnly && !GENDER_LIMITS[host.gender]) {
@@ -27,7 +27,7 @@ const insertEvent = async (tx, host, id, input) => {
   await tx.db.run(sql`INSERT INTO events ${insertValues({
     id,
     hostId: host.id,
-    ...toPlanColumns(plan),
+    ...await toPlanColumns(plan),
     genderLimit: plan.sameGenderOnly ? host.gender : null,
     goingCount: getHostPartySize(plan),
     currency: tx.config.currency,

@@ -84,7 +84,7 @@ const updateUnderLock = async (tx, host, event, { sameGenderOnly, ...changes }) 
   if (sameGenderOnly !== undefined && sameGenderOnly !== Boolean(event.genderLimit)) {
     throw invalidField('sameGenderOnly', "Who an event is for can't change once it's created.");
   }
-  const plan = mergePlan(event, changes);
+  const plan = await mergePlan(event, changes);
   const playerCount = event.goingCount - getHostPartySize(event);
   requireValidPlan(plan, tx.clock.now(), playerCount + event.heldCount);
 
@@ -92,7 +92,8 @@ const updateUnderLock = async (tx, host, event, { sameGenderOnly, ...changes }) 
   if (plan.priceMinor !== event.priceMinor) await applyNewPrice(tx, host, plan, ticketActivity);
   if (hasNewStart(event, plan)) await applyNewStart(tx, plan, ticketActivity);
 
-  const columns = { ...toPlanColumns(plan), goingCount: playerCount + getHostPartySize(plan) };
+  const goingCount = playerCount + getHostPartySize(plan);
+  const columns = { goingCount, ...await toPlanColumns(plan) };
   await tx.db.run(sql`UPDATE events SET ${assignments(columns)} WHERE id = ${event.id}`);
   if (plan.hostPlays && !event.hostPlays) await setAttendeeState(tx, event, 'going');
   if (!plan.hostPlays && event.hostPlays) await deleteAttendee(tx, event.id, host.id);

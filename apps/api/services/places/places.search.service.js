@@ -1,8 +1,7 @@
 import { MAX_PLACE_RESULTS } from '@teeward/rules/places/limits';
 import { regionCodeOf } from '@teeward/rules/places/regionCodes';
 import { foldText } from '@teeward/rules/text';
-import { gazetteer, placeOf } from './gazetteer.js';
-import { FAMOUS_GOLF_TOWNS } from './golfTowns.js';
+import { getArea, loadGazetteer, toPlace } from './gazetteer.js';
 import {
   ALIAS, forEachNamed, LATER_WORDS, NAME, searchKey,
 } from './nameIndex.js';
@@ -81,17 +80,19 @@ const createRanking = () => {
 };
 
 /** The towns that `text` may mean, likeliest first. */
-export default function searchPlaces(text) {
-  const { names, populations, areas } = gazetteer();
+export default async function searchPlaces(text) {
+  const gazetteer = await loadGazetteer();
+  const { nameIndex, populations, golfTownIds } = gazetteer;
   const ranking = createRanking();
   for (const { name, area } of readingsOf(text)) {
     const scoreArea = areaScorer(area);
-    forEachNamed(name, (id, kind, isWhole) => {
-      const fame = FAMOUS_GOLF_TOWNS.get(names[id]) === areas[id].region ? FAME_POINTS : 0;
+    forEachNamed(nameIndex, name, (id, kind, isWhole) => {
+      const fame = golfTownIds.has(id) ? FAME_POINTS : 0;
       // A name with more typed after it is not the whole of what the golfer means: "san fr".
       const fit = POINTS[kind][isWhole ? 'whole' : 'begun'] - (area.length > 0 ? POINTS[NAME].whole : 0);
-      ranking.offer(id, Math.log10(populations[id]) + fame + fit + scoreArea(areas[id]));
+      const areaFit = scoreArea(getArea(gazetteer, id));
+      ranking.offer(id, Math.log10(populations[id]) + fame + fit + areaFit);
     });
   }
-  return ranking.ids().map(placeOf);
+  return ranking.ids().map((id) => toPlace(gazetteer, id));
 }

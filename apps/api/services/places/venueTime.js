@@ -1,12 +1,22 @@
-import { find } from 'geo-tz/all';
 import { DateTime } from 'luxon';
 import { invalidField } from '../../lib/errors.js';
+import loadOnFirstUse from '../../lib/loadOnFirstUse.js';
 import memoize from '../../lib/memoize.js';
 
 const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
-export const timeZoneAt = ({ lat, lng }) => find(lat, lng)[0];
+const loadTimeZoneFinder = loadOnFirstUse(async () => {
+  const { find, setCache } = await import('geo-tz/all');
+  // The default cache would keep every boundary polygon that it has ever read.
+  setCache({ store: { get: () => undefined, set: () => {} } });
+  return find;
+});
+
+export const findTimeZone = async ({ lat, lng }) => {
+  const findTimeZones = await loadTimeZoneFinder();
+  return findTimeZones(lat, lng)[0];
+};
 
 /** Reads an ISO time. One with no offset is what the venue's clocks show. */
 export const readVenueTime = (iso, timeZone, field) => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import nearestPlace from '../../services/places/places.nearest.service.js';
+import findNearestPlace from '../../services/places/places.nearest.service.js';
 import searchPlaces from '../../services/places/places.search.service.js';
 
-const labelsFor = (text) => searchPlaces(text).map(({ label }) => label);
+const findBestMatch = async (text) => (await searchPlaces(text))[0];
 
 describe('city search', () => {
   it.each([
@@ -27,23 +27,23 @@ describe('city search', () => {
     ['san fr', 'San Francisco, California, United States'],
     ['pebble beach', 'Pebble Beach, California, United States'],
     ['Lahinch, Co. Clare', 'Lahinch, Munster, Ireland'],
-  ])('should read "%s" as %s', (text, label) => {
-    expect(labelsFor(text)[0]).toBe(label);
-    expect(labelsFor(label)[0]).toBe(label);
+  ])('should read "%s" as %s', async (text, label) => {
+    expect((await findBestMatch(text)).label).toBe(label);
+    expect((await findBestMatch(label)).label).toBe(label);
   });
 
-  it("should rank a town's own name above a larger city's alias", () => {
-    const names = searchPlaces('roma').map(({ name }) => name);
+  it("should rank a town's own name above a larger city's alias", async () => {
+    const names = (await searchPlaces('roma')).map(({ name }) => name);
     expect(names[0]).toBe('Roma');
     expect(names.indexOf('Rome')).toBe(names.lastIndexOf('Roma') + 1);
   });
 
-  it('should keep finding a Saint while the word is half typed', () => {
-    expect(searchPlaces('sain')[0].name).toBe('Saint Petersburg');
+  it('should keep finding a Saint while the word is half typed', async () => {
+    expect((await findBestMatch('sain')).name).toBe('Saint Petersburg');
   });
 
-  it.each(['qqzzxx', '?!', 'scottsdale france'])('should find nothing for "%s"', (text) => {
-    expect(searchPlaces(text)).toEqual([]);
+  it.each(['qqzzxx', '?!', 'scottsdale france'])('should find nothing for "%s"', async (text) => {
+    expect(await searchPlaces(text)).toEqual([]);
   });
 });
 
@@ -54,7 +54,7 @@ describe('the nearest place', () => {
     ['a district of a city', 47.4, 8.54, 'Zürich'],
     ['a small golf town beside a larger one', 36.5664, -121.9466, 'Pebble Beach'],
     ['a point across the antimeridian', -16.8, -179.99, 'Labasa'],
-  ])('should name the town for %s', (_where, lat, lng, name) => {
-    expect(nearestPlace({ lat, lng }).name).toBe(name);
+  ])('should name the town for %s', async (_where, lat, lng, name) => {
+    expect((await findNearestPlace({ lat, lng })).name).toBe(name);
   });
 });

@@ -16,7 +16,7 @@ const runTransaction = async (ctx, work) => {
   const client = await ctx.db.connection.connect().catch(flagOutage);
   const db = createPipelinedDb(client);
   const tx = {
-    ...ctx, db, batches: new Map(), onCommit: [],
+    batches: new Map(), onCommit: [], ...ctx, db,
   };
   let result;
   let isConnectionBroken;

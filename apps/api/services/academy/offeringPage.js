@@ -27,8 +27,8 @@ export default async function fetchOfferingPage(ctx, viewer, { filter, visibilit
     ${newestFirst.orderAndLimit(query)}`), query);
 
   const offerings = rows.map((row) => ({
-    ...toOfferingResponse(row, viewer),
     nextStartsAt: row.nextStartsAt && venueIso(row.nextStartsAt, row.timeZone),
+    ...toOfferingResponse(row, viewer),
   }));
   return { offerings, pagination };
 }

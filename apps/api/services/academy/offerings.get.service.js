@@ -19,7 +19,7 @@ export default async function getOffering(ctx, viewer, offeringId) {
       AND (s.starts_at > ${now} OR ${offering.instructorId === viewer.id})
     ORDER BY s.starts_at, s.id`);
   return {
-    ...toOfferingResponse(offering, viewer),
     sessions: sessions.map((session) => toSessionResponse(session, offering, viewer, now)),
+    ...toOfferingResponse(offering, viewer),
   };
 }

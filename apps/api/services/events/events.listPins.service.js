@@ -8,7 +8,7 @@ const toPin = (row) => {
   const {
     capacity, goingCount, heldCount, ...pin
   } = row;
-  return { ...pin, spotsLeft: getSpotsLeft(row) };
+  return { spotsLeft: getSpotsLeft(row), ...pin };
 };
 
 export default async function listPins(ctx, viewer, query) {

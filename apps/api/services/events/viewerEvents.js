@@ -62,7 +62,7 @@ export const lockViewerEvents = async (tx, eventId, userIds) => {
       SELECT ${selectViewerColumns(userId, now)}, ${selectHasExpiredHolds(now)}
       FROM events e ${joinGolfer(userId, now)} WHERE e.id = ${eventId} OFFSET 0
     ) participation`);
-  return rows.map((row) => ({ ...event, ...row }));
+  return rows.map((row) => Object.assign(row, event));
 };
 
 export const lockViewerEvent = async (tx, eventId, userId) => (

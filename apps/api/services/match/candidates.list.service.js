@@ -50,6 +50,6 @@ export default async function listCandidates(ctx, viewer, filters) {
     ORDER BY best.score DESC, best.id`);
 
   return rows.map((row) => ({
-    ...row.golfer, ...fitWith(viewer, row), distanceBand: distanceBand(distanceKm(home, row)),
+    distanceBand: distanceBand(distanceKm(home, row)), ...row.golfer, ...fitWith(viewer, row),
   }));
 }

@@ -25,6 +25,6 @@ export default async function getUser(ctx, viewer, userId) {
   if (!row) throw new NotFoundError('golfer');
   const { golfer, relation, conversationId } = row;
   return {
-    ...golfer, ...fitWith(viewer, row), relation, conversationId,
+    relation, conversationId, ...golfer, ...fitWith(viewer, row),
   };
 }

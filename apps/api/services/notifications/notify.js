@@ -39,8 +39,8 @@ const toNotification = ({ notice, userId }, index) => ({
 
 const sendNotices = async (tx, notices) => {
   const createdAt = tx.clock.now();
-  const deliveries = notices.flatMap((notice) => (
-    [...new Set(notice.userIds)].map((userId) => ({ notice, userId }))
+  const deliveries = notices.flatMap(({ notice, userIds }) => (
+    [...new Set(userIds)].map((userId) => ({ notice, userId }))
   ));
   const notifications = deliveries.map(toNotification);
 
@@ -73,5 +73,5 @@ const sendNotices = async (tx, notices) => {
  */
 export default async function notify(ctx, userIds, notice) {
   if (userIds.length === 0) return;
-  await inTransaction(ctx, (tx) => addToBatch(tx, sendNotices, { ...notice, userIds }));
+  await inTransaction(ctx, (tx) => addToBatch(tx, sendNotices, { notice, userIds }));
 }

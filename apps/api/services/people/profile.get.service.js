@@ -11,5 +11,5 @@ export default async function getProfile(ctx, userId) {
     FROM users u JOIN accounts a ON a.id = u.id WHERE u.id = ${userId}`);
   if (!row) return null;
   const { availabilityMask, ...profile } = row;
-  return { ...profile, availability: availabilityGrid(availabilityMask) };
+  return { availability: availabilityGrid(availabilityMask), ...profile };
 }

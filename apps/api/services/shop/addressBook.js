@@ -18,7 +18,7 @@ export const mergeAddress = (current, changes) => (
 export const toAddressColumns = (source) => {
   const address = addressOf(source);
   const folded = Object.values(address).map((value) => foldText(value ?? '')).join('\n');
-  return { ...address, fingerprint: createHash('sha256').update(folded).digest('base64url') };
+  return { fingerprint: createHash('sha256').update(folded).digest('base64url'), ...address };
 };
 
 /**
@@ -28,7 +28,7 @@ export const toAddressColumns = (source) => {
 export const buildAddressUpsert = (userId, source, id = randomUUID()) => {
   const columns = toAddressColumns(source);
   return sql`
-    INSERT INTO addresses ${insertSelect({ ...columns, id, userId })}
+    INSERT INTO addresses ${insertSelect({ id, userId, ...columns })}
     WHERE (
       SELECT count(*) FROM addresses WHERE user_id = ${userId} AND fingerprint <> ${columns.fingerprint}
     ) < ${MAX_SAVED_ADDRESSES}

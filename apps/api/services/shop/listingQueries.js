@@ -19,7 +19,7 @@ export const joinVisibleSeller = (viewerId) => sql`CROSS JOIN LATERAL (
   SELECT ${publicGolfer('u')} AS seller FROM users u
   WHERE u.id = l.seller_id AND ${visibleTo(viewerId, 'u')} LIMIT 1) visible_seller`;
 
-export const toListingSummary = ({ summary, seller }) => ({ ...summary, seller });
+export const toListingSummary = ({ summary, seller }) => ({ seller, ...summary });
 
 export const isPublished = ({ status }) => status === 'active' || status === 'sold_out';
 

@@ -42,13 +42,13 @@ export default async function getListing(ctx, viewer, listingId) {
   if (!row) throw new NotFoundError('listing');
 
   return {
-    ...row.summary,
     description: row.description,
     shipsTo: row.shipsTo,
     available: row.available,
     unpaidOrderId: row.unpaidOrderId,
-    seller: { ...row.seller, completedSales: row.completedSales ?? 0 },
-    otherListings: row.otherListings.map((summary) => ({ ...summary, seller: row.seller })),
+    seller: { completedSales: row.completedSales ?? 0, ...row.seller },
+    otherListings: row.otherListings.map((summary) => ({ seller: row.seller, ...summary })),
+    ...row.summary,
     ...getPermissions(ctx, viewer, row),
   };
 }

@@ -12,6 +12,6 @@ export default async function listOwnListings(ctx, viewer, query) {
     FROM listings l ${joinVisibleSeller(viewer.id)}
     WHERE l.seller_id = ${viewer.id} AND l.status = ANY(${statuses})`);
   const listings = rows
-    .map((row) => ({ ...toListingSummary(row), actions: getSellerActions(row.summary, viewer) }));
+    .map((row) => ({ actions: getSellerActions(row.summary, viewer), ...toListingSummary(row) }));
   return { listings, pagination };
 }

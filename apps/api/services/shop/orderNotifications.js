@@ -99,7 +99,7 @@ const REMINDERS = {
 
 const notifyRoles = async (tx, order, notificationsByRole) => {
   for (const [role, notification] of Object.entries(notificationsByRole)) {
-    await notify(tx, [order[`${role}Id`]], { ...notification, kind: 'money', subject: { type: 'order', id: order.id } });
+    await notify(tx, [order[`${role}Id`]], { kind: 'money', subject: { type: 'order', id: order.id }, ...notification });
   }
 };
 

@@ -52,8 +52,6 @@ export const toOrderResponse = (row, viewerId, now) => {
   const buyer = role === 'buyer' || showsCounterparty ? row.buyer : null;
   const seller = role === 'seller' || showsCounterparty ? row.seller : null;
   return {
-    ...toOrderState(row, role, now),
-    ...(buyer && row.paidAt && addressOf(row)),
     buyerId: buyer?.id ?? null,
     sellerId: seller?.id ?? null,
     buyer,
@@ -61,6 +59,8 @@ export const toOrderResponse = (row, viewerId, now) => {
     canMessage: row.isCounterpartyVisible,
     payment: role === 'buyer' ? payment : null,
     holdExpiresAt: row.holdExpiresAt,
-    next: nextStep({ ...row, payment }, role, now),
+    next: nextStep({ payment, ...row }, role, now),
+    ...toOrderState(row, role, now),
+    ...(buyer && row.paidAt && addressOf(row)),
   };
 };

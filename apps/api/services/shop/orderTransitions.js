@@ -65,7 +65,7 @@ export const applyTransition = async (tx, order, { columns, shouldNotify = true,
     buildStepInsert(updated, step),
   ]));
 
-  if (hasStatusChanged) await applyStatusEffects(tx, updated, { ...step, from: order.status });
+  if (hasStatusChanged) await applyStatusEffects(tx, updated, { from: order.status, ...step });
   if (shouldNotify) await notifyTransition(tx, updated, step);
   emitOrderUpdate(tx, updated);
   return updated;

@@ -28,9 +28,9 @@ export const getOrderRow = async (ctx, viewer, orderId) => {
 };
 
 export const toOrderDetail = (row, viewerId, now) => ({
-  ...toOrderResponse(row, viewerId, now),
-  timeline: row.timeline.map((step) => ({ ...step, label: TIMELINE_LABELS[step.action] })),
+  timeline: row.timeline.map((step) => ({ label: TIMELINE_LABELS[step.action], ...step })),
   disputes: row.disputes,
+  ...toOrderResponse(row, viewerId, now),
 });
 
 export default async function getOrder(ctx, viewer, orderId) {

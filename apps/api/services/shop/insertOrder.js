@@ -39,10 +39,10 @@ const toOrderColumns = (buyerId, listing, input, now) => {
 };
 
 /** Inserts an unpaid order, its payment and its hold. Returns its id. Requires `lockListing`. */
-export default async function insertOrder(tx, buyerId, listing, input) {
+export default function insertOrder(tx, buyerId, listing, input) {
   const now = tx.clock.now();
   const order = toOrderColumns(buyerId, listing, input, now);
-  await tx.db.run(combineWrites([
+  tx.db.send(combineWrites([
     sql`INSERT INTO orders ${insertValues(order)}`,
     buildStepInsert(order, { action: 'place', actor: 'buyer' }),
     buildPaymentInsert(tx, {

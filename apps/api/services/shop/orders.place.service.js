@@ -69,15 +69,15 @@ const resolveOrderId = async (tx, buyerId, input) => {
 };
 
 /** Places an order and holds its stock. A repeated request returns the existing order. */
-export default async function placeOrder(ctx, viewer, input) {
-  const orderId = await inTransaction(ctx, async (tx) => {
+export default function placeOrder(ctx, viewer, input) {
+  return inTransaction(ctx, async (tx) => {
     lockBuyer(tx, viewer.id);
     const isRepeat = await isRepeatedCreate(tx, {
       table: 'orders', ownerColumn: 'buyer_id', id: input.id, ownerId: viewer.id,
     });
-    return isRepeat ? input.id : resolveOrderId(tx, viewer.id, input);
+    const orderId = isRepeat ? input.id : await resolveOrderId(tx, viewer.id, input);
+    const row = await getOrderRow(tx, viewer, orderId);
+    emitOrderUpdate(tx, row);
+    return toOrderDetail(row, viewer.id, tx.clock.now());
   });
-  const row = await getOrderRow(ctx, viewer, orderId);
-  emitOrderUpdate(ctx, row);
-  return toOrderDetail(row, viewer.id, ctx.clock.now());
 }

@@ -1,12 +1,11 @@
 import { UNAVAILABLE_MESSAGE } from '@teeward/rules/academy/refusals';
 import sql from 'sql-template-tag';
 import { endBooking, findBookings } from './bookingTransitions.js';
-import { lockUpcomingSessions } from './sessions.js';
+import { lockBookedSessions } from './sessions.js';
 
 const endUnpaidBookings = async (tx, { studentId, instructorId }) => {
   const isUnpaid = sql`b.user_id = ${studentId} AND b.state = 'pending_payment'`;
-  const sessions = await lockUpcomingSessions(tx, sql`
-    o.instructor_id = ${instructorId} AND s.id IN (SELECT session_id FROM bookings b WHERE ${isUnpaid})`);
+  const sessions = await lockBookedSessions(tx, sql`${isUnpaid} AND b.session_instructor_id = ${instructorId}`);
   for (const session of sessions) {
     for (const booking of await findBookings(tx, session, isUnpaid)) {
       await endBooking(tx, session, booking, { reason: UNAVAILABLE_MESSAGE });

@@ -2,7 +2,7 @@ import { UNAVAILABLE_MESSAGE } from '@teeward/rules/academy/refusals';
 import sql from 'sql-template-tag';
 import { findBookings } from './bookingTransitions.js';
 import { cancelAndRefundSession, cancelAsStudent, withdrawBooking } from './cancellations.js';
-import { lockUpcomingSessions } from './sessions.js';
+import { lockBookedSessions, lockUpcomingSessions } from './sessions.js';
 
 /**
  * Cancels and refunds the future sessions that `userId` teaches, and cancels their own future
@@ -17,8 +17,7 @@ export default async function withdrawGolferFromAcademy(tx, userId, status) {
   }
 
   const isOpen = sql`b.user_id = ${userId} AND b.state IN ('pending_payment', 'confirmed')`;
-  const bookedSessions = await lockUpcomingSessions(tx, sql`s.id IN (SELECT session_id FROM bookings b WHERE ${isOpen})`);
-  for (const session of bookedSessions) {
+  for (const session of await lockBookedSessions(tx, isOpen)) {
     for (const booking of await findBookings(tx, session, isOpen)) {
       if (status === 'suspended') {
         await withdrawBooking(tx, session, booking, { reason: 'Your account was suspended.', refund: booking.isCharged });

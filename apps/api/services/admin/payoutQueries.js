@@ -4,13 +4,7 @@ import fetchFilteredPage from './fetchFilteredPage.js';
 
 const paging = keyset('DESC', [['b.number', 'number', 'bigint']]);
 
-const select = sql`
-  SELECT b.*, (SELECT count(*) FROM payout_lines WHERE batch_id = b.id) AS line_count,
-    ARRAY(
-      SELECT json_build_object('currency', currency, 'netMinor', sum(net_minor))
-      FROM payout_lines WHERE batch_id = b.id GROUP BY currency
-    ) AS totals
-  FROM payout_batches b`;
+const select = sql`SELECT * FROM payout_batches b`;
 
 export const findPayoutBatch = (ctx, id) => ctx.db.row(sql`${select} WHERE b.id = ${id}`);
 

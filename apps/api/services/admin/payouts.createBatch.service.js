@@ -18,6 +18,11 @@ export default function createPayoutBatch(ctx) {
       FROM entries e JOIN users u ON u.id = e.user_id
       GROUP BY u.id, e.currency`);
     if (lineCount === 0) throw new ConflictError('wrong_state', 'No payouts are due.');
+    await tx.db.run(sql`
+      UPDATE payout_batches SET line_count = ${lineCount}, totals = ARRAY(
+        SELECT jsonb_build_object('currency', currency, 'netMinor', sum(net_minor))
+        FROM payout_lines WHERE batch_id = ${batch.id} GROUP BY currency
+      ) WHERE id = ${batch.id}`);
     return batch;
   });
 }

@@ -5,12 +5,11 @@ import { fillCards } from './cards.js';
 const EVENTS_TRIED = 10;
 
 const cameToEventOf = (hostId, userId) => sql`EXISTS (
-  SELECT FROM event_attendees a JOIN events e ON e.id = a.event_id
-  WHERE a.user_id = ${userId} AND e.host_id = ${hostId})`;
+  SELECT FROM user_events JOIN event_attendees USING (event_id, user_id)
+  WHERE user_id = ${userId} AND host_id = ${hostId})`;
 
 const hasBookedWith = (instructorId, userId) => sql`EXISTS (
-  SELECT FROM bookings b JOIN sessions s ON s.id = b.session_id JOIN offerings o ON o.id = s.offering_id
-  WHERE b.user_id = ${userId} AND o.instructor_id = ${instructorId})`;
+  SELECT FROM bookings WHERE user_id = ${userId} AND session_instructor_id = ${instructorId})`;
 
 const hasPriorInteraction = async (ctx, viewerId, otherId) => {
   const [userA, userB] = [viewerId, otherId].sort();

@@ -55,10 +55,3 @@ export const selectParticipants = (now) => sql`
     UNION ALL SELECT user_id, state FROM event_attendees
     WHERE event_id = e.id AND state IN ('going', 'requested', 'waitlisted')
   ) participant ORDER BY user_id, state = 'held' DESC`;
-
-/** An array of the ids of every event that `userId` hosts, was invited to or has taken part in. */
-export const selectRelatedEventIds = (userId) => sql`ARRAY(
-  SELECT id FROM events WHERE host_id = ${userId}
-  UNION ALL SELECT event_id FROM event_attendees WHERE user_id = ${userId}
-  UNION ALL SELECT event_id FROM event_invites WHERE to_user_id = ${userId}
-  UNION ALL SELECT subject_id FROM holds WHERE user_id = ${userId} AND subject_type = 'event')`;

@@ -9,9 +9,7 @@ import {
   countHeldSeats, isEventVisible, joinGolfer, MY_STATE,
 } from './eventSql.js';
 
-const SORT_COLUMNS = [['e.starts_at', 'startsAt', 'timestamptz'], ['e.id', 'id', 'uuid']];
-export const soonestFirst = keyset('ASC', SORT_COLUMNS);
-export const latestFirst = keyset('DESC', SORT_COLUMNS);
+export const soonestFirst = keyset('ASC', [['e.starts_at', 'startsAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
 export const SUMMARY_COLUMNS = raw(`
   e.id, e.title, e.type, e.visibility, e.status, e.venue_name, e.venue_address, e.city_label,

@@ -16,6 +16,7 @@ import { getSearchArea, toStripRelation } from '../places/searchArea.js';
 import getEvent from './events.get.service.js';
 import { isEligible } from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
+import { mayEndAfter } from './ownEvents.js';
 import { notifyAboutEvent } from './recipients.js';
 import { lockForAction } from './viewerEvents.js';
 
@@ -53,9 +54,10 @@ const selectBestMatches = (event, host, now) => sql`
   WHERE (${visibleTo(host.id, 'u')}
     AND (SELECT ${isUnderDailyLimit(now)} FROM nearby_alerts alerts WHERE user_id = u.id) IS NOT FALSE
     AND NOT EXISTS (
-      SELECT FROM event_attendees a JOIN events other ON other.id = a.event_id
-      WHERE a.user_id = u.id AND a.state = 'going' AND other.cancelled_at IS NULL
-        AND other.starts_at < ${event.endsAt} AND other.ends_at > ${event.startsAt} OFFSET 0)
+      SELECT FROM user_events own JOIN event_attendees a USING (event_id, user_id)
+      JOIN events other ON other.id = own.event_id
+      WHERE own.user_id = u.id AND ${mayEndAfter(event.startsAt)} AND own.starts_at < ${event.endsAt}
+        AND a.state = 'going' AND other.cancelled_at IS NULL AND other.ends_at > ${event.startsAt} OFFSET 0)
   ) IS TRUE
   ORDER BY u.score DESC, u.id LIMIT ${raw(String(NEARBY_ALERTS_PER_EVENT))}`;
 

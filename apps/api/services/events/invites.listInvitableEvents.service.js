@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
 import { NotFoundError } from '../../lib/errors.js';
-import { fetchPage } from '../../lib/paging.js';
 import { getHomePoint } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
-import { IS_HOST_OR_GOING, selectRelatedEventIds } from './eventSql.js';
-import { selectSummaries, soonestFirst, toEventSummary } from './eventSummary.js';
+import { IS_HOST_OR_GOING } from './eventSql.js';
+import { toEventSummary } from './eventSummary.js';
 import { INVITE_STATUS, toInviteFields } from './inviteStatus.js';
+import { fetchOwnEventPage } from './ownEvents.js';
 
 export default async function listInvitableEvents(ctx, viewer, query) {
   const connection = await ctx.db.row(sql`
@@ -16,9 +16,9 @@ export default async function listInvitableEvents(ctx, viewer, query) {
   const now = ctx.clock.now();
   const statusColumn = sql`,
     (SELECT ${INVITE_STATUS} FROM users invitee WHERE invitee.id = ${query.userId}) AS invite_status`;
-  const { rows, pagination } = await fetchPage(ctx, soonestFirst, query, sql`
-    ${selectSummaries(viewer.id, now, { extraColumns: statusColumn })} AND e.id = ANY(${selectRelatedEventIds(viewer.id)})
-      AND ${IS_HOST_OR_GOING} AND e.cancelled_at IS NULL AND e.starts_at > ${now}`);
+  const { rows, pagination } = await fetchOwnEventPage(ctx, viewer.id, query, {
+    isPast: false, filter: sql`${IS_HOST_OR_GOING} AND e.starts_at > ${now}`, extraColumns: statusColumn,
+  });
   const events = rows.map((row) => ({
     ...toEventSummary(row, getHomePoint(viewer), now), ...toInviteFields(row),
   }));

@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { selectRelatedEventIds } from './eventSql.js';
 import { findViewerEvent } from './viewerEvents.js';
 
 /**
@@ -7,10 +6,11 @@ import { findViewerEvent } from './viewerEvents.js';
  * returns them as ViewerEvents. `hostId` restricts them to one host.
  */
 export default async function lockUpcomingEvents(tx, userId, hostId = null) {
+  const now = tx.clock.now();
   const rows = await tx.db.rows(sql`
     SELECT id FROM events
-    WHERE id = ANY(${selectRelatedEventIds(userId)}) AND host_id = coalesce(${hostId}, host_id)
-      AND cancelled_at IS NULL AND starts_at > ${tx.clock.now()}
+    WHERE id = ANY(ARRAY(SELECT event_id FROM user_events WHERE user_id = ${userId} AND starts_at > ${now}))
+      AND host_id = coalesce(${hostId}, host_id) AND cancelled_at IS NULL AND starts_at > ${now}
     ORDER BY id FOR NO KEY UPDATE`);
   const events = [];
   for (const { id } of rows) events.push(await findViewerEvent(tx, id, userId));

@@ -74,6 +74,23 @@ describe('payouts', () => {
     expect(await getBalance(laterSale.seller)).toMatchObject({ availableMinor: 10450 });
   });
 
+  it('should keep earnings available until their batch is marked paid', async () => {
+    const { seller } = await createSale(api, 'delivered');
+
+    await createBatch();
+
+    expect(await getBalance(seller)).toMatchObject({ availableMinor: 10450, paidOutMinor: 0 });
+  });
+
+  it("should show a batch's total", async () => {
+    await createSale(api, 'delivered');
+    await createSale(api, 'delivered', { priceMinor: 20000 });
+
+    await createBatch();
+
+    expect(await admin.getPage('/payouts')).toContain('$301.00');
+  });
+
   it('should create one batch from two simultaneous requests', async () => {
     await createSale(api, 'delivered');
 

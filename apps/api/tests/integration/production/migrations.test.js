@@ -1,0 +1,78 @@
+import { runner } from 'node-pg-migrate';
+import sql, { raw } from 'sql-template-tag';
+import {
+  beforeAll, describe, expect, it,
+} from 'vitest';
+import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../../../dev/databases.js';
+import { createDb, createPool } from '../../../lib/database.js';
+import migrate, { MIGRATION_OPTIONS } from '../../../lib/migrate.js';
+import createPayoutBatch from '../../../services/admin/payouts.createBatch.service.js';
+import { createPaidLesson } from '../../support/academy.js';
+import createEventHelpers from '../../support/events.js';
+import { createSale } from '../../support/shop.js';
+import useTestApi from '../../support/testApi.js';
+
+const api = useTestApi();
+const {
+  addInvitee, addPlayer, createEvent, startJoin,
+} = createEventHelpers(api);
+
+const MIGRATION_COUNT_AT_014 = 13;
+// In foreign-key order.
+const SOURCE_TABLES = [
+  'accounts', 'users', 'payments', 'holds', 'events', 'event_attendees', 'event_invites',
+  'offerings', 'sessions', 'bookings', 'payout_batches', 'payout_lines',
+];
+
+const readTable = async (db, table) => {
+  const rows = await db.rows(sql`SELECT to_jsonb(t) AS record FROM ${raw(table)} t ORDER BY 1`);
+  return rows.map(({ record }) => record);
+};
+
+/** Copies the API's rows of `table`, in the columns that `targetDb` has. */
+const copyTable = async (targetDb, table) => {
+  const { columns } = await targetDb.row(sql`
+    SELECT string_agg(quote_ident(column_name), ', ') AS columns FROM information_schema.columns
+    WHERE table_schema = 'public' AND table_name = ${table} AND is_generated = 'NEVER'`);
+  const records = JSON.stringify(await readTable(api.db, table));
+  await targetDb.run(sql`
+    INSERT INTO ${raw(table)} (${raw(columns)}) OVERRIDING SYSTEM VALUE
+    SELECT ${raw(columns)} FROM json_populate_recordset(NULL::${raw(table)}, ${records})`);
+};
+
+const createRecords = async () => {
+  const event = await createEvent({ priceMinor: 9500, hostPlays: false });
+  await addPlayer(event);
+  await addInvitee(event);
+  await startJoin(event, await api.golfer());
+  await createPaidLesson(api);
+  await Promise.all([createSale(api, 'delivered'), createSale(api, 'delivered')]);
+  await createPayoutBatch(api.ctx);
+};
+
+describe('a database with records from migration 014', () => {
+  let upgradedDb;
+
+  beforeAll(async () => {
+    await createRecords();
+    const databaseUrl = scratchDatabaseUrl('test');
+    await createDatabase(databaseUrl);
+    await runner({
+      ...MIGRATION_OPTIONS, databaseUrl, count: MIGRATION_COUNT_AT_014, log: () => {},
+    });
+    upgradedDb = createDb(createPool(databaseUrl, 1, api.ctx.log));
+    for (const table of SOURCE_TABLES) await copyTable(upgradedDb, table);
+    await migrate(databaseUrl, api.ctx.log);
+
+    return () => upgradedDb.connection.end().then(() => dropDatabase(databaseUrl));
+  });
+
+  it.each([
+    ['user_events', 4], ['bookings', 1], ['payout_batches', 1],
+  ])('should upgrade to the %s that the API writes', async (table, expectedCount) => {
+    const records = await readTable(upgradedDb, table);
+
+    expect(records).toHaveLength(expectedCount);
+    expect(records).toEqual(await readTable(api.db, table));
+  });
+});

@@ -10,3 +10,11 @@ export const acquireLock = (tx, name) => (
 export const acquireSharedLock = (tx, name) => (
   tx.db.send(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`)
 );
+
+/** Does not wait. Returns for each of `names` whether its lock was acquired. */
+export const tryAcquireSharedLocks = async (tx, names) => {
+  const rows = await tx.db.rows(sql`
+    SELECT pg_try_advisory_xact_lock_shared(hashtextextended(name, 0)) AS is_acquired
+    FROM unnest(${names}::text[]) name`);
+  return rows.map(({ isAcquired }) => isAcquired);
+};

@@ -5,12 +5,14 @@ import { throwIfRefused } from '../../lib/refusals.js';
 import { requireExpectedTotal } from '../payments/expectedAmounts.js';
 import { requireGateway } from '../payments/gateway.js';
 import { openPayment } from '../payments/payments.js';
-import { lockGolfers } from '../people/golferLocks.js';
+import { tryLockGolfers } from '../people/golferLocks.js';
 import { notifyAboutEvent } from './recipients.js';
 import { publishSeats, seatGolfers, setAttendeeState } from './seats.js';
 import { holdSeatForPayment } from './tickets.js';
 import { lockViewerEvents, requireVisible } from './viewerEvents.js';
-import { applyExpiredHolds } from './waitlist.js';
+import { releaseExpiredHolds } from './waitlist.js';
+
+export const GOLFER_LOCKED = Symbol('golfer locked');
 
 const isRepeatedJoin = (event, now) => event.status !== 'cancelled' && event.startsAt > now
   && (event.myState === 'going' || (event.myState === 'requested' && needsApproval(event)));
@@ -19,9 +21,8 @@ const takesOpenSeat = (event) => !needsApproval(event) && !event.holdReason;
 
 /** Throws unless `event.userId` may join after the `accepted` joins, which are not yet written. */
 const validateJoin = (tx, event, expectedTotalMinor, accepted) => {
-  const takenCount = accepted.filter((other) => other !== event && takesOpenSeat(other)).length;
-  const heldCount = event.heldCount + takenCount;
-  throwIfRefused(getJoinRefusal({ ...event, heldCount }, tx.clock.now()));
+  const heldCount = event.heldCount + [...accepted].filter(takesOpenSeat).length;
+  if (!accepted.has(event)) throwIfRefused(getJoinRefusal({ ...event, heldCount }, tx.clock.now()));
   requireExpectedTotal(expectedTotalMinor, event.priceMinor, event.currency);
   if (event.priceMinor > 0 && !needsApproval(event)) requireGateway(tx);
 };
@@ -62,34 +63,39 @@ const writeJoins = async (tx, accepted) => {
   return paymentsByUserId;
 };
 
+// Every golfer is read at one instant, so that all agree on which holds are live.
+const lockCurrentEvents = async (tx, eventId, userIds) => {
+  const events = await lockViewerEvents(tx, eventId, userIds);
+  if (!events[0]?.hasExpiredHolds) return events;
+  await releaseExpiredHolds(tx, events[0]);
+  return lockCurrentEvents(tx, eventId, userIds);
+};
+
 /**
- * Decides `requests` in order. Returns for each the payment that is due, null, or its error.
+ * Decides `requests` in order. Returns for each the payment that is due, null, its error, or
+ * GOLFER_LOCKED if it was skipped because another transaction holds the golfer's lock.
  * @param {{ userId: string, expectedTotalMinor?: number }[]} requests
  */
 export default async function processJoins(tx, eventId, requests) {
-  const userIds = requests.map(({ userId }) => userId);
-  lockGolfers(tx, userIds);
-  const eventsByUserId = new Map();
-  for (const event of await lockViewerEvents(tx, eventId, userIds)) {
-    eventsByUserId.set(event.userId, await applyExpiredHolds(tx, event));
-  }
+  const userIds = await tryLockGolfers(tx, requests.map(({ userId }) => userId));
+  const events = await lockCurrentEvents(tx, eventId, userIds);
 
   const accepted = new Set();
-  const errorsByRequest = new Map();
-  for (const request of requests) {
+  const refusals = requests.map(({ userId, expectedTotalMinor }) => {
+    if (!userIds.includes(userId)) return GOLFER_LOCKED;
     try {
-      const event = requireVisible(eventsByUserId.get(request.userId));
-      if (!isRepeatedJoin(event, tx.clock.now())) {
-        validateJoin(tx, event, request.expectedTotalMinor, [...accepted]);
-        accepted.add(event);
-      }
+      const event = requireVisible(events.find((candidate) => candidate.userId === userId));
+      if (isRepeatedJoin(event, tx.clock.now())) return null;
+      validateJoin(tx, event, expectedTotalMinor, accepted);
+      accepted.add(event);
+      return null;
     } catch (error) {
-      errorsByRequest.set(request, error);
+      return error;
     }
-  }
+  });
 
   const paymentsByUserId = await writeJoins(tx, accepted);
-  return requests.map((request) => (
-    errorsByRequest.get(request) ?? paymentsByUserId.get(request.userId) ?? null
+  return requests.map(({ userId }, index) => (
+    refusals[index] ?? paymentsByUserId.get(userId) ?? null
   ));
 }

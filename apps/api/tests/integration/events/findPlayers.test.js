@@ -53,6 +53,13 @@ describe('Find a fourth', () => {
     expect((await findPlayers(event)).alertedCount).toBe(1);
   });
 
+  it('should skip a golfer whose overlapping event started days earlier', async () => {
+    const { addEvent, addLocal } = createArea();
+    const trip = await addEvent({ startsAt: '2030-05-20T08:00', endsAt: '2030-06-01T12:00' });
+    await addPlayer(trip, await addLocal());
+    expect((await findPlayers(await addEvent())).alertedCount).toBe(0);
+  });
+
   it('should not count 11:00 as morning', async () => {
     const { addEvent, addLocal } = createArea();
     await addLocal();

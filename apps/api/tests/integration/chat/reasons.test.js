@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { createPaidLesson } from '../../support/academy.js';
+import createEventHelpers from '../../support/events.js';
+import { createSale } from '../../support/shop.js';
+import useTestApi from '../../support/testApi.js';
+
+const api = useTestApi();
+const { addPlayer, createEvent } = createEventHelpers(api);
+
+/** Each returns `[provider, customer]`. */
+const PAIR_FACTORIES = {
+  host: async () => {
+    const event = await createEvent();
+    return [event.host, await addPlayer(event)];
+  },
+  instructor: async () => {
+    const { instructor, student } = await createPaidLesson(api);
+    return [instructor, student];
+  },
+  seller: async () => {
+    const { seller, buyer } = await createSale(api, 'paid');
+    return [seller, buyer];
+  },
+};
+
+const openChat = async (golfer, other) => (await golfer.post('/conversations', { userId: other.id })).body;
+
+describe.each(Object.entries(PAIR_FACTORIES))('opening a chat as %s', (_role, createPair) => {
+  it('should be allowed with their own customer', async () => {
+    const [provider, customer] = await createPair();
+
+    expect(await openChat(provider, customer)).toMatchObject({ success: true });
+  });
+
+  it("should be forbidden with someone else's customer", async () => {
+    const [[provider], [, otherCustomer]] = await Promise.all([createPair(), createPair()]);
+
+    expect(await openChat(provider, otherCustomer)).toMatchObject({ code: 'forbidden' });
+  });
+});

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import selectMatchingIds from './selectMatchingIds.js';
+import { fetchSearchPage, matchesText } from './search.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
@@ -10,10 +10,10 @@ const select = sql`
 
 export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id}`);
 
-export const listEvents = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
-  select,
-  filters: [
-    query.userId && sql`e.host_id = ${query.userId}`,
-    query.q && sql`e.id = ANY(${selectMatchingIds('events', query.q)})`,
-  ],
-});
+export const listEvents = (ctx, query) => {
+  const scope = query.userId ? sql`e.host_id = ${query.userId}` : sql`TRUE`;
+  if (!query.q) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  return fetchSearchPage(ctx, paging, query, {
+    select, table: 'events', alias: 'e', scope, isMatch: matchesText(query.q),
+  });
+};

@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
+import { EARNINGS_HELD_AFTER_END } from '@teeward/rules/money/limits';
+import { before } from '@teeward/rules/time';
 import keyset from '../../lib/paging.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import selectMatchingIds from './selectMatchingIds.js';
+import { matchesText } from './search.js';
 
 const paging = keyset('ASC', [['s.earnings_due_at', 'earningsDueAt', 'timestamptz'], ['s.id', 'id', 'uuid']]);
 
@@ -12,12 +14,21 @@ const select = sql`
 
 export const findLesson = (ctx, id) => ctx.db.row(sql`${select} WHERE s.id = ${id}`);
 
+// Arrays, so that the lookup starts from the instructors instead of scanning in sort order.
+const isTaughtBy = (selectUserIds, now) => sql`s.id = ANY(ARRAY(
+  SELECT id FROM sessions
+  WHERE offering_id = ANY(ARRAY(SELECT id FROM offerings WHERE instructor_id = ANY(ARRAY(${selectUserIds}))))
+    AND cancelled_at IS NULL AND ends_at > ${before(now, EARNINGS_HELD_AFTER_END)}))`;
+
 /** Lists the sessions that can still be refunded. `query.q` matches the instructor's name. */
-export const listLessons = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
-  select,
-  filters: [
-    sql`s.earnings_due_at > ${ctx.clock.now()}`,
-    query.userId && sql`o.instructor_id = ${query.userId}`,
-    query.q && sql`o.instructor_id = ANY(${selectMatchingIds('users', query.q)})`,
-  ],
-});
+export const listLessons = (ctx, query) => {
+  const now = ctx.clock.now();
+  return fetchFilteredPage(ctx, paging, query, {
+    select,
+    filters: [
+      sql`s.earnings_due_at > ${now}`,
+      query.userId && isTaughtBy(sql`SELECT ${query.userId}::uuid`, now),
+      query.q && isTaughtBy(sql`SELECT id FROM users WHERE ${matchesText(query.q)}`, now),
+    ],
+  });
+};

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import { buildSearchQuery } from '../shop/searchQuery.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
+import { fetchSearchPage } from './search.js';
 
 const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
 
@@ -16,12 +17,8 @@ export const findListing = (ctx, id) => ctx.db.row(sql`${select} WHERE l.id = ${
 export const listListings = async (ctx, query) => {
   const searchQuery = await buildSearchQuery(ctx, query);
   const scope = query.userId ? sql`l.seller_id = ${query.userId} AND l.status <> 'draft'` : sql`l.status = 'active'`;
-  return fetchFilteredPage(ctx, paging, query, {
-    select,
-    filters: [
-      scope,
-      searchQuery && sql`l.id = ANY(ARRAY(
-        SELECT id FROM listings l WHERE ${scope} AND search_terms @@ ${searchQuery}::tsquery))`,
-    ],
+  if (!searchQuery) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  return fetchSearchPage(ctx, paging, query, {
+    select, table: 'listings', alias: 'l', scope, isMatch: sql`search_terms @@ ${searchQuery}::tsquery`,
   });
 };

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import selectMatchingIds from './selectMatchingIds.js';
+import { fetchSearchPage, matchesText } from './search.js';
 
 const paging = keyset('DESC', [['u.created_at', 'createdAt', 'timestamptz'], ['u.id', 'id', 'uuid']]);
 
@@ -12,12 +12,15 @@ const select = sql`
     (SELECT count(*) FROM reports WHERE target_user_id = u.id) AS report_count
   FROM users u JOIN accounts a ON a.id = u.id`;
 
-const buildUserFilter = (text) => (
-  text.includes('@') ? sql`a.email = ${text.toLowerCase()}` : sql`u.id = ANY(${selectMatchingIds('users', text)})`
-);
-
 export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}`);
 
-export const listUsers = (ctx, query) => fetchFilteredPage(ctx, paging, query, {
-  select, filters: [query.q && buildUserFilter(query.q)],
-});
+/** `query.q` is a name or an e-mail address. */
+export const listUsers = (ctx, query) => {
+  if (query.q && !query.q.includes('@')) {
+    return fetchSearchPage(ctx, paging, query, {
+      select, table: 'users', alias: 'u', isMatch: matchesText(query.q),
+    });
+  }
+  const filters = [query.q && sql`a.email = ${query.q.toLowerCase()}`];
+  return fetchFilteredPage(ctx, paging, query, { select, filters });
+};

@@ -39,12 +39,21 @@ export default function buildListingScans(query, paging, searchQuery) {
     WHERE ${join(filters, ' AND ')}`;
 
   // The inner OFFSET 0 selects the condition's index; the outer one sorts before the seller join.
-  const [indexedFilter, otherFilter = sql`TRUE`] = filters;
-  const buildIndexScan = (condition) => sql`
-    SELECT * FROM (${selectListings} AND ${condition} OFFSET 0) l WHERE ${otherFilter}
+  const selectIndexed = (condition) => sql`(${selectListings} AND ${condition} OFFSET 0)`;
+  const sortMatches = (source) => sql`
+    SELECT * FROM ${source} l ${filters.length > 1 ? sql`WHERE ${join(filters, ' AND ')}` : empty}
     ${paging.orderBy} OFFSET 0`;
 
-  const completeScan = buildIndexScan(indexedFilter);
-  if (isSortedByPrice || !searchFilter) return [firstRowsScan, completeScan];
-  return [firstRowsScan, buildIndexScan(sql`${searchFilter} AND ${IS_RECENT}`), completeScan];
+  if (isSortedByPrice || !searchFilter) {
+    return [firstRowsScan, sortMatches(selectIndexed(filters[0]))];
+  }
+  const recentScan = sortMatches(selectIndexed(sql`${searchFilter} AND ${IS_RECENT}`));
+  if (!priceFilter) return [firstRowsScan, recentScan, sortMatches(selectIndexed(searchFilter))];
+
+  // A narrow price range has fewer listings than a frequent term.
+  const isWideRange = sql`EXISTS (
+    SELECT FROM listings l WHERE l.status = 'active' AND ${priceFilter} OFFSET ${PRICE_CHECKED_ROW_COUNT})`;
+  return [firstRowsScan, recentScan, sortMatches(sql`(
+    ${selectIndexed(sql`${searchFilter} AND ${isWideRange}`)}
+    UNION ALL ${selectIndexed(sql`${priceFilter} AND NOT ${isWideRange}`)})`)];
 }

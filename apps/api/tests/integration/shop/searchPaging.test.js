@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import {
   beforeAll, describe, expect, it,
 } from 'vitest';
+import { listListings } from '../../../services/admin/listingQueries.js';
 import { createListing } from '../../support/shop.js';
 import useTestApi from '../../support/testApi.js';
 
@@ -40,8 +41,20 @@ describe('paging a search of 30,000 listings', () => {
     expect(await fetchPrices({ maxPriceMinor: 3 }, 1)).toEqual([3, 2, 1]);
   });
 
-  it('should combine a search with a price range', async () => {
+  it('should combine a search with a narrow price range', async () => {
     expect(await fetchPrices({ q: 'every10', maxPriceMinor: 30 }, 1)).toEqual([30, 20, 10]);
+  });
+
+  it('should combine a rare search with a wide price range', async () => {
+    expect(await fetchPrices({ q: 'every5000', maxPriceMinor: 15_000 }, 1)).toEqual([15_000, 10_000, 5000]);
+  });
+
+  it.each([[10, 20], [250, 20], [5000, 6]])('should return every %ith listing in the console', async (step, length) => {
+    const expectedPrices = Array.from({ length }, (_, index) => ROW_COUNT - index * step);
+
+    const { rows } = await listListings(api.ctx, { q: `every${step}`, limit: 20 });
+
+    expect(rows.map(({ priceMinor }) => priceMinor)).toEqual(expectedPrices);
   });
 
   it('should sort a rare search by price', async () => {

@@ -5,7 +5,9 @@ import createLogger from './lib/logger.js';
 import createSmtpMailer from './lib/mailer.js';
 import loadPaymentGateway from './lib/paymentGateway.js';
 import startApi from './runtime.js';
+import { loadCommonPasswords } from './services/auth/passwords.js';
 import { loadGazetteer } from './services/places/gazetteer.js';
+import { loadTimeZoneFinder } from './services/places/venueTime.js';
 
 try {
   const config = readConfig(process.env);
@@ -15,6 +17,7 @@ try {
   const api = await startApi({
     config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config, log),
   });
+  await Promise.all([loadCommonPasswords(), loadTimeZoneFinder()]);
   const stopWorkers = startWorkers(api.ctx);
   log.info({ port: api.port, payments: Boolean(gateway) }, 'Teeward is listening');
 

@@ -15,7 +15,8 @@ const count = (fallback, min, max) => fromText(
 const settings = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/teeward'),
   JWT_SECRET: z.string(needs('a random secret of at least 32 characters')).min(32),
-  SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@host'),
+  SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@host')
+    .pipe(z.url(needs('a valid URL, with its password percent-encoded'))),
   MAIL_FROM: address(/.@./, 'Teeward <hello@example.com>'),
   PUBLIC_URL: address(/^https?:\/\/./, 'https://api.example.com'),
   HOST: z.string().optional(),

@@ -9,7 +9,7 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
 // Each distinct text is prepared once per connection, so lists go in as arrays: `= ANY(${ids})`.
-// The options are inherited, because pg copies a config's own properties on every call.
+// The options are inherited, like an Sql object's `text`: pg copies own properties on every call.
 const getQueryConfig = memoize((text, index) => Object.create({ name: `s${index}`, text, rowMode: 'array' }));
 
 // SQLSTATE classes for a lost connection, exhausted resources and a server that is shutting down.

@@ -1,7 +1,11 @@
+import pTimeout from 'p-timeout';
+import { SECOND } from '@teeward/rules/time';
 import createThread from './createThread.js';
 
 // One per job in a batch, so that a hanging server cannot make queued jobs expire.
 const MAX_CONNECTIONS = 20;
+// Shorter than a job's expiry. A task never settles if its thread fails to restart.
+const SEND_TIMEOUT = 50 * SECOND;
 
 /**
  * Returns `{ send({ to, subject, text, icalEvent? }), close() }`. Mail is composed and sent on a
@@ -13,5 +17,8 @@ export default function createSmtpMailer({ smtpUrl, mailFrom }, log) {
     concurrentTasksPerWorker: MAX_CONNECTIONS,
   });
   thread.on('error', (err) => log.error({ err }, 'the SMTP worker thread failed'));
-  return { send: (mail) => thread.run(mail), close: () => thread.destroy() };
+  return {
+    send: (mail) => pTimeout(thread.run(mail), SEND_TIMEOUT),
+    close: () => thread.destroy(),
+  };
 }

@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { createPipelinedDb, flagOutage } from './database.js';
 
 const DEADLOCK = '40P01';
@@ -21,7 +20,8 @@ const runTransaction = async (ctx, work) => {
   let result;
   let isConnectionBroken;
   try {
-    db.send(sql`BEGIN`);
+    // Not pipelined: statements sent behind a cancelled BEGIN would each commit on their own.
+    await client.query('BEGIN').catch(flagOutage);
     result = await work(tx);
     await flushBatches(tx);
     await db.waitForSent();

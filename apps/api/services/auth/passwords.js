@@ -6,7 +6,7 @@ import { invalidField } from '../../lib/errors.js';
 import loadOnFirstUse from '../../lib/loadOnFirstUse.js';
 import { clearAttempts, countAttempt } from './attempts.js';
 
-const loadCommonPasswords = loadOnFirstUse(async () => {
+export const loadCommonPasswords = loadOnFirstUse(async () => {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
   return new Set(dictionary['passwords-common'].filter((word) => word.length >= MIN_PASSWORD_LENGTH));
 });

@@ -8,14 +8,14 @@ const updatePayment = async (ctx, payment, changes, condition) => {
   return row && { ...payment, ...changes, closedAt: row.closedAt };
 };
 
-/** Returns `payment` with a pending attempt, or null unless it was payable, idle and `isHeld`. */
-export const recordAttempt = (ctx, payment, intent, isHeld = true) => updatePayment(ctx, payment, {
+/** Returns `payment` with a new attempt, or null unless it was payable and `condition` held. */
+export const recordAttempt = (ctx, payment, intent, condition = sql`TRUE`) => updatePayment(ctx, payment, {
   status: 'created',
   failureMessage: null,
   pendingSince: ctx.clock.now(),
   providerIntentId: intent.intentId,
   payUrl: intent.payUrl ?? null,
-}, sql`coalesce(succeeded_at, closed_at, pending_since) IS NULL AND ${isHeld}`);
+}, sql`coalesce(succeeded_at, closed_at, pending_since) IS NULL AND ${condition}`);
 
 /** Returns `payment` with its attempt's outcome, or null if another caller has recorded that. */
 export const recordOutcome = (tx, payment, { status, message }) => updatePayment(tx, payment, {

@@ -22,9 +22,13 @@ const holdAndRecordAttempt = (ctx, snapshot, intent) => inTransaction(ctx, async
 // The attempt is committed before the gateway is asked to charge, so no crash can lose a charge.
 const startAttempt = async (ctx, payment) => {
   const intent = await createIntent(ctx, payment);
-  const isHeld = getPurchase(payment).isHeld?.(payment, ctx.clock.now());
-  const attempt = isHeld && await recordAttempt(ctx, payment, intent, isHeld);
-  return attempt ?? holdAndRecordAttempt(ctx, payment, intent);
+  const { buildHeldCondition } = getPurchase(payment);
+  if (buildHeldCondition) {
+    const condition = buildHeldCondition(payment, ctx.clock.now());
+    const attempt = await recordAttempt(ctx, payment, intent, condition);
+    if (attempt) return attempt;
+  }
+  return holdAndRecordAttempt(ctx, payment, intent);
 };
 
 /** Pays, or reports on the attempt already made. Gives a succeeded or a pending payment. */

@@ -10,8 +10,8 @@ import order from '../shop/purchase.js';
  * @typedef {object} Purchase
  * @property {Function} lock Locks the event, session or listing, then the order or booking.
  * @property {Function} hold Before an attempt: keeps or takes a live hold, or throws the refusal.
- * @property {Function} [isHeld] Takes `(payment, now)` instead, and returns an SQL condition under
- *   which `hold` would do nothing for an open payment.
+ * @property {Function} [buildHeldCondition] Takes `(payment, now)` instead. Returns an SQL
+ *   condition under which `hold` would do nothing for an open payment.
  * @property {Function} fulfil After a charge: checks again and hands the thing over. If it cannot
  *   (a closed payment included), it ends the purchase and returns the refusal, an ApiError whose
  *   message names nobody. Checkout then refunds and tells the golfer.

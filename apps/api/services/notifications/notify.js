@@ -49,7 +49,7 @@ const sendNotices = async (tx, notices) => {
     const { notice, userId } = deliveries[index];
     const notification = notificationView({ createdAt, readAt: null, ...notifications[index] });
     emitToUsers(tx, [userId], 'notification:new', { notification, muted });
-    if (notice.mail !== false && !muted && NOTIFICATION_KINDS[notice.kind].mailed) {
+    if (!muted && NOTIFICATION_KINDS[notice.kind].mailed) {
       const { text = notice.body, icalEvent } = notice.mail ?? {};
       mails.push({
         to: email, subject: notice.title, text: `${text}\n\n${MAIL_FOOTER}`, icalEvent,
@@ -69,7 +69,7 @@ const sendNotices = async (tx, notices) => {
  *   listing, booking, offering, conversation or user
  * @param {string} [notice.actorId] the golfer that the text names. The notice is withheld from
  *   whoever may not see them, so one that must arrive names nobody.
- * @param {object | false} [notice.mail] a longer `text` or an `icalEvent`; false sends no mail
+ * @param {object} [notice.mail] a longer `text` or an `icalEvent`
  */
 export default async function notify(ctx, userIds, notice) {
   if (userIds.length === 0) return;

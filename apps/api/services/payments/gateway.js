@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { UnavailableError } from '../../lib/errors.js';
 import { isInTransaction } from '../../lib/transaction.js';
 
@@ -11,12 +12,8 @@ const call = async (ctx, method, ...args) => {
   requireGateway(ctx);
   // A slow processor must never keep a seat's or a listing's row locked.
   if (isInTransaction(ctx)) throw new Error(`gateway.${method} was called inside a transaction.`);
-  const response = Promise.resolve(ctx.gateway[method](...args));
-  const { gatewayTimeout } = ctx.config;
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`gateway.${method} timed out after ${gatewayTimeout} ms.`)), gatewayTimeout);
-    response.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  // p-timeout is pinned to version 5: later ones capture two stack traces on every call.
+  return pTimeout(Promise.resolve(ctx.gateway[method](...args)), ctx.config.gatewayTimeout);
 };
 
 export const createIntent = async (ctx, { purpose, amountMinor, currency }) => {

@@ -16,7 +16,7 @@ export const tryLockGolfers = async (tx, userIds) => {
   return userIds.filter((_userId, index) => isAcquired[index]);
 };
 
-/** For blocking, suspending and deleting. Conflicts with `lockGolfer`. */
+/** For blocking, suspending, deleting and per-golfer limits. Conflicts with `lockGolfer`. */
 export const lockGolfersExclusively = (tx, userIds) => {
   for (const userId of [...userIds].sort()) acquireLock(tx, getLockName(userId));
 };

@@ -10,8 +10,8 @@ const require = createRequire(import.meta.url);
 const SMALLEST_POPULATION = 1000;
 // GeoNames feature codes: a part of a town, and places that are historical, abandoned or destroyed.
 const DISTRICT = 'PPLX';
-const GONE = new Set(['PPLH', 'PPLQ', 'PPLW']);
-// "Lyon 03" and "Zürich (Kreis 11)" are on no golfer's lips.
+const DEFUNCT_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
+// Administrative names that nobody searches for, such as "Lyon 03" and "Zürich (Kreis 11)".
 const NUMBERED_WARD = / \d+\)|\D \d+$/;
 // Where an address names the county: "St Andrews, Fife".
 const WRITES_COUNTIES = new Set(['GB', 'IE']);
@@ -30,7 +30,7 @@ async function* readTowns() {
   for await (const line of createInterface({ input: createReadStream(cityList.file, 'latin1') })) {
     const row = line.split('\t');
     const name = decode(row[COLUMN.name]);
-    if (!GONE.has(row[COLUMN.featureCode]) && !NUMBERED_WARD.test(name)) {
+    if (!DEFUNCT_CODES.has(row[COLUMN.featureCode]) && !NUMBERED_WARD.test(name)) {
       yield {
         name,
         region: `${row[COLUMN.country]}.${row[COLUMN.adminCode]}`,
@@ -79,7 +79,7 @@ const ALIASES_FROM_POPULATION = 100_000;
 
 /** Returns the GeoNames city list as columns. A town's id is its index in each of them. */
 export default async function readCityList() {
-  const areaOf = createAreaFinder();
+  const findArea = createAreaFinder();
   const towns = {
     names: [], lats: [], lngs: [], populations: [], areas: [], districts: new Set(), aliases: [],
   };
@@ -88,7 +88,7 @@ export default async function readCityList() {
     towns.lats.push(town.lat);
     towns.lngs.push(town.lng);
     towns.populations.push(Math.max(town.population, SMALLEST_POPULATION));
-    towns.areas.push(areaOf(town));
+    towns.areas.push(findArea(town));
     if (town.isDistrict) towns.districts.add(id);
     if (town.population >= ALIASES_FROM_POPULATION) towns.aliases.push([id, decode(town.aliases)]);
   }

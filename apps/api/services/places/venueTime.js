@@ -6,7 +6,7 @@ import memoize from '../../lib/memoize.js';
 const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
-const loadTimeZoneFinder = loadOnFirstUse(async () => {
+export const loadTimeZoneFinder = loadOnFirstUse(async () => {
   const { find, setCache } = await import('geo-tz/all');
   // The default cache would keep every boundary polygon that it has ever read.
   setCache({ store: { get: () => undefined, set: () => {} } });

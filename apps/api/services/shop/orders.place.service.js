@@ -77,7 +77,7 @@ export default function placeOrder(ctx, viewer, input) {
     });
     const orderId = isRepeat ? input.id : await resolveOrderId(tx, viewer.id, input);
     const row = await getOrderRow(tx, viewer, orderId);
-    emitOrderUpdate(tx, row);
+    if (!isRepeat) emitOrderUpdate(tx, row);
     return toOrderDetail(row, viewer.id, tx.clock.now());
   });
 }

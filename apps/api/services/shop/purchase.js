@@ -24,7 +24,7 @@ export default {
   lock: (tx, payment) => lockOrder(tx, payment.subjectId),
 
   // Whatever else makes an order unpayable cancels it, which closes its payment.
-  isHeld: (payment, now) => sql`EXISTS (
+  buildHeldCondition: (payment, now) => sql`EXISTS (
     SELECT FROM orders o WHERE o.id = ${payment.subjectId} AND (${selectOrderHold(now)}) IS NOT NULL)`,
 
   async hold(tx, _payment, { order, listing }) {

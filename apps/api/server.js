@@ -1,23 +1,23 @@
 import { startWorkers } from './jobs/workers.js';
 import { systemClock } from './lib/clock.js';
+import collectGarbage from './lib/collectGarbage.js';
 import readConfig from './lib/config.js';
 import createLogger from './lib/logger.js';
 import createSmtpMailer from './lib/mailer.js';
 import loadPaymentGateway from './lib/paymentGateway.js';
 import startApi from './runtime.js';
-import { loadCommonPasswords } from './services/auth/passwords.js';
 import { loadGazetteer } from './services/places/gazetteer.js';
-import { loadTimeZoneFinder } from './services/places/venueTime.js';
 
 try {
   const config = readConfig(process.env);
   const log = createLogger(config.logLevel);
   const gateway = config.gatewayModule ? await loadPaymentGateway(config.gatewayModule) : null;
   await loadGazetteer();
+  // After the allocation rate of start-up, V8 would let the heap quadruple before it collects.
+  await collectGarbage();
   const api = await startApi({
     config, log, gateway, clock: systemClock, mailer: createSmtpMailer(config, log),
   });
-  await Promise.all([loadCommonPasswords(), loadTimeZoneFinder()]);
   const stopWorkers = startWorkers(api.ctx);
   log.info({ port: api.port, payments: Boolean(gateway) }, 'Teeward is listening');
 

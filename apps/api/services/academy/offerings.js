@@ -45,6 +45,6 @@ export const toOfferingColumns = async (input) => ({
   cityLabel: (await findNearestPlace(input)).label,
   lat: input.lat,
   lng: input.lng,
-  timeZone: await findTimeZone(input),
+  timeZone: findTimeZone(input),
   active: input.active ?? true,
 });

@@ -5,7 +5,7 @@ import { endAllSignIns } from './signIns.js';
 
 export default async function changePassword(ctx, viewer, { currentPassword, password }) {
   await confirmPassword(ctx, viewer.id, currentPassword, 'currentPassword');
-  await refuseCommonPassword(password);
+  refuseCommonPassword(password);
   const passwordHash = await hashPassword(ctx, password);
   await inTransaction(ctx, async (tx) => {
     await tx.db.run(sql`

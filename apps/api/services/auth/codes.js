@@ -41,7 +41,7 @@ export const mailCode = (ctx, email, purpose) => inTransaction(ctx, async (tx) =
  * account, in the transaction that uses the code up.
  */
 export const redeemCode = async (ctx, purpose, { email, code, password }, saveAccount) => {
-  await refuseCommonPassword(password);
+  refuseCommonPassword(password);
   const codeHash = hashCode(ctx, email, code);
   const stored = await ctx.db.row(sql`
     UPDATE email_codes SET tries = tries + 1

@@ -1,21 +1,17 @@
+import { dictionary } from '@zxcvbn-ts/language-common';
 import bcrypt from 'bcrypt';
 import sql from 'sql-template-tag';
 import { MIN_PASSWORD_LENGTH, PASSWORD_GUESSES } from '@teeward/rules/accounts/limits';
 import { fitsBcrypt } from '@teeward/rules/accounts/schemas';
 import { invalidField } from '../../lib/errors.js';
-import loadOnFirstUse from '../../lib/loadOnFirstUse.js';
 import { clearAttempts, countAttempt } from './attempts.js';
 
-export const loadCommonPasswords = loadOnFirstUse(async () => {
-  const { dictionary } = await import('@zxcvbn-ts/language-common');
-  return new Set(dictionary['passwords-common'].filter((word) => word.length >= MIN_PASSWORD_LENGTH));
-});
+const COMMON = new Set(dictionary['passwords-common'].filter((word) => word.length >= MIN_PASSWORD_LENGTH));
 
 export const guessesKey = (email) => `password:${email}`;
 
-export const refuseCommonPassword = async (password) => {
-  const commonPasswords = await loadCommonPasswords();
-  if (commonPasswords.has(password.toLowerCase()) || /^(.)\1+$/.test(password)) {
+export const refuseCommonPassword = (password) => {
+  if (COMMON.has(password.toLowerCase()) || /^(.)\1+$/.test(password)) {
     throw invalidField('password', 'That password is too common. Pick one that is harder to guess.');
   }
 };

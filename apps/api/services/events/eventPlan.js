@@ -13,9 +13,9 @@ import { findTimeZone, readVenueTime, venueIso } from '../places/venueTime.js';
 // A plan is the host-editable fields of an event, with `timeZone` and with times as Dates.
 
 /** Merges parsed request `input` over `base`, which is the defaults or the stored event. */
-export const mergePlan = async (base, input) => {
+export const mergePlan = (base, input) => {
   const merged = { ...base, ...input };
-  const timeZone = await findTimeZone(merged);
+  const timeZone = findTimeZone(merged);
   const readTime = (field) => input[field] && readVenueTime(input[field], timeZone, field);
   const startsAt = readTime('startsAt') ?? base.startsAt;
   const durationMs = base.endsAt ? base.endsAt - base.startsAt : USUAL_DURATION;

@@ -17,7 +17,7 @@ import { setAttendeeState } from './seats.js';
 
 const insertEvent = async (tx, host, id, input) => {
   const now = tx.clock.now();
-  const plan = await mergePlan(EVENT_DEFAULTS, input);
+  const plan = mergePlan(EVENT_DEFAULTS, input);
   requireValidPlan(plan, now);
   if (plan.priceMinor > 0) requireCanCharge(tx, host);
   if (plan.sameGenderOnly && !GENDER_LIMITS[host.gender]) {

@@ -84,7 +84,7 @@ const updateUnderLock = async (tx, host, event, { sameGenderOnly, ...changes }) 
   if (sameGenderOnly !== undefined && sameGenderOnly !== Boolean(event.genderLimit)) {
     throw invalidField('sameGenderOnly', "Who an event is for can't change once it's created.");
   }
-  const plan = await mergePlan(event, changes);
+  const plan = mergePlan(event, changes);
   const playerCount = event.goingCount - getHostPartySize(event);
   requireValidPlan(plan, tx.clock.now(), playerCount + event.heldCount);
 

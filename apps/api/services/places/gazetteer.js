@@ -1,16 +1,22 @@
 import { foldText } from '@teeward/rules/text';
 import createThread from '../../lib/createThread.js';
-import loadOnFirstUse from '../../lib/loadOnFirstUse.js';
 import { readString } from './packedStrings.js';
+
+const buildOnThread = () => {
+  const thread = createThread(new URL('./gazetteerWorker.js', import.meta.url));
+  return thread.run().finally(() => thread.destroy());
+};
+
+let gazetteerPromise;
 
 /**
  * Resolves to the city list and its indexes, as columns indexed by town id. The first call builds
  * them on a worker thread, because that takes over a second.
  */
-export const loadGazetteer = loadOnFirstUse(() => {
-  const thread = createThread(new URL('./gazetteerWorker.js', import.meta.url));
-  return thread.run().finally(() => thread.destroy());
-});
+export const loadGazetteer = () => {
+  gazetteerPromise ??= buildOnThread();
+  return gazetteerPromise;
+};
 
 export const getArea = ({ areas, areaIndexes }, townId) => areas[areaIndexes[townId]];
 

@@ -1,22 +1,15 @@
+import { find, setCache } from 'geo-tz/all';
 import { DateTime } from 'luxon';
 import { invalidField } from '../../lib/errors.js';
-import loadOnFirstUse from '../../lib/loadOnFirstUse.js';
 import memoize from '../../lib/memoize.js';
 
 const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
-export const loadTimeZoneFinder = loadOnFirstUse(async () => {
-  const { find, setCache } = await import('geo-tz/all');
-  // The default cache would keep every boundary polygon that it has ever read.
-  setCache({ store: { get: () => undefined, set: () => {} } });
-  return find;
-});
+// The default cache would keep every boundary polygon that it has ever read.
+setCache({ store: { get: () => undefined, set: () => {} } });
 
-export const findTimeZone = async ({ lat, lng }) => {
-  const findTimeZones = await loadTimeZoneFinder();
-  return findTimeZones(lat, lng)[0];
-};
+export const findTimeZone = ({ lat, lng }) => find(lat, lng)[0];
 
 /** Reads an ISO time. One with no offset is what the venue's clocks show. */
 export const readVenueTime = (iso, timeZone, field) => {

@@ -39,7 +39,7 @@ export default function createApp(ctx) {
 
   const golferLimit = perMinute(600);
   const mountRouters = (routers, ...guards) => Object.entries(routers)
-    .forEach(([path, router]) => app.use(path, ...guards, parseJson, router));
+    .forEach(([path, router]) => app.use(path, express.Router().use(guards, parseJson, router)));
   mountRouters(golferRoutes, signedIn, golferLimit, onboarded);
   mountRouters(signedInRoutes, signedIn, golferLimit);
   mountRouters(publicRoutes, perMinute(300));

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import sql from 'sql-template-tag';
 import memoize from './memoize.js';
-import { parseJsonRow, toRows } from './rows.js';
+import { fromJsonRows, toRows } from './rows.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -49,47 +49,43 @@ export const createPool = (connectionString, max, log) => {
   return pool;
 };
 
-const runQuery = (connection, { text, values }) => (
-  connection.query(getQueryConfig(text), values).catch(flagOutage)
-);
+const runQuery = (connection, { text, values }) => connection.query(getQueryConfig(text), values);
 
-const createQueryMethods = (execute) => ({
-  rows: async (statement) => toRows(await execute(statement)),
-  row: async (statement) => toRows(await execute(statement))[0] ?? null,
-  /**
-   * Like `row`, for a SELECT of many columns, each of which pg would describe on every execution.
-   * They are fetched as one JSON value, so their names must suit `parseJsonRow`.
-   */
-  async wideRow(select) {
-    const { rows } = await execute(sql`SELECT to_json(wide) FROM (${select}) wide`);
-    return rows.length > 0 ? parseJsonRow(rows[0][0]) : null;
-  },
-  /** Returns the affected row count. */
-  run: async (statement) => (await execute(statement)).rowCount,
-});
+const getFirstRow = (result) => toRows(result)[0] ?? null;
+const getRowCount = ({ rowCount }) => rowCount;
+const selectAsJson = (select) => sql`SELECT to_json(wide) FROM (${select}) wide`;
 
 /** Runs `sql` templates on a pool or a client, and returns rows with camelCase keys. */
-export const createDb = (connection) => ({
-  connection, ...createQueryMethods((statement) => runQuery(connection, statement)),
-});
+export const createDb = (connection, handleError = flagOutage) => {
+  const execute = (statement, parse) => runQuery(connection, statement).then(parse, handleError);
+  return {
+    connection,
+    rows: (statement) => execute(statement, toRows),
+    row: (statement) => execute(statement, getFirstRow),
+    run: (statement) => execute(statement, getRowCount),
+    /**
+     * Like `rows`, for a SELECT of many columns, each of which pg would describe on every call.
+     * They are fetched as one JSON value, so their names must suit `fromJsonRows`.
+     */
+    wideRows: (select) => execute(selectAsJson(select), fromJsonRows),
+  };
+};
 
 /**
- * Like `createDb`, with `send(statement)`, which saves a round trip by not waiting for the result.
- * PostgreSQL still runs statements in order, and the next awaited one throws a sent one's error.
+ * Like `createDb`, for a client in a transaction. `send(statement)` saves a round trip by not
+ * waiting for the result. Statements still run in order, and fail with the first error.
  */
 export const createPipelinedDb = (client) => {
   let lastSent;
   let firstError;
-  const waitForSent = async () => {
-    await lastSent;
-    if (firstError) throw firstError;
-  };
-  const send = (statement) => {
-    lastSent = runQuery(client, statement).catch((error) => { firstError ??= error; });
-  };
   return {
-    send,
-    waitForSent,
-    ...createQueryMethods((statement) => runQuery(client, statement).finally(waitForSent)),
+    send(statement) {
+      lastSent = runQuery(client, statement).catch((error) => { firstError ??= error; });
+    },
+    async waitForSent() {
+      await lastSent;
+      if (firstError) flagOutage(firstError);
+    },
+    ...createDb(client, (error) => flagOutage(firstError ?? error)),
   };
 };

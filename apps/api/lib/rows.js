@@ -26,10 +26,10 @@ export const toRows = ({ fields, rows }) => {
   return rows.map((values) => createRow(shape, values));
 };
 
-/** Converts the `to_json` of a row. A column named `*_at` or `*_since` is read as a timestamp. */
-export const parseJsonRow = (json) => {
+/** Like `toRows`, for one `to_json` value per row. `*_at` and `*_since` are read as timestamps. */
+export const fromJsonRows = ({ rows }) => rows.map(([json]) => {
   const shape = getRowShape(Object.keys(json).join());
   const row = createRow(shape, Object.values(json));
   for (const key of shape.timestampKeys) row[key] &&= new Date(row[key]);
   return row;
-};
+});

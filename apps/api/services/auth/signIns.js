@@ -24,7 +24,7 @@ export const issueTokens = async (tx, signIn, parentHash = null) => {
 
 /** `account` is as it was read when its password was checked; a reset since then refuses it. */
 export const startSignIn = (ctx, account) => inTransaction(ctx, async (tx) => {
-  await lockGolfer(tx, account.id);
+  lockGolfer(tx, account.id);
   const user = await getProfile(tx, account.id);
   if (user?.status === 'suspended') {
     throw new ForbiddenError(`This account is suspended. Write to ${tx.config.supportEmail} for help.`);

@@ -8,7 +8,7 @@ import { viewerColumns } from '../people/golfers.js';
  * is cached, so sign-out, suspension and profile edits apply to the next request.
  */
 export const createViewerLoader = (db) => new DataLoader(async (signInIds) => {
-  const viewers = await db.rows(sql`
+  const viewers = await db.wideRows(sql`
     SELECT s.account_id AS id, s.id AS sign_in_id, ${viewerColumns}
     FROM sign_ins s LEFT JOIN users u ON u.id = s.account_id
     WHERE s.id = ANY(${signInIds}) AND coalesce(u.status, 'active') = 'active'`);

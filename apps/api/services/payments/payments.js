@@ -4,7 +4,7 @@ import { NotFoundError } from '../../lib/errors.js';
 import { requireGateway } from './gateway.js';
 
 export const getOwnPayment = async (ctx, payerId, paymentId) => {
-  const payment = await ctx.db.wideRow(sql`SELECT * FROM payments WHERE id = ${paymentId} AND payer_id = ${payerId}`);
+  const [payment] = await ctx.db.wideRows(sql`SELECT * FROM payments WHERE id = ${paymentId} AND payer_id = ${payerId}`);
   if (!payment) throw new NotFoundError('payment');
   return payment;
 };

@@ -3,14 +3,14 @@ import { NotFoundError } from '../../lib/errors.js';
 import { lockGolfersExclusively } from '../people/golferLocks.js';
 
 export const lockListing = async (tx, listingId) => {
-  const listing = await tx.db.wideRow(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
+  const [listing] = await tx.db.wideRows(sql`SELECT * FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
   if (!listing) throw new NotFoundError('listing');
   return listing;
 };
 
 /** Locks the order's listing and then the order, and returns both rows. */
 export const lockOrder = async (tx, orderId) => {
-  const order = await tx.db.wideRow(sql`
+  const [order] = await tx.db.wideRows(sql`
     WITH listing AS (
       SELECT id, seller_id AS "sellerId", status, quantity, ships_to AS "shipsTo" FROM listings
       WHERE id = (SELECT listing_id FROM orders WHERE id = ${orderId}) FOR NO KEY UPDATE

@@ -1,6 +1,5 @@
 import sql from 'sql-template-tag';
 import { OPEN_STATUSES } from '@teeward/rules/shop/orderFlow';
-import combineWrites from '../../lib/combineWrites.js';
 import { releaseEarnings } from '../payments/earnings.js';
 import { closePayments } from '../payments/payments.js';
 import oweRefunds from '../payments/payments.oweRefunds.service.js';
@@ -8,22 +7,21 @@ import { eraseOrderAddresses } from './addressBook.js';
 import { getRefundReason } from './orderNotifications.js';
 import { buildStockRelease, buildStockUpdate } from './stock.js';
 
-/** What entering each status does to stock and money. */
+/** Returns the stock writes for `order` as it leaves `previousStatus`. */
+export const buildStockWrites = (order, previousStatus) => {
+  const { status, listingId, qty } = order;
+  if (status === 'paid' && previousStatus === 'pending_payment') {
+    return [buildStockUpdate(listingId, -qty), buildStockRelease(order)];
+  }
+  if (status === 'cancelled') return [buildStockRelease(order)];
+  if (status === 'refunded' && !order.trackingNo) return [buildStockUpdate(listingId, qty)];
+  return [];
+};
+
+/** What entering each status does to money. */
 const STATUS_EFFECTS = {
-  paid: (tx, order, { from }) => {
-    if (from !== 'pending_payment') return;
-    tx.db.send(combineWrites([
-      buildStockUpdate(order.listingId, -order.qty), buildStockRelease(order),
-    ]));
-  },
-  cancelled: async (tx, order) => {
-    await tx.db.run(buildStockRelease(order));
-    await closePayments(tx, { purpose: 'order', subjectId: order.id });
-  },
-  refunded: async (tx, order, step) => {
-    await oweRefunds(tx, [order.paymentId], getRefundReason(step));
-    if (!order.trackingNo) await tx.db.run(buildStockUpdate(order.listingId, order.qty));
-  },
+  cancelled: (tx, order) => closePayments(tx, { purpose: 'order', subjectId: order.id }),
+  refunded: (tx, order, step) => oweRefunds(tx, [order.paymentId], getRefundReason(step)),
   delivered: async (tx, order) => {
     await releaseEarnings(tx, 'order', [order.id]);
     await tx.db.run(sql`
@@ -38,11 +36,11 @@ const closeDispute = (tx, order, { action, actor, note }) => tx.db.run(sql`
   WHERE order_id = ${order.id} AND closed_at IS NULL`);
 
 /** @param {object} order the row after it left the status `step.from` */
-export default async function applyStatusEffects(tx, order, step) {
+export const applyStatusEffects = async (tx, order, step) => {
   if (step.from === 'disputed') await closeDispute(tx, order, step);
   await STATUS_EFFECTS[order.status]?.(tx, order, step);
   if (!OPEN_STATUSES.includes(order.status)) {
     await eraseOrderAddresses(tx, sql`
       id = ${order.id} AND (SELECT status FROM users WHERE id = ${order.buyerId}) = 'deleted'`);
   }
-}
+};

@@ -6,7 +6,7 @@ import { assignments } from '../../lib/columns.js';
 import combineWrites from '../../lib/combineWrites.js';
 import { toRefusalError } from '../../lib/refusals.js';
 import { emitToUsers } from '../../realtime/emit.js';
-import applyStatusEffects from './orderEffects.js';
+import { applyStatusEffects, buildStockWrites } from './orderEffects.js';
 import { notifyTransition } from './orderNotifications.js';
 import { toOrderState } from './orderResponse.js';
 
@@ -63,6 +63,7 @@ export const applyTransition = async (tx, order, { columns, shouldNotify = true,
   tx.db.send(combineWrites([
     sql`UPDATE orders SET ${assignments(changes)}, ${assignments(getUrgencyColumns(updated))} WHERE id = ${order.id}`,
     buildStepInsert(updated, step),
+    ...buildStockWrites(updated, order.status),
   ]));
 
   if (hasStatusChanged) await applyStatusEffects(tx, updated, { from: order.status, ...step });

@@ -20,7 +20,7 @@ const HISTORY_COLUMNS = sql`,
   ) AS disputes`;
 
 export const getOrderRow = async (ctx, viewer, orderId) => {
-  const row = await ctx.db.wideRow(sql`
+  const [row] = await ctx.db.wideRows(sql`
     ${selectOrders(ctx, viewer.id, HISTORY_COLUMNS)}
     WHERE o.id = ${orderId} AND ${viewer.id} IN (o.buyer_id, o.seller_id)`);
   if (!row) throw new NotFoundError('order');

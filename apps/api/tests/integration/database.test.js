@@ -77,12 +77,12 @@ describe('a statement sent without waiting', () => {
   });
 });
 
-describe('wideRow', () => {
-  it.each(['listings', 'orders', 'payments'])('should return the same as row for %s', async (table) => {
+describe('wideRows', () => {
+  it.each(['listings', 'orders', 'payments'])('should return the same as rows for %s', async (table) => {
     await createSale(api, 'shipped', { clubType: 'driver', loft: 10.5 });
     const select = sql`SELECT * FROM ${raw(table)} ORDER BY id LIMIT 1`;
 
-    expect(await api.db.wideRow(select)).toEqual(await api.db.row(select));
+    expect(await api.db.wideRows(select)).toEqual([await api.db.row(select)]);
   });
 
   it('should return a Date for every timestamp column of those tables', async () => {
@@ -90,7 +90,7 @@ describe('wideRow', () => {
       SELECT string_agg(DISTINCT 'now() AS ' || column_name, ', ') AS columns FROM information_schema.columns
       WHERE table_name IN ('listings', 'orders', 'payments') AND udt_name = 'timestamptz'`);
 
-    const row = await api.db.wideRow(sql`SELECT ${raw(columns)}`);
+    const [row] = await api.db.wideRows(sql`SELECT ${raw(columns)}`);
 
     expect(Object.keys(row).filter((key) => !(row[key] instanceof Date))).toEqual([]);
   });

@@ -7,3 +7,5 @@ CREATE INDEX notifications_unread_idx ON notifications (user_id, position) WHERE
 
 DROP INDEX listings_seller_active_idx;
 CREATE INDEX listings_seller_status_idx ON listings (seller_id, status, position);
+
+CREATE INDEX users_instructor_search_idx ON users USING gin (to_search_vector(search_text)) WHERE is_instructor;

@@ -28,7 +28,7 @@ export const listLessons = (ctx, query) => {
     filters: [
       sql`s.earnings_due_at > ${now}`,
       query.userId && isTaughtBy(sql`SELECT ${query.userId}::uuid`, now),
-      query.q && isTaughtBy(sql`SELECT id FROM users WHERE ${matchesText(query.q)}`, now),
+      query.q && isTaughtBy(sql`SELECT id FROM users WHERE is_instructor AND ${matchesText(query.q)}`, now),
     ],
   });
 };

@@ -16,7 +16,8 @@ export const listPayouts = async (ctx, query) => ({
     WHERE status = 'available' AND payout_batch_id IS NULL GROUP BY currency`),
 });
 
+// Subqueries, because the planner would join by reading every account.
 export const listPayoutLines = (ctx, batchId) => ctx.db.rows(sql`
-  SELECT l.*, coalesce(u.shop_name, u.display_name) AS payee_name, a.email
-  FROM payout_lines l JOIN users u ON u.id = l.user_id JOIN accounts a ON a.id = l.user_id
-  WHERE l.batch_id = ${batchId} ORDER BY l.position`);
+  SELECT l.*, (SELECT coalesce(shop_name, display_name) FROM users WHERE id = l.user_id) AS payee_name,
+    (SELECT email FROM accounts WHERE id = l.user_id)
+  FROM payout_lines l WHERE l.batch_id = ${batchId} ORDER BY l.position`);

@@ -14,9 +14,9 @@ export default function createPayoutBatch(ctx) {
         RETURNING user_id, net_minor, currency
       )
       INSERT INTO payout_lines (batch_id, user_id, payout_account_id, net_minor, currency, entry_count)
-      SELECT ${batch.id}, u.id, u.payout_account_id, sum(e.net_minor), e.currency, count(*)
-      FROM entries e JOIN users u ON u.id = e.user_id
-      GROUP BY u.id, e.currency`);
+      SELECT ${batch.id}, e.user_id, (SELECT payout_account_id FROM users WHERE id = e.user_id),
+        sum(e.net_minor), e.currency, count(*)
+      FROM entries e GROUP BY e.user_id, e.currency`);
     if (lineCount === 0) throw new ConflictError('wrong_state', 'No payouts are due.');
     await tx.db.run(sql`
       UPDATE payout_batches SET line_count = ${lineCount}, totals = ARRAY(

@@ -2,7 +2,7 @@ import {
   beforeAll, describe, expect, it,
 } from 'vitest';
 import { DAY } from '@teeward/rules/time';
-import { createPaidLesson, fetchBooking } from '../../support/academy.js';
+import { createLesson, createPaidLesson, fetchBooking } from '../../support/academy.js';
 import { createSignedInAdmin } from '../../support/adminConsole.js';
 import createEventHelpers from '../../support/events.js';
 import { createMarket } from '../../support/shop.js';
@@ -78,5 +78,14 @@ describe('events and lessons', () => {
     await admin.submitForm(path);
 
     expect((await fetchBooking(lesson)).booking.state).toBe('refunded');
+  });
+
+  it.each([['userId', 'id'], ['q', 'displayName']])("should find one instructor's ended lesson by %s", async (parameter, field) => {
+    const [{ instructor, session }] = await Promise.all([createLesson(api), createLesson(api)]);
+    await api.advance(5 * DAY);
+
+    const page = await admin.getPage('/lessons', { [parameter]: instructor[field] });
+
+    expect(page.match(/lessons\/[\w-]+\/cancel/g)).toEqual([`lessons/${session.id}/cancel`]);
   });
 });

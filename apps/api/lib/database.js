@@ -35,6 +35,8 @@ export const createPool = (connectionString, max, log) => {
     types,
     pipeline: true,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: 600_000,
     // Ends a query whose server vanished without closing the connection.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

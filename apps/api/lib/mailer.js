@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import pTimeout from 'p-timeout';
 import { SECOND } from '@teeward/rules/time';
 import createThread from './createThread.js';
@@ -14,11 +15,11 @@ const SEND_TIMEOUT = 50 * SECOND;
 export default function createSmtpMailer({ smtpUrl, mailFrom }, log) {
   const thread = createThread(new URL('./smtpWorker.js', import.meta.url), {
     workerData: { smtpUrl, mailFrom, maxConnections: MAX_CONNECTIONS },
-    concurrentTasksPerWorker: MAX_CONNECTIONS,
+    // On a busy machine, requests get the CPU first.
+    niceIncrement: 10,
   });
   thread.on('error', (err) => log.error({ err }, 'the SMTP worker thread failed'));
-  return {
-    send: (mail) => pTimeout(thread.run(mail), SEND_TIMEOUT),
-    close: () => thread.destroy(),
-  };
+  const sendBatch = (mails) => pTimeout(thread.run(mails), SEND_TIMEOUT);
+  const batcher = new DataLoader(sendBatch, { cache: false });
+  return { send: (mail) => batcher.load(mail), close: () => thread.destroy() };
 }

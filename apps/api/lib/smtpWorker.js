@@ -16,13 +16,10 @@ const transport = nodemailer.createTransport({
   socketTimeout: 20 * SECOND,
 }, { from: mailFrom, disableFileAccess: true, disableUrlAccess: true });
 
-/** Returns false if the recipient does not exist, and throws on every failure worth a retry. */
-export default async function sendMail(mail) {
-  try {
-    await transport.sendMail(mail);
-    return true;
-  } catch (error) {
-    if (INVALID_RECIPIENT.test(error.response)) return false;
-    throw error;
-  }
+/** Returns for each mail true, false if its recipient does not exist, or a retryable error. */
+export default function sendMails(mails) {
+  return Promise.all(mails.map((mail) => transport.sendMail(mail).then(
+    () => true,
+    (error) => (INVALID_RECIPIENT.test(error.response) ? false : error),
+  )));
 }

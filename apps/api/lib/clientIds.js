@@ -2,17 +2,22 @@ import sql, { raw } from 'sql-template-tag';
 import { acquireLock } from './advisoryLocks.js';
 import { ConflictError } from './errors.js';
 
-/**
- * Whether this golfer has already created a row under a client-made id. Call it first in the
- * creating transaction: a second request with the same id waits here for the first.
- */
+/** Makes a second request with the same client-made `id` wait for the first. */
+export const lockClientId = (tx, id) => acquireLock(tx, `create:${id}`);
+
+/** Whether a row with the id exists. Throws 409 if its owner is not `ownerId`. */
+export const isOwnRepeat = (existingOwnerId, ownerId) => {
+  if (existingOwnerId && existingOwnerId !== ownerId) throw new ConflictError('wrong_state', 'That id is already in use.');
+  return Boolean(existingOwnerId);
+};
+
+/** Whether this golfer has already created a row with `id`. Call it first in the transaction. */
 export default async function isRepeatedCreate(tx, {
   table, ownerColumn, id, ownerId,
 }) {
   if (!id) return false;
-  acquireLock(tx, `create:${id}`);
+  lockClientId(tx, id);
   const existing = await tx.db.row(sql`
     SELECT ${raw(ownerColumn)} AS owner_id FROM ${raw(table)} WHERE id = ${id}`);
-  if (existing && existing.ownerId !== ownerId) throw new ConflictError('wrong_state', 'That id is already in use.');
-  return Boolean(existing);
+  return isOwnRepeat(existing?.ownerId, ownerId);
 }

@@ -21,7 +21,7 @@ const settings = z.object({
   PUBLIC_URL: address(/^https?:\/\/./, 'https://api.example.com'),
   HOST: z.string().optional(),
   PORT: count(3000, 0, 65535),
-  DATABASE_POOL_SIZE: count(10, 2, 500),
+  DATABASE_POOL_SIZE: count(12, 2, 500),
   TRUSTED_PROXIES: count(0, 0, 10),
   RATE_LIMIT_FACTOR: fromText(z.number(needs('a number above 0')).positive()).default(1),
   CURRENCY: z.string().trim().toUpperCase()

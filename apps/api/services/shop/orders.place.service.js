@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { addressOf } from '@teeward/rules/shop/addresses';
 import { orderAmounts } from '@teeward/rules/shop/amounts';
 import { MAX_UNPAID_ORDERS } from '@teeward/rules/shop/limits';
-import isRepeatedCreate from '../../lib/clientIds.js';
+import { isOwnRepeat, lockClientId } from '../../lib/clientIds.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import { findLiveHold } from '../holds/holds.js';
@@ -17,13 +17,16 @@ import { getOrderRow, toOrderDetail } from './orders.get.service.js';
 import { applyTransition, emitOrderUpdate } from './orderTransitions.js';
 import { createUnavailableError, getAvailability } from './stock.js';
 
-/** The buyer's unpaid orders, and any cancelled one for `listingId` with a pending payment. */
-const findUnsettledOrders = (tx, buyerId, listingId) => tx.db.rows(sql`
-  SELECT id, listing_id FROM orders WHERE buyer_id = ${buyerId} AND status = 'pending_payment'
-  UNION ALL
-  SELECT o.id, o.listing_id FROM orders o JOIN payments p ON p.id = o.payment_id
-  WHERE o.buyer_id = ${buyerId} AND o.listing_id = ${listingId} AND o.status = 'cancelled'
-    AND p.pending_since IS NOT NULL`);
+// Unsettled: the buyer's unpaid orders, and a cancelled one for `listingId` with a pending payment.
+const selectEarlierOrders = ({ id = null, listingId }) => sql`,
+  (SELECT buyer_id FROM orders WHERE id = ${id}) AS existing_buyer_id,
+  (SELECT coalesce(json_agg(unsettled), '[]') FROM (
+    SELECT id, listing_id AS "listingId" FROM orders WHERE buyer_id = buyer.id AND status = 'pending_payment'
+    UNION ALL
+    SELECT o.id, o.listing_id FROM orders o JOIN payments p ON p.id = o.payment_id
+    WHERE o.buyer_id = buyer.id AND o.listing_id = ${listingId} AND o.status = 'cancelled'
+      AND p.pending_since IS NOT NULL
+  ) unsettled) AS unsettled_orders`;
 
 // An attempt starts without the listing's lock, so only the payment's lock keeps `isPaying` true.
 const lockPreviousOrder = async (tx, orderId) => {
@@ -37,12 +40,9 @@ const isIdenticalOrder = async (tx, order, input, totalMinor) => order.qty === i
   && isDeepStrictEqual(addressOf(order), addressOf(input))
   && Boolean(await findLiveHold(tx, toHoldSubject(order.listingId), order.buyerId));
 
-const resolveOrderId = async (tx, buyerId, input) => {
-  const listing = await lockListing(tx, input.listingId);
+const resolveOrderId = async (tx, buyerId, input, listing, state) => {
+  const { canTrade, available, unsettledOrders } = state;
   if (listing.sellerId === buyerId) throw new ForbiddenError("You can't buy your own listing.");
-  const [{ canTrade, available }, unsettledOrders] = await Promise.all([
-    getAvailability(tx, listing, buyerId), findUnsettledOrders(tx, buyerId, listing.id),
-  ]);
   if (!canTrade || listing.status === 'draft') throw new NotFoundError('listing');
 
   const previousId = unsettledOrders.find(({ listingId }) => listingId === listing.id)?.id;
@@ -72,10 +72,13 @@ const resolveOrderId = async (tx, buyerId, input) => {
 export default function placeOrder(ctx, viewer, input) {
   return inTransaction(ctx, async (tx) => {
     lockBuyer(tx, viewer.id);
-    const isRepeat = await isRepeatedCreate(tx, {
-      table: 'orders', ownerColumn: 'buyer_id', id: input.id, ownerId: viewer.id,
-    });
-    const orderId = isRepeat ? input.id : await resolveOrderId(tx, viewer.id, input);
+    if (input.id) lockClientId(tx, input.id);
+    const listing = await lockListing(tx, input.listingId);
+    const state = await getAvailability(tx, listing, viewer.id, selectEarlierOrders(input));
+    const isRepeat = isOwnRepeat(state.existingBuyerId, viewer.id);
+    const orderId = isRepeat
+      ? input.id
+      : await resolveOrderId(tx, viewer.id, input, listing, state);
     const row = await getOrderRow(tx, viewer, orderId);
     if (!isRepeat) emitOrderUpdate(tx, row);
     return toOrderDetail(row, viewer.id, tx.clock.now());

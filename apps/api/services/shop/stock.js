@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { PAYMENT_HOLD } from '@teeward/rules/money/limits';
 import { after, earliest } from '@teeward/rules/time';
 import { ConflictError } from '../../lib/errors.js';
@@ -12,14 +12,18 @@ import { toHoldSubject } from './listingQueries.js';
 
 export const UNAVAILABLE_MESSAGE = 'This item is no longer available.';
 
-/** Returns whether buyer and seller may trade, and the stock net of other buyers' holds. */
-export const getAvailability = async (tx, listing, buyerId) => {
-  const { canTrade, heldByOthers } = await tx.db.row(sql`
+/**
+ * Returns `canTrade`, whether buyer and seller may trade, `available`, the stock net of other
+ * buyers' holds, and any `extraColumns`.
+ */
+export const getAvailability = async (tx, listing, buyerId, extraColumns = empty) => {
+  const row = await tx.db.row(sql`
     SELECT buyer.status = 'active' AND ${visibleTo(buyerId, 'seller')} AS can_trade,
       ${heldCount(toHoldSubject(listing.id), tx.clock.now(), { exceptUserId: buyerId })} AS held_by_others
+      ${extraColumns}
     FROM users buyer, users seller WHERE buyer.id = ${buyerId} AND seller.id = ${listing.sellerId}`);
-  const isForSale = canTrade && listing.status === 'active';
-  return { canTrade, available: isForSale ? Math.max(listing.quantity - heldByOthers, 0) : 0 };
+  const isForSale = row.canTrade && listing.status === 'active';
+  return { available: isForSale ? Math.max(listing.quantity - row.heldByOthers, 0) : 0, ...row };
 };
 
 export const createUnavailableError = (available) => new ConflictError(

@@ -77,6 +77,7 @@ export default function useTestApi({ gateway = createGateway(), config, log = cr
     const settings = readConfig({
       DATABASE_URL: databaseUrl,
       ...REQUIRED_SETTINGS,
+      DATABASE_POOL_SIZE: '10',
       RATE_LIMIT_FACTOR: '1000',
       PHOTO_DIR: await mkdtemp(path.join(tmpdir(), 'teeward-photos-')),
     });

@@ -85,6 +85,18 @@ describe('repeated orders', () => {
     expect(new Set(orders.map(({ id }) => id)).size).toBe(1);
   });
 
+  it('should return a paid order when its id is sent again', async () => {
+    const { buyer, listing, order } = await createSale(api, 'paid');
+
+    expect(await placeOrder(buyer, listing, { id: order.id })).toMatchObject({ id: order.id, status: 'paid' });
+  });
+
+  it("should reject the id of another buyer's order", async () => {
+    const { listing, order } = await createSale(api, 'paid', { quantity: 5 });
+
+    expect((await requestOrder(await api.golfer(), listing, { id: order.id })).body.code).toBe('wrong_state');
+  });
+
   it('should replace the unpaid order and its hold', async () => {
     const { buyer, listing, order } = await createSale(api, 'pending_payment', { quantity: 5 });
     await placeOrder(buyer, listing, { qty: 2 });

@@ -1,4 +1,5 @@
-CREATE INDEX earnings_unpaid_idx ON earnings (user_id) WHERE status IN ('held', 'available');
+-- Not partial on status: the planner would scan all of such an index to update one held entry.
+CREATE INDEX earnings_balance_idx ON earnings (user_id, status);
 CREATE INDEX payout_lines_user_idx ON payout_lines (user_id);
 
 ALTER TABLE payout_batches

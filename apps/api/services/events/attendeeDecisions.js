@@ -15,7 +15,8 @@ export default async function decideOnAttendee(ctx, host, { eventId, userId }, d
     lockGolfer(tx, userId);
     const event = await lockViewerEvent(tx, eventId, userId);
     if (!event?.isVisible) throw new NotFoundError('golfer');
-    await decide(tx, await applyExpiredHolds(tx, event));
+    const [currentEvent] = await applyExpiredHolds(tx, [event]);
+    await decide(tx, currentEvent);
   });
   return getEvent(ctx, host, eventId);
 }

@@ -11,7 +11,7 @@ export default async function joinWaitlist(ctx, viewer, eventId) {
   await inTransaction(ctx, async (tx) => {
     lockGolfer(tx, viewer.id);
     const lockedEvent = requireVisible(await lockViewerEvent(tx, eventId, viewer.id));
-    const event = await applyExpiredHolds(tx, lockedEvent);
+    const [event] = await applyExpiredHolds(tx, [lockedEvent]);
     throwIfRefused(getWaitlistRefusal(event, tx.clock.now()));
     await setAttendeeState(tx, event, 'waitlisted');
     await publishSeats(tx, eventId);

@@ -10,7 +10,7 @@ import { notifyAboutEvent } from './recipients.js';
 import { publishSeats, seatGolfers, setAttendeeState } from './seats.js';
 import { holdSeatForPayment } from './tickets.js';
 import { lockViewerEvents, requireVisible } from './viewerEvents.js';
-import { releaseExpiredHolds } from './waitlist.js';
+import { applyExpiredHolds } from './waitlist.js';
 
 export const GOLFER_LOCKED = Symbol('golfer locked');
 
@@ -63,14 +63,6 @@ const writeJoins = async (tx, accepted) => {
   return paymentsByUserId;
 };
 
-// Every golfer is read at one instant, so that all agree on which holds are live.
-const lockCurrentEvents = async (tx, eventId, userIds) => {
-  const events = await lockViewerEvents(tx, eventId, userIds);
-  if (!events[0]?.hasExpiredHolds) return events;
-  await releaseExpiredHolds(tx, events[0]);
-  return lockCurrentEvents(tx, eventId, userIds);
-};
-
 /**
  * Decides `requests` in order. Returns for each the payment that is due, null, its error, or
  * GOLFER_LOCKED if it was skipped because another transaction holds the golfer's lock.
@@ -78,7 +70,7 @@ const lockCurrentEvents = async (tx, eventId, userIds) => {
  */
 export default async function processJoins(tx, eventId, requests) {
   const userIds = await tryLockGolfers(tx, requests.map(({ userId }) => userId));
-  const events = await lockCurrentEvents(tx, eventId, userIds);
+  const events = await applyExpiredHolds(tx, await lockViewerEvents(tx, eventId, userIds));
 
   const accepted = new Set();
   const refusals = requests.map(({ userId, expectedTotalMinor }) => {

@@ -20,7 +20,7 @@ export default {
   lock: (tx, payment) => lockViewerEvent(tx, payment.subjectId, payment.payerId),
 
   async hold(tx, _payment, lockedEvent) {
-    const event = await applyExpiredHolds(tx, lockedEvent);
+    const [event] = await applyExpiredHolds(tx, [lockedEvent]);
     if (!event.isVisible) throw toRefusalError(HIDDEN);
     throwIfRefused(getJoinRefusal(event, tx.clock.now()));
     if (needsApproval(event)) throw toRefusalError(APPROVAL_EXPIRED);

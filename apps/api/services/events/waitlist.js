@@ -10,7 +10,7 @@ import {
 import { formatTimeAndVenue } from './eventText.js';
 import { notifyAboutEvent } from './recipients.js';
 import { deleteAttendee, holdSeat, publishSeats } from './seats.js';
-import { findViewerEvent } from './viewerEvents.js';
+import { lockViewerEvents } from './viewerEvents.js';
 
 const findEventWithQueue = (tx, eventId, now) => tx.db.row(sql`
   SELECT e.id, e.title, e.venue_name, e.starts_at, e.time_zone, e.capacity,
@@ -65,11 +65,12 @@ export const releaseExpiredHolds = async (tx, event) => {
 };
 
 /**
- * Returns the locked ViewerEvent after `releaseExpiredHolds`. Called before a seat is assigned, so
- * that nobody overtakes the waitlist between a hold's expiry and the next sweep.
+ * Returns the locked ViewerEvents after `releaseExpiredHolds`, all read at one instant. Called
+ * before a seat is assigned, so that nobody overtakes the waitlist before the next sweep.
  */
-export const applyExpiredHolds = async (tx, event) => {
-  if (!event.hasExpiredHolds) return event;
-  await releaseExpiredHolds(tx, event);
-  return findViewerEvent(tx, event.id, event.userId);
+export const applyExpiredHolds = async (tx, events) => {
+  if (!events[0]?.hasExpiredHolds) return events;
+  await releaseExpiredHolds(tx, events[0]);
+  const userIds = events.map(({ userId }) => userId);
+  return applyExpiredHolds(tx, await lockViewerEvents(tx, events[0].id, userIds));
 };

@@ -3,7 +3,9 @@ import { OTHER_LISTINGS_SHOWN } from '@teeward/rules/shop/limits';
 import { NotFoundError } from '../../lib/errors.js';
 import { heldCount } from '../holds/holds.js';
 import { NO_GATEWAY_MESSAGE } from '../payments/gateway.js';
-import { joinVisibleSeller, LISTING_SUMMARY, toHoldSubject } from './listingQueries.js';
+import {
+  joinVisibleSeller, LISTING_SUMMARY, toHoldSubject, toListingSummary,
+} from './listingQueries.js';
 import { getSellerActions } from './sellerActions.js';
 
 const getBuyRefusal = (ctx, { summary, available }) => {
@@ -47,7 +49,8 @@ export default async function getListing(ctx, viewer, listingId) {
     available: row.available,
     unpaidOrderId: row.unpaidOrderId,
     seller: { completedSales: row.completedSales ?? 0, ...row.seller },
-    otherListings: row.otherListings.map((summary) => ({ seller: row.seller, ...summary })),
+    otherListings: row.otherListings
+      .map((summary) => toListingSummary({ summary, seller: row.seller })),
     ...row.summary,
     ...getPermissions(ctx, viewer, row),
   };

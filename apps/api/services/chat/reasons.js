@@ -1,12 +1,9 @@
 import sql from 'sql-template-tag';
-import { fillCards } from './cards.js';
-
-// Enough to find one that the viewer may see, without reading a busy host's whole calendar.
-const EVENTS_TRIED = 10;
+import { isEventVisible, joinGolfer } from '../events/eventSql.js';
 
 const cameToEventOf = (hostId, userId) => sql`EXISTS (
-  SELECT FROM user_events JOIN event_attendees USING (event_id, user_id)
-  WHERE user_id = ${userId} AND host_id = ${hostId})`;
+  SELECT FROM user_events WHERE user_id = ${userId} AND host_id = ${hostId}
+    AND state IN ('requested', 'declined', 'waitlisted', 'going', 'left', 'removed'))`;
 
 const hasBookedWith = (instructorId, userId) => sql`EXISTS (
   SELECT FROM bookings WHERE user_id = ${userId} AND session_instructor_id = ${instructorId})`;
@@ -23,13 +20,10 @@ const hasPriorInteraction = async (ctx, viewerId, otherId) => {
 };
 
 const hostsVisibleEvent = async (ctx, viewer, hostId) => {
-  const events = await ctx.db.rows(sql`
-    SELECT 'event' AS type, e.id FROM events e
-    WHERE e.host_id = ${hostId} AND e.ends_at > ${ctx.clock.now()}
-    ORDER BY EXISTS (SELECT FROM event_invites WHERE event_id = e.id AND to_user_id = ${viewer.id}) DESC,
-      e.visibility = 'public' DESC, e.gender_limit NULLS FIRST
-    LIMIT ${EVENTS_TRIED}`);
-  return (await fillCards(ctx, viewer, events)).some(({ available }) => available);
+  const now = ctx.clock.now();
+  return Boolean(await ctx.db.row(sql`
+    SELECT 1 FROM events e ${joinGolfer(viewer.id, now)}
+    WHERE e.host_id = ${hostId} AND e.ends_at > ${now} AND ${isEventVisible(viewer.id)} LIMIT 1`));
 };
 
 /**

@@ -16,7 +16,7 @@ import { getSearchArea, toStripRelation } from '../places/searchArea.js';
 import getEvent from './events.get.service.js';
 import { isEligible } from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
-import { mayEndAfter } from './ownEvents.js';
+import { HOST_OR_GOING_STATES, mayEndAfter } from './ownEvents.js';
 import { notifyAboutEvent } from './recipients.js';
 import { lockForAction } from './viewerEvents.js';
 
@@ -56,8 +56,9 @@ const selectBestMatches = (event, host, now) => sql`
     AND NOT EXISTS (
       SELECT FROM user_events own JOIN event_attendees a USING (event_id, user_id)
       JOIN events other ON other.id = own.event_id
-      WHERE own.user_id = u.id AND ${mayEndAfter(event.startsAt)} AND own.starts_at < ${event.endsAt}
-        AND a.state = 'going' AND other.cancelled_at IS NULL AND other.ends_at > ${event.startsAt} OFFSET 0)
+      WHERE own.user_id = u.id AND own.state = ANY(${HOST_OR_GOING_STATES})
+        AND ${mayEndAfter(event.startsAt)} AND own.starts_at < ${event.endsAt}
+        AND a.state = 'going' AND other.ends_at > ${event.startsAt} OFFSET 0)
   ) IS TRUE
   ORDER BY u.score DESC, u.id LIMIT ${raw(String(NEARBY_ALERTS_PER_EVENT))}`;
 

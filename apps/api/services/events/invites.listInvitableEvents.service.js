@@ -2,10 +2,9 @@ import sql from 'sql-template-tag';
 import { NotFoundError } from '../../lib/errors.js';
 import { getHomePoint } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
-import { IS_HOST_OR_GOING } from './eventSql.js';
 import { toEventSummary } from './eventSummary.js';
 import { INVITE_STATUS, toInviteFields } from './inviteStatus.js';
-import { fetchOwnEventPage } from './ownEvents.js';
+import { fetchOwnEventPage, HOST_OR_GOING_STATES } from './ownEvents.js';
 
 export default async function listInvitableEvents(ctx, viewer, query) {
   const connection = await ctx.db.row(sql`
@@ -17,7 +16,7 @@ export default async function listInvitableEvents(ctx, viewer, query) {
   const statusColumn = sql`,
     (SELECT ${INVITE_STATUS} FROM users invitee WHERE invitee.id = ${query.userId}) AS invite_status`;
   const { rows, pagination } = await fetchOwnEventPage(ctx, viewer.id, query, {
-    isPast: false, filter: sql`${IS_HOST_OR_GOING} AND e.starts_at > ${now}`, extraColumns: statusColumn,
+    states: HOST_OR_GOING_STATES, isPast: false, filter: sql`e.starts_at > ${now}`, extraColumns: statusColumn,
   });
   const events = rows.map((row) => ({
     ...toEventSummary(row, getHomePoint(viewer), now), ...toInviteFields(row),

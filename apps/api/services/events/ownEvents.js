@@ -1,31 +1,42 @@
 import sql from 'sql-template-tag';
 import { MAX_DURATION } from '@teeward/rules/events/limits';
 import { before } from '@teeward/rules/time';
+import mergeRanges from '../../lib/mergeRanges.js';
 import keyset from '../../lib/paging.js';
+import { MY_STATE } from './eventSql.js';
 import { selectSummaries } from './eventSummary.js';
 
 const SORT_COLUMNS = [['own.starts_at', 'startsAt', 'timestamptz'], ['own.event_id', 'id', 'uuid']];
 const soonestFirst = keyset('ASC', SORT_COLUMNS);
 const latestFirst = keyset('DESC', SORT_COLUMNS);
 
-/** An index range of `user_events` rows `own` that includes every event ending after `instant`. */
-export const mayEndAfter = (instant) => sql`own.starts_at > ${before(instant, MAX_DURATION)}`;
+export const HOST_OR_GOING_STATES = ['hosting', 'going'];
+
+/** A range of `user_events` rows `own` with every uncancelled event that ends after `instant`. */
+export const mayEndAfter = (instant) => sql`
+  NOT own.is_cancelled AND own.starts_at > ${before(instant, MAX_DURATION)}`;
 
 /**
- * Returns a page of summary rows for the viewer's events that meet `filter`: ended or cancelled
- * ones, latest first, if `isPast`, and otherwise the rest, soonest first.
+ * Returns a page of summary rows for the events that meet `filter` and in which the viewer has one
+ * of `states`: ended or cancelled ones, latest first, if `isPast`, or else the rest, soonest first.
  */
-export const fetchOwnEventPage = async (ctx, viewerId, query, { isPast, filter, extraColumns }) => {
+export const fetchOwnEventPage = async (ctx, viewerId, query, {
+  states, isPast, filter, extraColumns,
+}) => {
   const now = ctx.clock.now();
   const order = isPast ? latestFirst : soonestFirst;
-  // OFFSET 0 keeps the joins in index order, so reading stops once the page is full.
-  const source = sql`(
-    SELECT event_id, starts_at FROM user_events own
-    WHERE user_id = ${viewerId} AND ${order.after(query)} AND ${isPast ? sql`TRUE` : mayEndAfter(now)}
-    ${order.orderBy} OFFSET 0
-  ) own CROSS JOIN LATERAL (SELECT * FROM events WHERE id = own.event_id OFFSET 0)`;
+  const periods = isPast
+    ? [sql`own.is_cancelled`, sql`NOT own.is_cancelled AND own.starts_at < ${now}`]
+    : [mayEndAfter(now)];
+  const ranges = states.flatMap((state) => periods.map((period) => sql`
+    SELECT starts_at, event_id FROM user_events own
+    WHERE user_id = ${viewerId} AND state = ${state} AND ${period} AND ${order.after(query)}`));
+  // A golfer with a hold can have a second state. OFFSET 0 keeps the joins in index order.
+  const source = sql`(SELECT DISTINCT * FROM ${mergeRanges(order, 'own', ranges)} own ${order.orderBy}) own
+    CROSS JOIN LATERAL (SELECT * FROM events WHERE id = own.event_id OFFSET 0)`;
   const rows = await ctx.db.rows(sql`
     ${selectSummaries(viewerId, now, { source, extraColumns })}
+      AND ${MY_STATE} = ANY(${states})
       AND (e.ends_at <= ${now} OR e.cancelled_at IS NOT NULL) = ${isPast} AND ${filter}
     ${order.orderAndLimit(query)}`);
   return order.page(rows, query);

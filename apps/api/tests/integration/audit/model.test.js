@@ -1,5 +1,6 @@
 import Chance from 'chance';
 import fc from 'fast-check';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE } from '@teeward/rules/time';
 import { USUAL_BEHAVIOUR } from '../../../../../dev/stand-ins/gateway.js';
@@ -91,6 +92,9 @@ const commandArbitraries = Object.entries(OPERATIONS).flatMap(([name, { weight }
   Array(weight).fill(fc.nat().map((seed) => createCommand(name, seed)))
 ));
 
+const listUserEventDifferences = () => api.db.rows(sql`
+  (TABLE user_events EXCEPT TABLE user_event_sources) UNION ALL (TABLE user_event_sources EXCEPT TABLE user_events)`);
+
 const runCommands = async (commands) => {
   const model = createModel(await Promise.all(Array.from({ length: GOLFER_COUNT }, createGolfer)));
   const simulation = {
@@ -102,6 +106,7 @@ const runCommands = async (commands) => {
   await api.advance();
   expect(await findViolations(api.ctx, api.gateway)).toEqual([]);
   expect(await findModelViolations(api.ctx, simulation)).toEqual([]);
+  expect(await listUserEventDifferences()).toEqual([]);
 };
 
 describe(`random operations with seed ${SEED}`, () => {

@@ -5,7 +5,7 @@ import { createSale } from '../../support/shop.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
-const { addPlayer, createEvent } = createEventHelpers(api);
+const { addInvitee, addPlayer, createEvent } = createEventHelpers(api);
 
 /** Each returns `[provider, customer]`. */
 const PAIR_FACTORIES = {
@@ -36,5 +36,21 @@ describe.each(Object.entries(PAIR_FACTORIES))('opening a chat as %s', (_role, cr
     const [[provider], [, otherCustomer]] = await Promise.all([createPair(), createPair()]);
 
     expect(await openChat(provider, otherCustomer)).toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('opening a chat with a host', () => {
+  it.each([['public', true], ['private', false]])('should, for a stranger and a %s event, succeed: %s', async (visibility, success) => {
+    const { host } = await createEvent({ visibility });
+
+    expect(await openChat(await api.golfer(), host)).toMatchObject({ success });
+  });
+
+  it("should be allowed for a player's invitee to a private event", async () => {
+    const event = await createEvent({ visibility: 'private' });
+    const player = await addPlayer(event, await addInvitee(event));
+    const invitee = await addInvitee(event, player);
+
+    expect(await openChat(invitee, event.host)).toMatchObject({ success: true });
   });
 });

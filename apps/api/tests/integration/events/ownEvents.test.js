@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { DAY } from '@teeward/rules/time';
+import { DAY, HOUR } from '@teeward/rules/time';
 import createEventHelpers from '../../support/events.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
 const {
-  addPlayer, createEvent, getTimeIn, startJoin,
+  addInvitee, addPlayer, createEvent, getTimeIn, startJoin,
 } = createEventHelpers(api);
 
 /** Reads the whole list in pages of one. */
@@ -65,5 +65,25 @@ describe("a golfer's own events", () => {
     await startJoin(event, golfer);
 
     expect(await listTitles(golfer, 'going')).toEqual([event.title]);
+  });
+
+  it('should list an event once for an invitee who holds a seat', async () => {
+    const event = await createEvent({ priceMinor: 9500 });
+    const invitee = await addInvitee(event);
+
+    await startJoin(event, invitee);
+
+    expect((await invitee.get('/events/mine')).body.events).toMatchObject([{ myState: 'held' }]);
+  });
+
+  it('should return to the invites when the hold expires', async () => {
+    const event = await createEvent({ priceMinor: 9500 });
+    const invitee = await addInvitee(event);
+    await startJoin(event, invitee);
+
+    api.clock.advance(HOUR);
+
+    expect(await listTitles(invitee, 'invited')).toEqual([event.title]);
+    expect(await listTitles(invitee, 'going')).toEqual([]);
   });
 });

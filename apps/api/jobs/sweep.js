@@ -4,6 +4,7 @@ import clearExpired from '../services/auth/auth.clearExpired.service.js';
 import chatDeadlines from '../services/chat/deadlines.js';
 import askPendingPayments from '../services/checkout/checkout.askPending.service.js';
 import eventDeadlines from '../services/events/deadlines.js';
+import deleteExpiredPasses from '../services/match/swipes.deleteExpired.service.js';
 import photoDeadlines from '../services/photos/deadlines.js';
 import shopDeadlines from '../services/shop/deadlines.js';
 
@@ -15,6 +16,7 @@ const steps = [
   ...academyDeadlines,
   ...chatDeadlines,
   ...photoDeadlines,
+  deleteExpiredPasses,
   clearExpired,
 ];
 

@@ -16,7 +16,7 @@ export default async function withdrawGolferFromAcademy(tx, userId, status) {
     await cancelAndRefundSession(tx, session, UNAVAILABLE_MESSAGE);
   }
 
-  const isOpen = sql`b.user_id = ${userId} AND b.state IN ('pending_payment', 'confirmed')`;
+  const isOpen = sql`b.user_id = ${userId} AND b.stage = 'open'`;
   for (const session of await lockBookedSessions(tx, isOpen)) {
     for (const booking of await findBookings(tx, session, isOpen)) {
       if (status === 'suspended') {

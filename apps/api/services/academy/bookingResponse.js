@@ -5,14 +5,14 @@ import { visibleTo } from '../people/visibility.js';
 import { toSessionTimes } from './offeringResponse.js';
 
 /** Selects the viewer's bookings `b` with sessions `s`. Callers append `AND` conditions. */
-export const selectOwnBookings = (viewerId, now) => sql`
+export const selectOwnBookings = (viewerId, now, source = sql`bookings`) => sql`
   SELECT b.*, s.offering_id, s.starts_at, s.ends_at, o.kind, o.title, o.currency, o.venue_name,
     o.venue_address, o.city_label, o.time_zone,
     ${publicGolfer('u')} AS instructor, ${visibleTo(viewerId, 'u')} AS is_instructor_visible,
     coalesce(p.amount_minor, 0) AS total_minor, p.pending_since IS NOT NULL AS payment_pending,
     p.succeeded_at IS NOT NULL AS charged,
     p.refund_owed_at IS NOT NULL AND p.refunded_at IS NULL AS refund_owed, h.expires_at AS hold_expires_at
-  FROM bookings b
+  FROM ${source} b
   JOIN sessions s ON s.id = b.session_id
   JOIN offerings o ON o.id = s.offering_id
   JOIN users u ON u.id = o.instructor_id

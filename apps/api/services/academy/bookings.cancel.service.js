@@ -14,7 +14,7 @@ export default async function cancelBooking(ctx, viewer, bookingId, { expectedRe
     if (!owned) throw new NotFoundError('booking');
     const session = await lockSession(tx, owned.sessionId);
     const [booking] = await findBookings(tx, session, sql`
-      b.id = ${bookingId} AND b.state IN ('pending_payment', 'confirmed')`);
+      b.id = ${bookingId} AND b.stage = 'open'`);
     if (booking) await cancelAsStudent(tx, session, booking, expectedRefundMinor);
   });
   return getBooking(ctx, viewer, bookingId);

@@ -14,7 +14,7 @@ import { lockSession } from './sessions.js';
 // A cancelled booking whose payment is pending is reused, because a second could also be charged.
 const findReusableBooking = async (tx, session, userId) => {
   const [booking] = await findBookings(tx, session, sql`
-    b.user_id = ${userId} AND (b.state IN ('pending_payment', 'confirmed') OR p.pending_since IS NOT NULL)`);
+    b.user_id = ${userId} AND (b.stage = 'open' OR p.pending_since IS NOT NULL)`);
   return booking;
 };
 

@@ -34,7 +34,7 @@ export const cancelAndRefundSession = async (tx, session, reason) => {
   await tx.db.run(sql`
     UPDATE sessions SET cancelled_at = ${tx.clock.now()}, earnings_due_at = NULL WHERE id = ${session.id}`);
   const bookings = await findBookings(tx, session, sql`
-    b.state IN ('pending_payment', 'confirmed') OR (b.state = 'cancelled' AND p.status = 'succeeded')`);
+    b.stage = 'open' OR (b.state = 'cancelled' AND p.status = 'succeeded')`);
 
   for (const booking of bookings) {
     await endBooking(tx, session, booking, { reason, refund: booking.isCharged });

@@ -10,7 +10,7 @@ const REFUND_OFFER = `If that doesn't suit, cancel in the next ${REFUND_WINDOW_A
 export default async function announcePlanChange(tx, session, headline) {
   const bookings = await tx.db.rows(sql`
     UPDATE bookings SET free_cancel_until = ${after(tx.clock.now(), REFUND_WINDOW_AFTER_CHANGE)}
-    WHERE session_id = ${session.id} AND state IN ('pending_payment', 'confirmed')
+    WHERE session_id = ${session.id} AND stage = 'open'
     RETURNING id, user_id, payment_id`);
   const summary = `It's now ${formatTimeAndVenue(session)}.`;
   for (const booking of bookings) {

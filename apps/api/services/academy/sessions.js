@@ -24,9 +24,9 @@ export const lockUpcomingSessions = (tx, condition) => {
   return lockSessions(tx, sql`${condition} AND s.cancelled_at IS NULL AND s.ends_at > ${now} AND s.starts_at > ${now}`);
 };
 
-/** Like `lockUpcomingSessions`, for the sessions with a booking `b` that meets `condition`. */
+/** Like `lockUpcomingSessions`, for sessions with an open booking `b` that meets `condition`. */
 export const lockBookedSessions = (tx, condition) => lockUpcomingSessions(tx, sql`s.id = ANY(ARRAY(
-  SELECT session_id FROM bookings b WHERE ${condition} AND b.session_starts_at > ${tx.clock.now()}))`);
+  SELECT session_id FROM bookings b WHERE ${condition} AND b.stage = 'open' AND b.session_starts_at > ${tx.clock.now()}))`);
 
 export const toHoldSubject = (session) => ({ type: 'session', id: session.id });
 

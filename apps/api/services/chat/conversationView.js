@@ -5,7 +5,7 @@ import messageView from './messageView.js';
 
 // Sending marks a chat read, so everything past read_seq came from the other golfer.
 export const selectConversations = (viewerId) => sql`
-  SELECT m.conversation_id, m.active_at, c.last_seq - m.read_seq AS unread_count,
+  SELECT m.conversation_id, coalesce(m.active_at, c.created_at) AS active_at, c.last_seq - m.read_seq AS unread_count,
     other.status = 'deleted' AS closed, ${publicGolfer('other')} AS golfer,
     last.id, last.seq, last.sender_id, last.text, last.image_url, last.card_type, last.card_id, last.created_at
   FROM ${readableChats(viewerId)}

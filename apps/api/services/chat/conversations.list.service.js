@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import keyset, { fetchPage } from '../../lib/paging.js';
 import { conversationView, selectConversations } from './conversationView.js';
 
 const latestFirst = keyset('DESC', [
@@ -8,10 +8,7 @@ const latestFirst = keyset('DESC', [
 
 /** A chat with no message is listed only for a match, so opening one and leaving tells nobody. */
 export default async function listConversations(ctx, viewer, query) {
-  const { rows, pagination } = latestFirst.page(await ctx.db.rows(sql`
-    ${selectConversations(viewer.id)}
-    WHERE ${latestFirst.after(query)} AND (c.last_seq > 0
-      OR EXISTS (SELECT FROM connections WHERE user_id = ${viewer.id} AND other_id = m.other_id))
-    ${latestFirst.orderAndLimit(query)}`), query);
+  const { rows, pagination } = await fetchPage(ctx, latestFirst, query, sql`
+    ${selectConversations(viewer.id)} WHERE m.active_at IS NOT NULL`);
   return { conversations: rows.map((row) => conversationView(row, viewer)), pagination };
 }

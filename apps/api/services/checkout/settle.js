@@ -15,9 +15,9 @@ const tellPayer = (tx, payment, title, body) => notify(tx, [payment.payerId], {
 });
 
 const handleSuccess = async (tx, payment, subject) => {
-  holdEarnings(tx, payment);
   const refusal = await getPurchase(payment).fulfil(tx, payment, subject);
   if (!refusal) {
+    holdEarnings(tx, payment);
     announcePayment(tx, payment);
     return payment;
   }

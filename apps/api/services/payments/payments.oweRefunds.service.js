@@ -13,7 +13,8 @@ export default async function oweRefunds(tx, paymentIds, reason) {
     UPDATE payments SET refund_owed_at = ${tx.clock.now()}, refund_reason = ${reason}
     WHERE id = ANY(${paymentIds}) AND status = 'succeeded' AND refund_owed_at IS NULL
     RETURNING *`);
-  await voidEarnings(tx, owed.map(({ id }) => id));
+  // A payment whose purchase was refused has no earnings.
+  await voidEarnings(tx, owed.filter(({ refusalCode }) => !refusalCode).map(({ id }) => id));
   await tx.jobs.enqueue(tx, 'refund', owed.map(({ id }) => ({ paymentId: id })));
   owed.forEach((payment) => announcePayment(tx, payment));
   return owed;

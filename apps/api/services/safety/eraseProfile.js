@@ -33,8 +33,14 @@ export default async function eraseProfile(tx, userId) {
       SELECT FROM earnings WHERE user_id = ${userId} AND status IN ('held', 'available')
     ) THEN payout_account_id END
     WHERE id = ${userId}`);
+  // A chat with no message, read or unread, was listed only for its connection.
   await tx.db.run(sql`
-    WITH own AS (DELETE FROM connections WHERE user_id = ${userId} RETURNING other_id)
+    WITH own AS (
+      DELETE FROM connections WHERE user_id = ${userId} RETURNING other_id, conversation_id
+    ), unlisted AS (
+      UPDATE conversation_members SET active_at = NULL
+      WHERE conversation_id = ANY(ARRAY(SELECT conversation_id FROM own)) AND read_seq = 0 AND unread_since IS NULL
+    )
     DELETE FROM connections WHERE user_id IN (SELECT other_id FROM own) AND other_id = ${userId}`);
   await tx.db.run(sql`DELETE FROM swipes WHERE from_user_id = ${userId}`);
   await tx.db.run(sql`DELETE FROM notifications WHERE user_id = ${userId} OR actor_id = ${userId}`);

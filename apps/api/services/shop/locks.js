@@ -23,10 +23,12 @@ export const lockOrder = async (tx, orderId) => {
 /** Takes the place of `lockGolfer`, and also serialises the limits on orders and addresses. */
 export const lockBuyer = (tx, buyerId) => lockGolfersExclusively(tx, [buyerId]);
 
-/** Blocks new orders and payments for all of a seller's listings, and returns their ids. */
-export const lockSellerListings = async (tx, sellerId) => {
-  const rows = await tx.db.rows(sql`
-    SELECT id FROM listings WHERE seller_id = ${sellerId} AND status <> 'removed'
-    ORDER BY id FOR NO KEY UPDATE`);
-  return rows.map(({ id }) => id);
-};
+/**
+ * Blocks new orders and payments for a seller's listings, by locking the active ones and those with
+ * an unshipped order. Requires `lockGolfersExclusively`, which stops the seller's own edits.
+ */
+export const lockSellerListings = (tx, sellerId) => tx.db.run(sql`
+  SELECT FROM listings WHERE id = ANY(ARRAY(
+    SELECT id FROM listings WHERE seller_id = ${sellerId} AND status = 'active'
+    UNION ALL SELECT listing_id FROM orders WHERE seller_id = ${sellerId} AND status IN ('pending_payment', 'paid', 'disputed')
+  )) ORDER BY id FOR NO KEY UPDATE`);

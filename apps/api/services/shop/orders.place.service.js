@@ -18,14 +18,16 @@ import { applyTransition, emitOrderUpdate } from './orderTransitions.js';
 import { createUnavailableError, getAvailability } from './stock.js';
 
 // Unsettled: the buyer's unpaid orders, and a cancelled one for `listingId` with a pending payment.
+// That can only be the latest cancelled one, because it prevents a further order.
 const selectEarlierOrders = ({ id = null, listingId }) => sql`,
   (SELECT buyer_id FROM orders WHERE id = ${id}) AS existing_buyer_id,
   (SELECT coalesce(json_agg(unsettled), '[]') FROM (
     SELECT id, listing_id AS "listingId" FROM orders WHERE buyer_id = buyer.id AND status = 'pending_payment'
     UNION ALL
-    SELECT o.id, o.listing_id FROM orders o JOIN payments p ON p.id = o.payment_id
-    WHERE o.buyer_id = buyer.id AND o.listing_id = ${listingId} AND o.status = 'cancelled'
-      AND p.pending_since IS NOT NULL
+    SELECT o.id, o.listing_id FROM (
+      SELECT id, listing_id, payment_id FROM orders
+      WHERE buyer_id = buyer.id AND listing_id = ${listingId} AND status = 'cancelled' ORDER BY number DESC LIMIT 1
+    ) o WHERE (SELECT pending_since FROM payments WHERE id = o.payment_id) IS NOT NULL
   ) unsettled) AS unsettled_orders`;
 
 // An attempt starts without the listing's lock, so only the payment's lock keeps `isPaying` true.

@@ -13,7 +13,7 @@ import withdrawGolferFromShop from './shop.withdrawGolfer.service.js';
  */
 export default async function eraseGolferFromShop(tx, userId) {
   // Locked before the check, so that no payment can open a sale after it.
-  const listingIds = await lockSellerListings(tx, userId);
+  await lockSellerListings(tx, userId);
   const orders = await listOpenSales(tx, userId);
   if (orders.length > 0) {
     const message = `Finish or refund your ${countOf(orders.length, 'open sale')} before you delete your account.`;
@@ -21,7 +21,8 @@ export default async function eraseGolferFromShop(tx, userId) {
   }
 
   await withdrawGolferFromShop(tx, userId);
-  await tx.db.run(sql`UPDATE listings SET status = 'removed' WHERE id = ANY(${listingIds})`);
+  await tx.db.run(sql`
+    UPDATE listings SET status = 'removed' WHERE seller_id = ${userId} AND status IN ('draft', 'active', 'sold_out')`);
   await tx.db.run(sql`DELETE FROM addresses WHERE user_id = ${userId}`);
   // An open purchase that finishes concurrently then waits, and erases its own address.
   await tx.db.run(sql`

@@ -8,9 +8,8 @@ import listOpenSales from './orders.listOpenSales.service.js';
  * sales. Their listings stay, hidden while the account is. Requires `lockGolfersExclusively`.
  */
 export default async function withdrawGolferFromShop(tx, userId) {
-  const listingIds = await lockSellerListings(tx, userId);
+  await lockSellerListings(tx, userId);
   const saleIds = (await listOpenSales(tx, userId)).map(({ id }) => id);
   await abandonOrders(tx, sql`id = ANY(${saleIds})`, 'The seller can no longer ship this order.');
-  await abandonOrders(tx, sql`
-    status = 'pending_payment' AND (buyer_id = ${userId} OR listing_id = ANY(${listingIds}))`);
+  await abandonOrders(tx, sql`status = 'pending_payment' AND (buyer_id = ${userId} OR seller_id = ${userId})`);
 }

@@ -50,6 +50,8 @@ export const connectGolfers = async ({ ctx }, one, other) => {
     INSERT INTO connections (id, user_id, other_id, conversation_id, created_at)
     VALUES (${id}, ${one.id}, ${other.id}, ${conversationId}, ${ctx.clock.now()}),
       (${id}, ${other.id}, ${one.id}, ${conversationId}, ${ctx.clock.now()})`);
+  await ctx.db.run(sql`
+    UPDATE conversation_members SET active_at = ${ctx.clock.now()} WHERE conversation_id = ${conversationId}`);
   return conversationId;
 };
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { DAY, MINUTE } from '@teeward/rules/time';
 import useTestApi from '../../support/testApi.js';
@@ -133,5 +134,29 @@ describe('GET /users/:id', () => {
     await blocker.get(`/users/${blocked.id}`).expect(404);
     await blocked.get(`/users/${blocker.id}`).expect(404);
     await blocked.get('/users/tiger').expect(404);
+  });
+});
+
+describe('the sweep', () => {
+  it.each([
+    ['pass', 30 * DAY - 1, 1], ['pass', 30 * DAY, 0], ['connect', 30 * DAY, 1],
+  ])('should leave, of a %s that is %i ms old, %i rows', async (action, ageMs, expectedCount) => {
+    const [golfer, other] = await api.golfers(2);
+    await swipe(golfer, other, action).expect(200);
+
+    await api.advance(ageMs);
+
+    expect(await api.db.rows(sql`SELECT 1 FROM swipes WHERE from_user_id = ${golfer.id}`)).toHaveLength(expectedCount);
+  });
+
+  it('should not let an expired pass cause a second Connect notification', async () => {
+    const [golfer, other] = await api.golfers(2);
+    await ask(golfer, other).expect(200);
+    await swipe(golfer, other, 'pass').expect(200);
+    await api.advance(30 * DAY);
+
+    await ask(golfer, other).expect(200);
+
+    expect(await inboxOf(other)).toHaveLength(1);
   });
 });

@@ -114,6 +114,18 @@ describe('paying for an order', () => {
     expect((await getOrder(buyer, order)).status).toBe('paid');
   });
 
+  it('should refuse a new order while a cancelled one has a pending attempt', async () => {
+    const { seller, buyer, listing } = await createSale(api, 'cancelled');
+    await api.gateway.behave({ confirm: 'pending' });
+    await confirmPayment(buyer, await placeOrder(buyer, listing)).expect(202);
+    await seller.patch(`/listings/${listing.id}`, { status: 'draft' }).expect(200);
+    await seller.patch(`/listings/${listing.id}`, { status: 'active' }).expect(200);
+
+    const { body } = await requestOrder(buyer, listing).expect(409);
+
+    expect(body.message).toContain('still being processed');
+  });
+
   it('should mail the buyer when a pending attempt is declined later', async () => {
     const { buyer } = await createPendingSale();
     await api.gateway.behave({ confirm: 'fail' });

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { NotFoundError } from '../../lib/errors.js';
-import { blockedEitherWay } from '../people/visibility.js';
+import { isUnblocked } from '../people/visibility.js';
 
 /**
  * The viewer's side `m` of each chat they may read, with the other golfer as `other`. A block or a
@@ -8,7 +8,7 @@ import { blockedEitherWay } from '../people/visibility.js';
  */
 export const readableChats = (viewerId) => sql`conversation_members m
   JOIN users other ON other.id = m.other_id AND m.user_id = ${viewerId}
-    AND other.status <> 'suspended' AND m.other_id NOT IN (${blockedEitherWay(viewerId)})`;
+    AND other.status <> 'suspended' AND ${isUnblocked(viewerId, 'other')}`;
 
 export const getMembership = async (ctx, viewer, conversationId) => {
   const membership = await ctx.db.row(sql`

@@ -11,7 +11,7 @@ const CURSOR_PARTS = {
 export const SINGLE_PAGE = { nextCursor: null, hasMore: false };
 
 // The planner needs a literal LIMIT. Using only two values bounds the prepared statement count.
-const getFetchLimit = (limit) => (
+export const getFetchLimit = (limit) => (
   (limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE) + 1
 );
 

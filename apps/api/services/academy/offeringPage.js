@@ -4,13 +4,13 @@ import { publicGolfer } from '../people/golfers.js';
 import { venueIso } from '../places/venueTime.js';
 import { countOthersHolds, toOfferingResponse } from './offeringResponse.js';
 
-const newestFirst = keyset('DESC', [['o.created_at', 'createdAt', 'timestamptz'], ['o.id', 'id', 'uuid']]);
+export const newestFirst = keyset('DESC', [['o.created_at', 'createdAt', 'timestamptz'], ['o.id', 'id', 'uuid']]);
 
 /**
- * Returns one page of the offerings `o` that meet `filter`. They are sorted before the join, so
- * that `visibility`, which also reads the instructor `u`, is evaluated only until the page is full.
+ * Returns one page of `source`, a subquery of offerings `o` past the cursor and newest first.
+ * `visibility` may also read the instructor `u`.
  */
-export default async function fetchOfferingPage(ctx, viewer, { filter, visibility }, query) {
+export const fetchOfferingPage = async (ctx, viewer, { source, visibility = sql`TRUE` }, query) => {
   const now = ctx.clock.now();
   const { rows, pagination } = newestFirst.page(await ctx.db.rows(sql`
     SELECT o.*, ${publicGolfer('u')} AS instructor, (
@@ -19,11 +19,8 @@ export default async function fetchOfferingPage(ctx, viewer, { filter, visibilit
         AND s.seats_taken + ${countOthersHolds(viewer.id, now)} < s.seats
       ORDER BY s.ends_at LIMIT 1
     ) AS next_starts_at
-    FROM (
-      SELECT * FROM offerings o WHERE ${filter} AND ${newestFirst.after(query)}
-      ${newestFirst.orderBy}
-    ) o JOIN users u ON u.id = o.instructor_id
-    WHERE ${visibility ?? sql`TRUE`}
+    FROM ${source} o JOIN users u ON u.id = o.instructor_id
+    WHERE ${visibility}
     ${newestFirst.orderAndLimit(query)}`), query);
 
   const offerings = rows.map((row) => ({
@@ -31,4 +28,4 @@ export default async function fetchOfferingPage(ctx, viewer, { filter, visibilit
     ...toOfferingResponse(row, viewer),
   }));
   return { offerings, pagination };
-}
+};

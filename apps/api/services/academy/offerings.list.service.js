@@ -1,14 +1,16 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { getHomePoint } from '../people/golfers.js';
-import withinKm from '../places/nearby.js';
-import fetchOfferingPage from './offeringPage.js';
+import { selectNearbyRows } from '../places/nearby.js';
+import { fetchOfferingPage, newestFirst } from './offeringPage.js';
 import { isOfferedTo } from './offerings.js';
 
 export default function listOfferings(ctx, viewer, query) {
-  const home = getHomePoint(viewer);
-  const filter = sql`
-    o.active AND ${withinKm('o', home, query.radiusKm ?? viewer.radiusKm)}
-    AND o.kind = coalesce(${query.kind}, o.kind)
-    AND o.price_minor <= coalesce(${query.maxPriceMinor}, o.price_minor)`;
-  return fetchOfferingPage(ctx, viewer, { filter, visibility: isOfferedTo(viewer.id) }, query);
+  const selectMatches = sql`
+    SELECT * FROM offerings o WHERE o.active AND ${newestFirst.after(query)}
+      ${query.kind ? sql`AND o.kind = ${query.kind}` : empty}
+      ${Number.isInteger(query.maxPriceMinor) ? sql`AND o.price_minor <= ${query.maxPriceMinor}` : empty}`;
+  const source = selectNearbyRows(newestFirst, 'o', selectMatches, {
+    center: getHomePoint(viewer), radiusKm: query.radiusKm ?? viewer.radiusKm,
+  });
+  return fetchOfferingPage(ctx, viewer, { source, visibility: isOfferedTo(viewer.id) }, query);
 }

@@ -1,6 +1,8 @@
 import sql from 'sql-template-tag';
-import fetchOfferingPage from './offeringPage.js';
+import { fetchOfferingPage, newestFirst } from './offeringPage.js';
 
 export default function listOwnOfferings(ctx, viewer, query) {
-  return fetchOfferingPage(ctx, viewer, { filter: sql`o.instructor_id = ${viewer.id}` }, query);
+  const source = sql`(
+    SELECT * FROM offerings o WHERE o.instructor_id = ${viewer.id} AND ${newestFirst.after(query)} ${newestFirst.orderBy})`;
+  return fetchOfferingPage(ctx, viewer, { source }, query);
 }

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
+import buildEventSearch from '../events/eventSearch.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import { fetchSearchPage, matchesText } from './search.js';
+import { fetchSearchPage } from './search.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
@@ -12,8 +13,9 @@ export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id
 
 export const listEvents = (ctx, query) => {
   const scope = query.userId ? sql`e.host_id = ${query.userId}` : sql`TRUE`;
-  if (!query.q) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  const search = buildEventSearch(query.q);
+  if (!search) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
   return fetchSearchPage(ctx, paging, query, {
-    select, table: 'events', alias: 'e', scope, isMatch: matchesText(query.q),
+    select, source: sql`(SELECT * FROM events e WHERE ${scope})`, alias: 'e', ...search,
   });
 };

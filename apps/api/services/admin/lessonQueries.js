@@ -3,7 +3,7 @@ import { EARNINGS_HELD_AFTER_END } from '@teeward/rules/money/limits';
 import { before } from '@teeward/rules/time';
 import keyset from '../../lib/paging.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import { matchesText } from './search.js';
+import { buildNameSearch } from './search.js';
 
 const paging = keyset('ASC', [['s.earnings_due_at', 'earningsDueAt', 'timestamptz'], ['s.id', 'id', 'uuid']]);
 
@@ -14,21 +14,23 @@ const select = sql`
 
 export const findLesson = (ctx, id) => ctx.db.row(sql`${select} WHERE s.id = ${id}`);
 
-// Arrays, so that the lookup starts from the instructors instead of scanning in sort order.
-const isTaughtBy = (selectUserIds, now) => sql`s.id = ANY(ARRAY(
-  SELECT id FROM sessions
-  WHERE offering_id = ANY(ARRAY(SELECT id FROM offerings WHERE instructor_id = ANY(ARRAY(${selectUserIds}))))
-    AND cancelled_at IS NULL AND ends_at > ${before(now, EARNINGS_HELD_AFTER_END)}))`;
+const selectInstructorIds = ({ userId, q }) => sql`
+  SELECT id FROM users WHERE ${userId ? sql`id = ${userId}` : sql`is_instructor`}
+    AND ${buildNameSearch(q)?.isIndexedMatch ?? sql`TRUE`}`;
+
+// Arrays and OFFSET 0 start the lookup from the instructors, instead of scanning in sort order.
+const selectInstructorsPage = (query, now) => sql`
+  SELECT id FROM (
+    SELECT id, earnings_due_at FROM sessions
+    WHERE offering_id = ANY(ARRAY(SELECT id FROM offerings WHERE instructor_id = ANY(ARRAY(${selectInstructorIds(query)}))))
+      AND cancelled_at IS NULL AND ends_at > ${before(now, EARNINGS_HELD_AFTER_END)} OFFSET 0
+  ) s WHERE s.earnings_due_at > ${now} AND ${paging.after(query)} ${paging.orderAndLimit(query)}`;
 
 /** Lists the sessions that can still be refunded. `query.q` matches the instructor's name. */
 export const listLessons = (ctx, query) => {
   const now = ctx.clock.now();
-  return fetchFilteredPage(ctx, paging, query, {
-    select,
-    filters: [
-      sql`s.earnings_due_at > ${now}`,
-      query.userId && isTaughtBy(sql`SELECT ${query.userId}::uuid`, now),
-      query.q && isTaughtBy(sql`SELECT id FROM users WHERE is_instructor AND ${matchesText(query.q)}`, now),
-    ],
-  });
+  const filter = query.userId || query.q
+    ? sql`s.id = ANY(ARRAY(${selectInstructorsPage(query, now)}))`
+    : sql`s.earnings_due_at > ${now}`;
+  return fetchFilteredPage(ctx, paging, query, { select, filters: [filter] });
 };

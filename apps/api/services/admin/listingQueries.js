@@ -1,24 +1,29 @@
 import sql from 'sql-template-tag';
-import keyset from '../../lib/paging.js';
+import { IS_ON_SALE, LISTING_SORTS, selectSellerListings } from '../shop/listingQueries.js';
 import { buildSearchQuery } from '../shop/searchQuery.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
 import { fetchSearchPage } from './search.js';
 
-const paging = keyset('DESC', [['l.position', 'position', 'bigint']]);
+const paging = LISTING_SORTS.newest;
 
-const select = sql`
+const selectListings = (source) => sql`
   SELECT l.id, l.position, l.title, l.description, l.photos, l.price_minor, l.currency, l.status, l.created_at,
     l.seller_id AS user_id, u.display_name AS user_name
-  FROM listings l JOIN users u ON u.id = l.seller_id`;
+  FROM ${source} l JOIN users u ON u.id = l.seller_id`;
+const select = selectListings(sql`listings`);
 
 export const findListing = (ctx, id) => ctx.db.row(sql`${select} WHERE l.id = ${id}`);
 
-/** Lists active listings, or every published listing of the seller in `query.userId`. */
+/** Lists the listings on sale, or every published listing of the seller in `query.userId`. */
 export const listListings = async (ctx, query) => {
   const searchQuery = await buildSearchQuery(ctx, query);
-  const scope = query.userId ? sql`l.seller_id = ${query.userId} AND l.status <> 'draft'` : sql`l.status = 'active'`;
-  if (!searchQuery) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  const source = query.userId
+    ? selectSellerListings(query.userId, ['active', 'sold_out', 'removed'], query)
+    : sql`(SELECT * FROM listings l WHERE ${IS_ON_SALE})`;
+  if (!searchQuery) {
+    return fetchFilteredPage(ctx, paging, query, { select: selectListings(source) });
+  }
   return fetchSearchPage(ctx, paging, query, {
-    select, table: 'listings', alias: 'l', scope, isMatch: sql`search_terms @@ ${searchQuery}::tsquery`,
+    select, source, alias: 'l', isMatch: sql`search_terms @@ ${searchQuery}::tsquery`,
   });
 };

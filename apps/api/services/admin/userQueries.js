@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import { fetchSearchPage, matchesText } from './search.js';
+import { buildNameSearch, fetchSearchPage } from './search.js';
 
 const paging = keyset('DESC', [['u.created_at', 'createdAt', 'timestamptz'], ['u.id', 'id', 'uuid']]);
 
@@ -16,11 +16,12 @@ export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}
 
 /** `query.q` is a name or an e-mail address. */
 export const listUsers = (ctx, query) => {
-  if (query.q && !query.q.includes('@')) {
-    return fetchSearchPage(ctx, paging, query, {
-      select, table: 'users', alias: 'u', isMatch: matchesText(query.q),
-    });
+  if (query.q?.includes('@')) {
+    return fetchFilteredPage(ctx, paging, query, { select, filters: [sql`a.email = ${query.q.toLowerCase()}`] });
   }
-  const filters = [query.q && sql`a.email = ${query.q.toLowerCase()}`];
-  return fetchFilteredPage(ctx, paging, query, { select, filters });
+  const search = buildNameSearch(query.q);
+  if (!search) return fetchFilteredPage(ctx, paging, query, { select });
+  return fetchSearchPage(ctx, paging, query, {
+    select, source: sql`users`, alias: 'u', ...search,
+  });
 };

@@ -12,14 +12,19 @@ const listIndexes = (min, max, step) => {
   return Array.from({ length }, (_, offset) => firstIndex + offset);
 };
 
-/** Returns the `grid_cell` values that cover the circle of `radiusKm` around `center`. */
+/**
+ * Returns the grid cells that cover the circle of `radiusKm` around `center`. Each has its
+ * `grid_cell` value as `id`, and the circle's bounds as `south`, `north`, `west` and `east`.
+ */
 export default function getGridCells(center, radiusKm) {
   const angle = radiusKm / EARTH_RADIUS_KM;
   const radiusDegrees = (angle * 180) / Math.PI;
   const [south, north] = [center.lat - radiusDegrees, center.lat + radiusDegrees];
-  const columns = getLongitudeRanges(center, angle).flatMap(([west, east]) => (
-    listIndexes(Math.max(west, -180), Math.min(east, 180), CELL_WIDTH_DEGREES)
-  ));
-  return listIndexes(south, north, CELL_HEIGHT_DEGREES)
-    .flatMap((row) => columns.map((column) => row * CELLS_PER_ROW + column));
+  const rows = listIndexes(south, north, CELL_HEIGHT_DEGREES);
+  return getLongitudeRanges(center, angle).flatMap(([west, east]) => {
+    const columns = listIndexes(Math.max(west, -180), Math.min(east, 180), CELL_WIDTH_DEGREES);
+    return rows.flatMap((row) => columns.map((column) => ({
+      id: row * CELLS_PER_ROW + column, south, north, west, east,
+    })));
+  });
 }

@@ -1,6 +1,7 @@
 import { inTransaction } from '../../lib/transaction.js';
 import { endAllSignIns } from '../auth/signIns.js';
 import notify from '../notifications/notify.js';
+import { suspendListings } from '../shop/suspendedListings.js';
 import changeAccountStatus from './accountStatus.js';
 import withdrawWithRefunds from './withdrawWithRefunds.js';
 
@@ -8,6 +9,7 @@ export default function suspendAccount(ctx, userId, reason) {
   return inTransaction(ctx, async (tx) => {
     await changeAccountStatus(tx, userId, { from: 'active', to: 'suspended' });
     await withdrawWithRefunds(tx, userId);
+    await suspendListings(tx, userId);
     await endAllSignIns(tx, userId);
     await notify(tx, [userId], {
       kind: 'account',

@@ -1,7 +1,26 @@
 import sql from 'sql-template-tag';
+import mergeRanges from '../../lib/mergeRanges.js';
+import keyset from '../../lib/paging.js';
 import { publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import { formatJsonTimestamp } from './jsonTimestamp.js';
+
+const POSITION = ['l.position', 'position', 'bigint'];
+const PRICE = ['l.price_minor', 'priceMinor', 'bigint'];
+export const LISTING_SORTS = {
+  newest: keyset('DESC', [POSITION]),
+  price_asc: keyset('ASC', [PRICE, POSITION]),
+  price_desc: keyset('DESC', [PRICE, POSITION]),
+};
+
+/** The predicate of the shop's indexes, for the `listings` row `l`. */
+export const IS_ON_SALE = sql`l.status = 'active' AND NOT l.is_seller_suspended`;
+
+/** Returns a subquery of the seller's listings in `statuses` past the cursor, newest first. */
+export const selectSellerListings = (sellerId, statuses, query) => (
+  mergeRanges(LISTING_SORTS.newest, 'l', statuses.map((status) => sql`
+    SELECT * FROM listings l WHERE seller_id = ${sellerId} AND status = ${status} AND ${LISTING_SORTS.newest.after(query)}`))
+);
 
 /** The list fields of the `listings` row `l`, as one JSON value. */
 export const LISTING_SUMMARY = sql`json_build_object(

@@ -1,59 +1,57 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { MAX_AMOUNT_MINOR } from '@teeward/rules/money/limits';
+import { IS_ON_SALE } from './listingQueries.js';
 
-// A price comparison costs far less per row than a text match.
-const SEARCHED_ROW_COUNT = raw('600');
-const PRICE_CHECKED_ROW_COUNT = raw('8000');
+const FIRST_ROW_COUNT = raw('600');
+const NEXT_PRICE_COUNT = raw('8000');
 
-// The listings in the three newest position buckets. The expression matches listings_search_idx.
-const IS_RECENT = raw(`ARRAY[l.position / 8192] && (
-  SELECT ARRAY[bucket, bucket - 1, bucket - 2]
-  FROM (SELECT max(position) / 8192 AS bucket FROM listings WHERE status = 'active') newest)`);
+const joinConditions = (conditions) => join(conditions.filter(Boolean), ' AND ');
 
 const buildPriceFilter = ({ minPriceMinor = 0, maxPriceMinor = MAX_AMOUNT_MINOR }) => {
   const hasPriceRange = minPriceMinor > 0 || maxPriceMinor < MAX_AMOUNT_MINOR;
   return hasPriceRange ? sql`l.price_minor BETWEEN ${minPriceMinor} AND ${maxPriceMinor}` : null;
 };
 
+// The left operands below are the bucket columns of listings_search_idx.
+
+const isInNewestBuckets = (listings) => sql`ARRAY[l.position / 8192] && (
+  SELECT ARRAY[bucket, bucket - 1, bucket - 2] FROM (SELECT max(position) / 8192 AS bucket FROM (${listings}) l) newest)`;
+
+const isInPriceBuckets = (listings) => sql`ARRAY[to_price_bucket(l.price_minor)] && ARRAY(
+  SELECT generate_series(to_price_bucket(min(price_minor)), to_price_bucket(max(price_minor))) FROM (${listings}) l)`;
+
 /**
- * Returns subqueries of the matching listings, from cheapest to complete. Each result is a prefix
- * of the next in sort order, so the first one that fills a page has the correct page. Frequent
- * terms match within the first rows; rare ones need an index and a sort.
+ * Returns subqueries of the matching listings, from cheapest to complete: the first rows in sort
+ * order, then the next buckets of the search index, then all of it. Each result is a prefix of the
+ * next, so the first one that fills a page has the correct page. Only rare terms reach the last.
  */
 export default function buildListingScans(query, paging, searchQuery) {
   const isSortedByPrice = (query.sort ?? 'newest') !== 'newest';
   const priceFilter = buildPriceFilter(query);
   const searchFilter = searchQuery && sql`l.search_terms @@ ${searchQuery}::tsquery`;
 
+  const selectListings = (...conditions) => sql`
+    SELECT * FROM listings l WHERE ${joinConditions([IS_ON_SALE, ...conditions])}
+    ${query.sellerId ? sql`AND l.seller_id = ${query.sellerId}` : empty}`;
   // The sort order's index serves these conditions, but not `filters`.
-  const selectListings = sql`
-    SELECT * FROM listings l WHERE l.status = 'active' AND ${paging.after(query)}
-    ${query.sellerId ? sql`AND l.seller_id = ${query.sellerId}` : empty}
-    ${isSortedByPrice && priceFilter ? sql`AND ${priceFilter}` : empty}`;
+  const sortRange = selectListings(paging.after(query), isSortedByPrice && priceFilter);
   const filters = [searchFilter, !isSortedByPrice && priceFilter].filter(Boolean);
-  if (filters.length === 0) return [selectListings];
+  if (filters.length === 0) return [sortRange];
 
-  const rowCount = searchFilter ? SEARCHED_ROW_COUNT : PRICE_CHECKED_ROW_COUNT;
-  const firstRowsScan = sql`
-    SELECT * FROM (${selectListings} ${paging.orderBy} LIMIT ${rowCount}) l
-    WHERE ${join(filters, ' AND ')}`;
+  const selectFirstRows = (rowCount) => sql`${sortRange} ${paging.orderBy} LIMIT ${rowCount}`;
+  const firstRowsScan = sql`SELECT * FROM (${selectFirstRows(FIRST_ROW_COUNT)}) l WHERE ${joinConditions(filters)}`;
 
-  // The inner OFFSET 0 selects the condition's index; the outer one sorts before the seller join.
-  const selectIndexed = (condition) => sql`(${selectListings} AND ${condition} OFFSET 0)`;
-  const sortMatches = (source) => sql`
-    SELECT * FROM ${source} l ${filters.length > 1 ? sql`WHERE ${join(filters, ' AND ')}` : empty}
-    ${paging.orderBy} OFFSET 0`;
+  // The inner OFFSET 0 selects the conditions' index; the outer one sorts before the seller join.
+  const sortMatches = (...conditions) => sql`
+    SELECT * FROM (${selectListings(...conditions)} OFFSET 0) l
+    WHERE ${joinConditions([paging.after(query), priceFilter])} ${paging.orderBy} OFFSET 0`;
 
-  if (isSortedByPrice || !searchFilter) {
-    return [firstRowsScan, sortMatches(selectIndexed(filters[0]))];
-  }
-  const recentScan = sortMatches(selectIndexed(sql`${searchFilter} AND ${IS_RECENT}`));
-  if (!priceFilter) return [firstRowsScan, recentScan, sortMatches(selectIndexed(searchFilter))];
-
-  // A narrow price range has fewer listings than a frequent term.
-  const isWideRange = sql`EXISTS (
-    SELECT FROM listings l WHERE l.status = 'active' AND ${priceFilter} OFFSET ${PRICE_CHECKED_ROW_COUNT})`;
-  return [firstRowsScan, recentScan, sortMatches(sql`(
-    ${selectIndexed(sql`${searchFilter} AND ${isWideRange}`)}
-    UNION ALL ${selectIndexed(sql`${priceFilter} AND NOT ${isWideRange}`)})`)];
+  const priceRangeBuckets = priceFilter && isInPriceBuckets(selectListings(priceFilter));
+  const nextBucketsScan = isSortedByPrice
+    ? sortMatches(searchFilter, isInPriceBuckets(selectFirstRows(NEXT_PRICE_COUNT)))
+    : sortMatches(searchFilter, priceRangeBuckets, isInNewestBuckets(sortRange));
+  const completeScan = searchFilter
+    ? sortMatches(searchFilter, priceRangeBuckets)
+    : sortMatches(priceFilter);
+  return [firstRowsScan, nextBucketsScan, completeScan];
 }

@@ -17,13 +17,15 @@ const arbitraryPoint = (maxLat, maxLng) => (
 const wrapLongitude = (lng) => ((lng + 540) % 360) - 180;
 
 describe('grid cells', () => {
-  it('should include the stored cell of every point within the radius', async () => {
+  it('should cover every point within the radius with its stored cell and its bounds', async () => {
     const expectCellCovered = async (center, offset) => {
       const point = { lat: center.lat + offset.lat, lng: wrapLongitude(center.lng + offset.lng) };
       fc.pre(Math.abs(point.lat) <= 90 && distanceKm(center, point) <= 100);
       const { cell } = await api.db.row(sql`SELECT to_grid_cell(${point.lat}, ${point.lng}) AS cell`);
 
-      expect(getGridCells(center, 100)).toContain(cell);
+      expect(getGridCells(center, 100).some((gridCell) => gridCell.id === cell
+        && gridCell.south <= point.lat && point.lat <= gridCell.north
+        && gridCell.west <= point.lng && point.lng <= gridCell.east)).toBe(true);
     };
 
     await fc.assert(

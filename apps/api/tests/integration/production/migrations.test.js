@@ -7,6 +7,7 @@ import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../../..
 import { createDb, createPool } from '../../../lib/database.js';
 import migrate, { MIGRATION_OPTIONS } from '../../../lib/migrate.js';
 import createPayoutBatch from '../../../services/admin/payouts.createBatch.service.js';
+import suspendAccount from '../../../services/safety/account.suspend.service.js';
 import { createPaidLesson } from '../../support/academy.js';
 import createEventHelpers from '../../support/events.js';
 import { createSale } from '../../support/shop.js';
@@ -21,7 +22,8 @@ const MIGRATION_COUNT_AT_014 = 13;
 // In foreign-key order.
 const SOURCE_TABLES = [
   'accounts', 'users', 'payments', 'holds', 'events', 'event_attendees', 'event_invites',
-  'offerings', 'sessions', 'bookings', 'payout_batches', 'payout_lines',
+  'offerings', 'sessions', 'bookings', 'payout_batches', 'payout_lines', 'earnings', 'listings',
+  'conversations', 'conversation_members', 'connections',
 ];
 
 const readTable = async (db, table) => {
@@ -29,12 +31,15 @@ const readTable = async (db, table) => {
   return rows.map(({ record }) => record);
 };
 
+// Every chat member had an `active_at` then.
+const toRecordAt014 = (record) => ({ ...record, active_at: record.active_at ?? api.clock.now() });
+
 /** Copies the API's rows of `table`, in the columns that `targetDb` has. */
 const copyTable = async (targetDb, table) => {
   const { columns } = await targetDb.row(sql`
     SELECT string_agg(quote_ident(column_name), ', ') AS columns FROM information_schema.columns
     WHERE table_schema = 'public' AND table_name = ${table} AND is_generated = 'NEVER'`);
-  const records = JSON.stringify(await readTable(api.db, table));
+  const records = JSON.stringify((await readTable(api.db, table)).map(toRecordAt014));
   await targetDb.run(sql`
     INSERT INTO ${raw(table)} (${raw(columns)}) OVERRIDING SYSTEM VALUE
     SELECT ${raw(columns)} FROM json_populate_recordset(NULL::${raw(table)}, ${records})`);
@@ -46,7 +51,12 @@ const createRecords = async () => {
   await addInvitee(event);
   await startJoin(event, await api.golfer());
   await createPaidLesson(api);
-  await Promise.all([createSale(api, 'delivered'), createSale(api, 'delivered')]);
+  await createSale(api, 'delivered');
+  const { seller, buyer } = await createSale(api, 'delivered', { quantity: 2 });
+  await buyer.post('/conversations', { userId: seller.id });
+  await api.connect(buyer, event.host);
+  await suspendAccount(api.ctx, seller.id, 'Repeated reports.');
+  await createSale(api, 'refunded');
   await createPayoutBatch(api.ctx);
 };
 
@@ -68,7 +78,8 @@ describe('a database with records from migration 014', () => {
   });
 
   it.each([
-    ['user_events', 4], ['bookings', 1], ['payout_batches', 1],
+    ['user_events', 4], ['bookings', 1], ['payout_batches', 1], ['earnings', 5], ['listings', 3],
+    ['conversation_members', 6],
   ])('should upgrade to the %s that the API writes', async (table, expectedCount) => {
     const records = await readTable(upgradedDb, table);
 

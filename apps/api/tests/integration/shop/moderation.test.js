@@ -2,6 +2,8 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { DAY } from '@teeward/rules/time';
 import { inTransaction } from '../../../lib/transaction.js';
+import restoreAccount from '../../../services/safety/account.restore.service.js';
+import suspendAccount from '../../../services/safety/account.suspend.service.js';
 import applyBlockToShop from '../../../services/shop/shop.applyBlock.service.js';
 import eraseGolferFromShop from '../../../services/shop/shop.eraseGolfer.service.js';
 import withdrawGolferFromShop from '../../../services/shop/shop.withdrawGolfer.service.js';
@@ -47,6 +49,17 @@ describe('a suspension', () => {
     await runService(withdrawGolferFromShop, sale[role]);
 
     expect((await getOrder(sale.buyer, sale.order)).status).toBe(expected);
+  });
+
+  it.each(['pending_payment', 'paid'])('should hide a listing with a %s order only until the seller is restored', async (status) => {
+    const { seller, buyer, listing } = await createSale(api, status);
+    const listIds = async () => (await buyer.get('/listings')).body.listings.map(({ id }) => id);
+
+    await suspendAccount(api.ctx, seller.id, 'Repeated reports.');
+    expect(await listIds()).not.toContain(listing.id);
+
+    await restoreAccount(api.ctx, seller.id);
+    expect(await listIds()).toContain(listing.id);
   });
 
   it('should refund an unshipped sale that is disputed', async () => {

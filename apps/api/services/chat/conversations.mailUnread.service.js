@@ -11,9 +11,10 @@ import { conversationView, selectConversations } from './conversationView.js';
 const isDue = (ctx) => sql`${isDueBy('unread_since', before(ctx.clock.now(), MAIL_UNREAD_AFTER))} AND NOT unread_mailed`;
 
 const notifyUnreadMember = async (tx, { conversationId, userId }) => {
+  // IS TRUE keeps the lookup on the primary key, instead of the index of all due members.
   const claimed = await tx.db.run(sql`
     UPDATE conversation_members SET unread_mailed = true
-    WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND ${isDue(tx)}`);
+    WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND (${isDue(tx)}) IS TRUE`);
   const row = claimed && await tx.db.row(sql`
     ${selectConversations(userId)} WHERE m.conversation_id = ${conversationId}`);
   if (!row || row.closed) return;

@@ -3,7 +3,7 @@ import { getNextReminderAt } from '@teeward/rules/events/plan';
 import forEachDue from '../../lib/forEachDue.js';
 import isDueBy from '../../lib/isDueBy.js';
 import { inTransaction } from '../../lib/transaction.js';
-import { subjectsWithLapsedHolds } from '../holds/holds.js';
+import { listEventsWithExpiredHolds } from '../holds/holds.js';
 import { releaseEarnings } from '../payments/earnings.js';
 import { formatTimeAndVenue } from './eventText.js';
 import { listPlayerIds, notifyAboutEvent } from './recipients.js';
@@ -15,7 +15,7 @@ const forEachLockedEvent = (ctx, events, handle) => forEachDue(events, ({ id }) 
 ));
 
 const expireHolds = async (ctx) => (
-  forEachLockedEvent(ctx, await subjectsWithLapsedHolds(ctx, 'event'), releaseExpiredHolds)
+  forEachLockedEvent(ctx, await listEventsWithExpiredHolds(ctx), releaseExpiredHolds)
 );
 
 const sendReminder = async (tx, event) => {

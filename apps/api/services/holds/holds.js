@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import isDueBy from '../../lib/isDueBy.js';
 
 // A subject is `{ type: 'event' | 'session' | 'listing', id }`. Lock its row before changing its
 // holds. A lapsed hold stops counting at once, whether or not its row is still there.
@@ -35,9 +36,10 @@ export const buildHoldDelete = (subject, userId = null) => sql`
 
 export const releaseHolds = (tx, subject, userId) => tx.db.run(buildHoldDelete(subject, userId));
 
-export const subjectsWithLapsedHolds = (ctx, type) => ctx.db.rows(sql`
-  SELECT DISTINCT subject_type AS type, subject_id AS id FROM holds
-  WHERE subject_type = ${type} AND expires_at <= ${ctx.clock.now()}`);
+// The CASE expression matches holds_event_expiry_idx.
+export const listEventsWithExpiredHolds = (ctx) => ctx.db.rows(sql`
+  SELECT DISTINCT subject_id AS id FROM holds
+  WHERE ${isDueBy("CASE subject_type WHEN 'event' THEN expires_at END", ctx.clock.now())}`);
 
 export const releaseLapsedHolds = (tx, subject) => tx.db.rows(sql`
   DELETE FROM holds WHERE ${of(subject)} AND expires_at <= ${tx.clock.now()}

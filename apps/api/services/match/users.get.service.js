@@ -1,8 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { NotFoundError } from '../../lib/errors.js';
 import { publicGolfer } from '../people/golfers.js';
 import { visibleTo } from '../people/visibility.js';
 import fitWith from './fit.js';
+
+const hasRequested = (fromUserId, toUserId) => sql`(
+  SELECT action = 'connect' AND told_at IS NOT NULL FROM swipes WHERE from_user_id = ${fromUserId} AND to_user_id = ${toUserId})`;
 
 /** A golfer's profile, with how the viewer stands to them. Swipes in the stack stay secret. */
 export default async function getUser(ctx, viewer, userId) {
@@ -13,12 +16,8 @@ export default async function getUser(ctx, viewer, userId) {
       CASE
         WHEN u.id = ${viewer.id} THEN 'self'
         WHEN EXISTS (SELECT FROM connections WHERE user_id = ${viewer.id} AND other_id = u.id) THEN 'connected'
-        WHEN EXISTS (SELECT FROM swipes
-          WHERE from_user_id = u.id AND to_user_id = ${viewer.id} AND action = 'connect' AND told_at IS NOT NULL
-        ) THEN 'request_received'
-        WHEN EXISTS (SELECT FROM swipes
-          WHERE from_user_id = ${viewer.id} AND to_user_id = u.id AND action = 'connect' AND told_at IS NOT NULL
-        ) THEN 'request_sent'
+        WHEN ${hasRequested(raw('u.id'), viewer.id)} THEN 'request_received'
+        WHEN ${hasRequested(viewer.id, raw('u.id'))} THEN 'request_sent'
         ELSE 'none'
       END AS relation
     FROM users u WHERE u.id = ${userId} AND ${visibleTo(viewer.id, 'u')}`);

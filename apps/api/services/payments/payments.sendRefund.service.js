@@ -7,7 +7,8 @@ import { announcePayment } from './paymentView.js';
 
 /** Asks the gateway for one owed refund, and throws if it is still owed afterwards. */
 export default async function sendRefund(ctx, paymentId) {
-  const stillOwed = sql`id = ${paymentId} AND status = 'succeeded' AND refund_owed_at IS NOT NULL`;
+  // With `status = 'succeeded'`, the planner could scan the index of all owed refunds instead.
+  const stillOwed = sql`id = ${paymentId} AND status <> 'refunded' AND refund_owed_at IS NOT NULL`;
   const owed = await ctx.db.row(sql`SELECT provider_intent_id FROM payments WHERE ${stillOwed}`);
   if (!owed) return;
 

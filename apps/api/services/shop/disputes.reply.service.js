@@ -8,7 +8,7 @@ export default function replyToDispute(ctx, viewer, orderId, { reply, photos }) 
     await applyTransition(tx, order, { action: 'replyToDispute', actor, columns: { awaitsReply: false } });
     const { id } = await tx.db.row(sql`
       UPDATE disputes SET reply = ${reply}, reply_photos = ${photos}, replied_at = ${tx.clock.now()}
-      WHERE order_id = ${orderId} AND closed_at IS NULL RETURNING id`);
+      WHERE order_id = ${orderId} AND outcome IS NULL RETURNING id`);
     await attachPhotos(tx, { type: 'dispute_reply', id }, { ownerId: viewer.id, urls: photos });
   });
 }

@@ -9,7 +9,7 @@ export default function withdrawDispute(ctx, viewer, orderId) {
     const step = { action: 'withdrawDispute', actor };
     requireTransition(tx, order, step);
     const { openedAt, pausedDueAt, pausedRemindAt } = await tx.db.row(sql`
-      SELECT * FROM disputes WHERE order_id = ${orderId} AND closed_at IS NULL`);
+      SELECT * FROM disputes WHERE order_id = ${orderId} AND outcome IS NULL`);
     const pausedMs = tx.clock.now() - openedAt;
     const columns = {
       awaitsReply: false,

@@ -33,7 +33,7 @@ const STATUS_EFFECTS = {
 const closeDispute = (tx, order, { action, actor, note }) => tx.db.run(sql`
   UPDATE disputes SET closed_at = ${tx.clock.now()}, note = ${actor === 'admin' ? note : null},
     outcome = ${action === 'withdrawDispute' ? 'withdrawn' : order.status}
-  WHERE order_id = ${order.id} AND closed_at IS NULL`);
+  WHERE order_id = ${order.id} AND outcome IS NULL`);
 
 /** @param {object} order the row after it left the status `step.from` */
 export const applyStatusEffects = async (tx, order, step) => {

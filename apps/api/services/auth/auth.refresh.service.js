@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { UnauthenticatedError } from '../../lib/errors.js';
 import { inTransaction } from '../../lib/transaction.js';
 import {
-  endSignIn, hashToken, issueTokens, nextExpiry,
+  endSignIn, getFirstToken, hashToken, issueTokens, nextExpiry,
 } from './signIns.js';
 
 /**
@@ -11,12 +11,13 @@ import {
  */
 export default async function refresh(ctx, { refreshToken }) {
   const hash = hashToken(refreshToken);
+  const firstHash = hashToken(getFirstToken(refreshToken));
   const tokens = await inTransaction(ctx, async (tx) => {
     const signIn = await tx.db.row(sql`
-      SELECT s.id, s.account_id, s.expires_at,
-        (s.last_used_hash IS NULL OR s.last_used_hash IN (t.token_hash, t.parent_hash)) AS is_current
+      SELECT s.id, s.account_id, s.expires_at, t.token_hash = ${hash}
+        AND (s.last_used_hash IS NULL OR s.last_used_hash IN (t.token_hash, t.parent_hash)) AS is_current
       FROM refresh_tokens t JOIN sign_ins s ON s.id = t.sign_in_id
-      WHERE t.token_hash = ${hash} FOR NO KEY UPDATE OF s`);
+      WHERE t.token_hash IN (${hash}, ${firstHash}) ORDER BY t.token_hash = ${hash} DESC LIMIT 1 FOR NO KEY UPDATE OF s`);
     if (!signIn) return null;
     if (!signIn.isCurrent || signIn.expiresAt <= new Date()) {
       await endSignIn(tx, signIn.id);
@@ -24,7 +25,10 @@ export default async function refresh(ctx, { refreshToken }) {
     }
     await tx.db.run(sql`
       UPDATE sign_ins SET last_used_hash = ${hash}, expires_at = ${nextExpiry()} WHERE id = ${signIn.id}`);
-    return issueTokens(tx, signIn, hash);
+    await tx.db.run(sql`
+      DELETE FROM refresh_tokens WHERE sign_in_id = ${signIn.id}
+        AND token_hash NOT IN (${hash}, ${firstHash}) AND parent_hash <> ${hash}`);
+    return issueTokens(tx, signIn, refreshToken);
   });
   if (!tokens) throw new UnauthenticatedError();
   return tokens;

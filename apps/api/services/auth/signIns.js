@@ -14,11 +14,15 @@ export const hashToken = (token) => createHash('sha256').update(token).digest();
 // Tokens keep real time: the handed-in clock is for the product's deadlines.
 export const nextExpiry = () => after(new Date(), REFRESH_TOKEN_IDLE_LIFETIME);
 
-export const issueTokens = async (tx, signIn, parentHash = null) => {
-  const refreshToken = randomBytes(32).toString('base64url');
+/** A successor starts with its sign-in's first token, which identifies it once its row is gone. */
+export const getFirstToken = (refreshToken) => refreshToken.split('.')[0];
+
+export const issueTokens = async (tx, signIn, parentToken = null) => {
+  const secret = randomBytes(32).toString('base64url');
+  const refreshToken = parentToken ? `${getFirstToken(parentToken)}.${secret}` : secret;
   await tx.db.run(sql`
     INSERT INTO refresh_tokens (token_hash, parent_hash, sign_in_id)
-    VALUES (${hashToken(refreshToken)}, ${parentHash}, ${signIn.id})`);
+    VALUES (${hashToken(refreshToken)}, ${parentToken && hashToken(parentToken)}, ${signIn.id})`);
   return { accessToken: issueAccessToken(tx, signIn), refreshToken };
 };
 

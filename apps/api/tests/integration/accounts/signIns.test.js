@@ -39,12 +39,49 @@ describe('refresh tokens', () => {
     await createHttpClient(api.url, third.accessToken).get('/profile').expect(401);
   });
 
+  it('should refuse a successor that was never issued', async () => {
+    const golfer = await api.golfer();
+
+    await refresh({ refreshToken: `${golfer.refreshToken}.invented` }).expect(401);
+  });
+
   it.each([['29 days 23 hours', 200], ['30 days', 401]])('should answer after %s idle with %i', async (idle, status) => {
     const golfer = await api.golfer();
     await api.db.run(sql`
       UPDATE sign_ins SET expires_at = expires_at - make_interval(secs => extract(epoch FROM ${idle}::interval))
       WHERE account_id = ${golfer.id}`);
     await refresh(golfer).expect(status);
+  });
+});
+
+describe('after five refreshes', () => {
+  const createSessions = async () => {
+    const sessions = [await api.golfer()];
+    while (sessions.length < 6) sessions.push((await refresh(sessions.at(-1)).expect(200)).body);
+    return sessions;
+  };
+
+  it('should store only the first token, the last used one and its successor', async () => {
+    const [{ id }] = await createSessions();
+
+    expect(await api.db.rows(sql`
+      SELECT 1 FROM refresh_tokens JOIN sign_ins s ON s.id = sign_in_id WHERE account_id = ${id}`)).toHaveLength(3);
+  });
+
+  it('should end the sign-in when a token that is no longer stored is presented', async () => {
+    const sessions = await createSessions();
+
+    await refresh(sessions[2]).expect(401);
+
+    await refresh(sessions[5]).expect(401);
+  });
+
+  it.each([2, 5])('should sign out with token %i', async (index) => {
+    const sessions = await createSessions();
+
+    await api.anonymous.post('/auth/sign-out', { refreshToken: sessions[index].refreshToken }).expect(200);
+
+    await createHttpClient(api.url, sessions[5].accessToken).get('/profile').expect(401);
   });
 });
 

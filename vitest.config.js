@@ -15,7 +15,7 @@ export default defineConfig({
       {
         test: {
           name: 'integration',
-          include: ['apps/api/tests/integration/**/*.test.js', 'dev/tests/**/*.test.js'],
+          include: ['apps/api/tests/integration/**/*.test.js', '{dev,benchmarks}/tests/**/*.test.js'],
           globalSetup: 'apps/api/tests/support/templateDatabase.js',
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -8,6 +8,8 @@ export default function createThread(moduleUrl, options) {
     maxThreads: 1,
     // The default blocks an idle thread, which would then not see its sockets and timers.
     atomics: 'disabled',
+    // Node 20 aborts the process if a thread is stopped while it loads an ES module by `require`.
+    execArgv: ['--no-experimental-require-module'],
     recordTiming: false,
     resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 },
     ...options,

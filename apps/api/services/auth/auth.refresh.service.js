@@ -26,8 +26,7 @@ export default async function refresh(ctx, { refreshToken }) {
     await tx.db.run(sql`
       UPDATE sign_ins SET last_used_hash = ${hash}, expires_at = ${nextExpiry()} WHERE id = ${signIn.id}`);
     await tx.db.run(sql`
-      DELETE FROM refresh_tokens WHERE sign_in_id = ${signIn.id}
-        AND token_hash NOT IN (${hash}, ${firstHash}) AND parent_hash <> ${hash}`);
+      DELETE FROM refresh_tokens WHERE sign_in_id = ${signIn.id} AND is_prunable AND ${hash} NOT IN (token_hash, parent_hash)`);
     return issueTokens(tx, signIn, refreshToken);
   });
   if (!tokens) throw new UnauthenticatedError();

@@ -21,8 +21,8 @@ export const issueTokens = async (tx, signIn, parentToken = null) => {
   const secret = randomBytes(32).toString('base64url');
   const refreshToken = parentToken ? `${getFirstToken(parentToken)}.${secret}` : secret;
   await tx.db.run(sql`
-    INSERT INTO refresh_tokens (token_hash, parent_hash, sign_in_id)
-    VALUES (${hashToken(refreshToken)}, ${parentToken && hashToken(parentToken)}, ${signIn.id})`);
+    INSERT INTO refresh_tokens (token_hash, parent_hash, sign_in_id, is_prunable)
+    VALUES (${hashToken(refreshToken)}, ${parentToken && hashToken(parentToken)}, ${signIn.id}, ${parentToken !== null})`);
   return { accessToken: issueAccessToken(tx, signIn), refreshToken };
 };
 

@@ -39,10 +39,12 @@ describe('refresh tokens', () => {
     await createHttpClient(api.url, third.accessToken).get('/profile').expect(401);
   });
 
-  it('should refuse a successor that was never issued', async () => {
+  it('should end the sign-in for a successor that was never issued', async () => {
     const golfer = await api.golfer();
 
     await refresh({ refreshToken: `${golfer.refreshToken}.invented` }).expect(401);
+
+    await refresh(golfer).expect(401);
   });
 
   it.each([['29 days 23 hours', 200], ['30 days', 401]])('should answer after %s idle with %i', async (idle, status) => {

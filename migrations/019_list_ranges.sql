@@ -5,8 +5,10 @@ ALTER TABLE bookings ADD COLUMN stage text GENERATED ALWAYS AS (CASE
   WHEN state = 'cancelled' AND confirmed_at IS NULL THEN 'abandoned'
   ELSE 'closed' END) STORED;
 DROP INDEX bookings_list_idx, bookings_instructor_idx;
-CREATE INDEX bookings_list_idx ON bookings (user_id, stage, session_starts_at, id);
-CREATE INDEX bookings_instructor_idx ON bookings (user_id, session_instructor_id, stage, session_starts_at);
+-- Partial for the same reason as the indexes of user_events.
+CREATE INDEX bookings_list_idx ON bookings (user_id, stage, session_starts_at, id) WHERE stage IS NOT NULL;
+CREATE INDEX bookings_instructor_idx ON bookings (user_id, session_instructor_id, stage, session_starts_at)
+  WHERE session_instructor_id IS NOT NULL;
 
 ALTER TABLE conversation_members ALTER active_at DROP NOT NULL;
 UPDATE conversation_members m SET active_at = NULL FROM conversations c

@@ -10,6 +10,8 @@ CREATE FUNCTION to_price_bucket(price_minor integer) RETURNS integer LANGUAGE sq
 DROP INDEX listings_newest_idx, listings_price_idx, listings_search_idx, listings_seller_idx;
 CREATE INDEX listings_newest_idx ON listings (position) WHERE status = 'active' AND NOT is_seller_suspended;
 CREATE INDEX listings_price_idx ON listings (price_minor, position) WHERE status = 'active' AND NOT is_seller_suspended;
+CREATE INDEX listings_seller_price_idx ON listings (seller_id, price_minor, position)
+  WHERE status = 'active' AND NOT is_seller_suspended AND price_minor IS NOT NULL;
 CREATE INDEX listings_search_idx ON listings
   USING gin (search_terms, (ARRAY[position / 8192]), (ARRAY[to_price_bucket(price_minor)]))
   WITH (gin_pending_list_limit = 64) WHERE status = 'active' AND NOT is_seller_suspended;
@@ -17,7 +19,7 @@ CREATE INDEX listings_suspended_idx ON listings (seller_id) WHERE is_seller_susp
 
 -- The filtered columns are keys, which a scan compares inside the index at a fraction of a row's cost.
 DROP INDEX events_discover_idx;
-CREATE INDEX events_discover_idx ON events (grid_cell, starts_at, id, lat, lng, price_minor, venue_date, type, gender_limit)
+CREATE INDEX events_discover_idx ON events (grid_cell, starts_at, id, lat, lng, price_minor, venue_date, type, gender_limit, status)
   INCLUDE (search_text) WHERE visibility = 'public' AND cancelled_at IS NULL;
 
 ALTER TABLE offerings ADD COLUMN grid_cell integer GENERATED ALWAYS AS (to_grid_cell(lat, lng)) STORED;

@@ -10,3 +10,12 @@ CREATE INDEX conversation_members_unread_idx ON conversation_members (user_id) W
 -- An expression that only the sweep uses, for the same reason: every lookup of a hold compares expires_at.
 DROP INDEX holds_expiry_idx;
 CREATE INDEX holds_event_expiry_idx ON holds ((CASE subject_type WHEN 'event' THEN expires_at END));
+
+-- Partial, so that the list of all earnings cannot use it and sort afterwards.
+DROP INDEX earnings_balance_idx;
+CREATE INDEX earnings_balance_idx ON earnings (user_id) WHERE status IN ('held', 'available') AND user_id IS NOT NULL;
+
+DROP INDEX orders_parties_idx;
+CREATE INDEX orders_parties_idx ON orders (buyer_id, seller_id) WHERE seller_id IS NOT NULL;
+
+CREATE INDEX event_invites_request_idx ON event_invites (request_id) WHERE request_id IS NOT NULL;

@@ -59,3 +59,8 @@ export const fetchPage = async (ctx, paging, query, select) => {
   const rows = await ctx.db.rows(sql`${select} AND ${paging.after(query)} ${paging.orderAndLimit(query)}`);
   return paging.page(rows, query);
 };
+
+/** Whether `select` has more than `rowCount` rows. It reads at most one more. */
+export const hasMoreRows = async (ctx, select, rowCount) => (
+  Boolean(await ctx.db.row(sql`SELECT 1 FROM (${select}) counted OFFSET ${rowCount} LIMIT 1`))
+);

@@ -17,7 +17,7 @@ export default async function withdrawGolferFromAcademy(tx, userId, status) {
   }
 
   const isOpen = sql`b.user_id = ${userId} AND b.stage = 'open'`;
-  for (const session of await lockBookedSessions(tx, isOpen)) {
+  for (const session of await lockBookedSessions(tx, sql`b.user_id = ${userId}`)) {
     for (const booking of await findBookings(tx, session, isOpen)) {
       if (status === 'suspended') {
         await withdrawBooking(tx, session, booking, { reason: 'Your account was suspended.', refund: booking.isCharged });

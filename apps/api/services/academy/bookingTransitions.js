@@ -7,12 +7,15 @@ import { formatSessionName, formatTimeAndVenue, toHoldSubject } from './sessions
 
 // Every function here requires the row lock of `session`.
 
-/** Returns the bookings `b` of `session`, with payments `p`, that meet `condition`. */
+/**
+ * Returns the bookings `b` of `session`, with payments `p`, that meet `condition`. IS TRUE keeps
+ * the lookup on the session's index, instead of one over a student's whole history.
+ */
 export const findBookings = (tx, session, condition) => tx.db.rows(sql`
   SELECT b.*, coalesce(p.amount_minor, 0) AS total_minor, p.pending_since IS NOT NULL AS payment_pending,
     p.succeeded_at IS NOT NULL AS is_charged
   FROM bookings b LEFT JOIN payments p ON p.id = b.payment_id
-  WHERE b.session_id = ${session.id} AND (${condition})`);
+  WHERE b.session_id = ${session.id} AND (${condition}) IS TRUE`);
 
 const addSeatsTaken = (tx, session, delta) => tx.db.run(sql`
   UPDATE sessions SET seats_taken = seats_taken + ${delta} WHERE id = ${session.id}`);

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import keyset from '../../lib/paging.js';
 import buildEventSearch from '../events/eventSearch.js';
 import fetchFilteredPage from './fetchFilteredPage.js';
-import { fetchSearchPage } from './search.js';
+import { EMPTY_SEARCH, fetchSearchPage } from './search.js';
 
 const paging = keyset('DESC', [['e.created_at', 'createdAt', 'timestamptz'], ['e.id', 'id', 'uuid']]);
 
@@ -13,8 +13,8 @@ export const findEvent = (ctx, id) => ctx.db.row(sql`${select} WHERE e.id = ${id
 
 export const listEvents = (ctx, query) => {
   const scope = query.userId ? sql`e.host_id = ${query.userId}` : sql`TRUE`;
-  const search = buildEventSearch(query.q);
-  if (!search) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  if (!query.q) return fetchFilteredPage(ctx, paging, query, { select, filters: [scope] });
+  const search = buildEventSearch(query.q) ?? EMPTY_SEARCH;
   return fetchSearchPage(ctx, paging, query, {
     select, source: sql`(SELECT * FROM events e WHERE ${scope})`, alias: 'e', ...search,
   });

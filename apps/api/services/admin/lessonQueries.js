@@ -16,7 +16,7 @@ export const findLesson = (ctx, id) => ctx.db.row(sql`${select} WHERE s.id = ${i
 
 const selectInstructorIds = ({ userId, q }) => sql`
   SELECT id FROM users WHERE ${userId ? sql`id = ${userId}` : sql`is_instructor`}
-    AND ${buildNameSearch(q)?.isIndexedMatch ?? sql`TRUE`}`;
+    AND ${q ? buildNameSearch(q).isIndexedMatch : sql`TRUE`}`;
 
 // Arrays and OFFSET 0 start the lookup from the instructors, instead of scanning in sort order.
 const selectInstructorsPage = (query, now) => sql`

@@ -1,13 +1,16 @@
 import sql, { raw } from 'sql-template-tag';
-import { fetchPage } from '../../lib/paging.js';
+import { fetchPage, hasMoreRows } from '../../lib/paging.js';
 import { splitWords } from '../shop/searchTerms.js';
 
 const SCANNED_ROW_COUNT = raw('2000');
 
+/** The search for text that has no letter or digit. */
+export const EMPTY_SEARCH = { isMatch: sql`FALSE`, isIndexedMatch: sql`FALSE` };
+
 /** Like `buildEventSearch`, for users whose name has a word starting with each word of `text`. */
 export const buildNameSearch = (text) => {
   const words = splitWords(text);
-  if (words.length === 0) return null;
+  if (words.length === 0) return EMPTY_SEARCH;
   return {
     isMatch: sql`' ' || search_text LIKE ALL (${words.map((word) => `% ${word}%`)})`,
     isIndexedMatch: sql`to_word_prefixes(search_text) @> ${words}`,
@@ -27,6 +30,8 @@ export const fetchSearchPage = async (ctx, paging, query, {
       SELECT id FROM (${scan}) ${raw(alias)} WHERE ${isMatch} ${paging.orderAndLimit(query)}))`);
 
   const page = await fetchMatches(sql`${selectRows} ${paging.orderBy} LIMIT ${SCANNED_ROW_COUNT}`);
+  if (page.pagination.hasMore) return page;
+  if (query.userId && !await hasMoreRows(ctx, selectRows, SCANNED_ROW_COUNT)) return page;
   // OFFSET 0 selects the search index instead of the sort order's.
-  return page.pagination.hasMore ? page : fetchMatches(sql`${selectRows} AND ${isIndexedMatch} OFFSET 0`);
+  return fetchMatches(sql`${selectRows} AND ${isIndexedMatch} OFFSET 0`);
 };

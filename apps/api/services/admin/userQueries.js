@@ -16,12 +16,11 @@ export const findUser = (ctx, id) => ctx.db.row(sql`${select} WHERE u.id = ${id}
 
 /** `query.q` is a name or an e-mail address. */
 export const listUsers = (ctx, query) => {
-  if (query.q?.includes('@')) {
-    return fetchFilteredPage(ctx, paging, query, { select, filters: [sql`a.email = ${query.q.toLowerCase()}`] });
+  if (query.q && !query.q.includes('@')) {
+    return fetchSearchPage(ctx, paging, query, {
+      select, source: sql`users`, alias: 'u', ...buildNameSearch(query.q),
+    });
   }
-  const search = buildNameSearch(query.q);
-  if (!search) return fetchFilteredPage(ctx, paging, query, { select });
-  return fetchSearchPage(ctx, paging, query, {
-    select, source: sql`users`, alias: 'u', ...search,
-  });
+  const filters = [query.q && sql`a.email = ${query.q.toLowerCase()}`];
+  return fetchFilteredPage(ctx, paging, query, { select, filters });
 };

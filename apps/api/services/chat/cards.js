@@ -5,7 +5,7 @@ import listListingsByIds from '../shop/listings.listByIds.service.js';
 const LOADERS = { event: listEventsByIds, listing: listListingsByIds };
 
 /** Fills `{ type, id }` cards as they stand now, with only what this reader may see. */
-export const fillCards = async (ctx, viewer, cards) => {
+const fillCards = async (ctx, viewer, cards) => {
   const subjects = new Map();
   for (const [type, load] of Object.entries(LOADERS)) {
     const ids = [...new Set(cards.filter((card) => card.type === type).map(({ id }) => id))];

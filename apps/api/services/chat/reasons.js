@@ -22,8 +22,12 @@ const hasPriorInteraction = async (ctx, viewerId, otherId) => {
 const hostsVisibleEvent = async (ctx, viewer, hostId) => {
   const now = ctx.clock.now();
   return Boolean(await ctx.db.row(sql`
-    SELECT 1 FROM events e ${joinGolfer(viewer.id, now)}
-    WHERE e.host_id = ${hostId} AND e.ends_at > ${now} AND ${isEventVisible(viewer.id)} LIMIT 1`));
+    SELECT 1 FROM (
+      SELECT id FROM events WHERE host_id = ${hostId} AND visibility = 'public' AND ends_at > ${now}
+      UNION ALL SELECT event_id FROM user_events WHERE user_id = ${viewer.id} AND host_id = ${hostId} AND ends_at > ${now}
+    ) candidate WHERE (
+      SELECT ${isEventVisible(viewer.id)} FROM events e ${joinGolfer(viewer.id, now)} WHERE e.id = candidate.id
+    ) LIMIT 1`));
 };
 
 /**

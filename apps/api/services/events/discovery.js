@@ -1,5 +1,6 @@
 import sql, { empty, raw } from 'sql-template-tag';
 import { after, before, DAY } from '@teeward/rules/time';
+import { hasMoreRows } from '../../lib/paging.js';
 import { getHomePoint } from '../people/golfers.js';
 import getGridCells from '../places/gridCells.js';
 import { isWithinRadius, selectNearbyRows } from '../places/nearby.js';
@@ -25,6 +26,7 @@ const selectFilteredEvents = (viewer, query, now) => sql`
     ${query.to ? sql`AND e.venue_date <= ${query.to} AND e.starts_at < ${after(query.to, 2 * DAY)}` : empty}
     ${query.type ? sql`AND e.type = ${query.type}` : empty}
     ${query.sameGenderOnly ? sql`AND e.gender_limit = ${viewer.gender}` : empty}
+    ${query.canJoin ? sql`AND e.status = 'open'` : empty}
     ${query.free ? sql`AND e.price_minor = 0` : empty}`;
 
 // The left operand is the second column of events_search_idx.
@@ -58,7 +60,7 @@ export const fetchNearbyEvents = async (ctx, viewer, query, { buildSelect, rowLi
   const rows = await fetchRows(sql`(
     SELECT * FROM (SELECT * FROM ${nearbyEvents} e ${soonestFirst.orderBy} LIMIT ${FIRST_ROW_COUNT}) e WHERE ${search.isMatch})`);
   const isComplete = rows.length === rowLimit
-    || !await ctx.db.row(sql`SELECT 1 FROM ${nearbyEvents} e OFFSET ${FIRST_ROW_COUNT} LIMIT 1`);
+    || !await hasMoreRows(ctx, nearbyEvents, FIRST_ROW_COUNT);
   if (isComplete) return rows;
   // The inner OFFSET 0 selects the trigram index; the outer one sorts before the joins.
   return fetchRows(sql`(

@@ -16,7 +16,7 @@ import { getSearchArea, toStripRelation } from '../places/searchArea.js';
 import getEvent from './events.get.service.js';
 import { isEligible } from './eventSql.js';
 import { formatTimeAndVenue } from './eventText.js';
-import { HOST_OR_GOING_STATES, mayEndAfter } from './ownEvents.js';
+import { HOST_OR_GOING_STATES, isUnfinishedAt } from './ownEvents.js';
 import { notifyAboutEvent } from './recipients.js';
 import { lockForAction } from './viewerEvents.js';
 
@@ -34,8 +34,12 @@ const selectRankedGolfers = (event, host) => {
   return sql`
     SELECT u.id, u.status, ${scoreSql(host)} AS score FROM events e
     CROSS JOIN ${toStripRelation(area)}
-    JOIN users u ON u.home_band = strip.band AND u.home_lng BETWEEN strip.west AND strip.east
-    WHERE e.id = ${event.id} AND 'nearby' <> ALL (u.muted_kinds)
+    CROSS JOIN LATERAL (
+      SELECT * FROM users
+      WHERE home_band = strip.band AND home_lng BETWEEN strip.west AND strip.east AND 'nearby' <> ALL (muted_kinds)
+      OFFSET 0 -- Keeps each strip a range scan of the index.
+    ) u
+    WHERE e.id = ${event.id}
       AND u.home_x * ${area.x} + u.home_y * ${area.y} + u.home_z * ${area.z} >= u.radius_cosine
       AND u.availability_mask & ${getAvailabilityBit(event)} <> 0
       AND ${isEligible('u')}
@@ -55,10 +59,8 @@ const selectBestMatches = (event, host, now) => sql`
     AND (SELECT ${isUnderDailyLimit(now)} FROM nearby_alerts alerts WHERE user_id = u.id) IS NOT FALSE
     AND NOT EXISTS (
       SELECT FROM user_events own JOIN event_attendees a USING (event_id, user_id)
-      JOIN events other ON other.id = own.event_id
       WHERE own.user_id = u.id AND own.state = ANY(${HOST_OR_GOING_STATES})
-        AND ${mayEndAfter(event.startsAt)} AND own.starts_at < ${event.endsAt}
-        AND a.state = 'going' AND other.ends_at > ${event.startsAt} OFFSET 0)
+        AND ${isUnfinishedAt(event.startsAt)} AND own.starts_at < ${event.endsAt} AND a.state = 'going' OFFSET 0)
   ) IS TRUE
   ORDER BY u.score DESC, u.id LIMIT ${raw(String(NEARBY_ALERTS_PER_EVENT))}`;
 

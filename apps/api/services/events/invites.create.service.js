@@ -22,10 +22,9 @@ const findSentInvites = (tx, inviterId, eventId, { id, toUserIds }) => tx.db.row
 // Ordered by conversation, so that concurrent invites lock conversations in the same order.
 const findInvitees = (tx, inviterId, eventId, toUserIds) => tx.db.rows(sql`
   SELECT invitee.display_name, c.conversation_id, ${INVITE_STATUS} AS invite_status,
-    i.id IS NOT NULL AS is_invited
+    EXISTS (SELECT FROM event_invites WHERE event_id = e.id AND to_user_id = invitee.id) AS is_invited
   FROM users invitee JOIN events e ON e.id = ${eventId}
   LEFT JOIN connections c ON c.user_id = ${inviterId} AND c.other_id = invitee.id
-  LEFT JOIN event_invites i ON i.event_id = e.id AND i.to_user_id = invitee.id
   WHERE invitee.id = ANY(${toUserIds}) AND ${visibleTo(inviterId, 'invitee')}
   ORDER BY c.conversation_id`);
 

@@ -12,9 +12,11 @@ const latestFirst = keyset('DESC', SORT_COLUMNS);
 
 export const HOST_OR_GOING_STATES = ['hosting', 'going'];
 
-/** A range of `user_events` rows `own` with every uncancelled event that ends after `instant`. */
-export const mayEndAfter = (instant) => sql`
-  NOT own.is_cancelled AND own.starts_at > ${before(instant, MAX_DURATION)}`;
+// Ranges of user_events_list_idx, which requires a condition on `starts_at`. The row is `own`.
+const IS_CANCELLED = sql`own.is_cancelled AND own.starts_at IS NOT NULL`;
+const hasEndedBy = (instant) => sql`NOT own.is_cancelled AND own.ends_at <= ${instant} AND own.starts_at < ${instant}`;
+export const isUnfinishedAt = (instant) => sql`
+  NOT own.is_cancelled AND own.ends_at > ${instant} AND own.starts_at > ${before(instant, MAX_DURATION)}`;
 
 /**
  * Returns a page of summary rows for the events that meet `filter` and in which the viewer has one
@@ -25,9 +27,7 @@ export const fetchOwnEventPage = async (ctx, viewerId, query, {
 }) => {
   const now = ctx.clock.now();
   const order = isPast ? latestFirst : soonestFirst;
-  const periods = isPast
-    ? [sql`own.is_cancelled`, sql`NOT own.is_cancelled AND own.starts_at < ${now}`]
-    : [mayEndAfter(now)];
+  const periods = isPast ? [IS_CANCELLED, hasEndedBy(now)] : [isUnfinishedAt(now)];
   const ranges = states.flatMap((state) => periods.map((period) => sql`
     SELECT starts_at, event_id FROM user_events own
     WHERE user_id = ${viewerId} AND state = ${state} AND ${period} AND ${order.after(query)}`));
@@ -36,8 +36,7 @@ export const fetchOwnEventPage = async (ctx, viewerId, query, {
     CROSS JOIN LATERAL (SELECT * FROM events WHERE id = own.event_id OFFSET 0)`;
   const rows = await ctx.db.rows(sql`
     ${selectSummaries(viewerId, now, { source, extraColumns })}
-      AND ${MY_STATE} = ANY(${states})
-      AND (e.ends_at <= ${now} OR e.cancelled_at IS NOT NULL) = ${isPast} AND ${filter}
+      AND ${MY_STATE} = ANY(${states}) AND ${filter}
     ${order.orderAndLimit(query)}`);
   return order.page(rows, query);
 };

@@ -12,16 +12,23 @@ import { notifyAboutEvent } from './recipients.js';
 import { deleteAttendee, holdSeat, publishSeats } from './seats.js';
 import { lockViewerEvents } from './viewerEvents.js';
 
-const findEventWithQueue = (tx, eventId, now) => tx.db.row(sql`
+const findUpcomingEvent = (tx, eventId, now) => tx.db.row(sql`
   SELECT e.id, e.title, e.venue_name, e.starts_at, e.time_zone, e.capacity,
-    ${GOING_COUNT} AS going_count, ${countHeldSeats(now)} AS held_count, ARRAY(
-    SELECT u.id FROM event_attendees a JOIN users u ON u.id = a.user_id
-    WHERE a.event_id = e.id AND a.state = 'waitlisted'
-      AND ${isEligible('u')} AND ${visibleTo(sql`e.host_id`, 'u')}
-      AND NOT EXISTS (SELECT FROM holds WHERE subject_id = e.id AND user_id = u.id AND expires_at > ${now})
-    ORDER BY a.position
-  ) AS queued_ids
+    ${GOING_COUNT} AS going_count, ${countHeldSeats(now)} AS held_count
   FROM events e WHERE e.id = ${eventId} AND e.cancelled_at IS NULL AND e.starts_at > ${now}`);
+
+/** Returns the first `limit` golfers on the waitlist who could take a seat, or all of them. */
+const listQueuedIds = async (tx, eventId, now, limit = null) => {
+  const { queuedIds } = await tx.db.row(sql`
+    SELECT ARRAY(
+      SELECT u.id FROM event_attendees a JOIN users u ON u.id = a.user_id
+      WHERE a.event_id = e.id AND a.state = 'waitlisted'
+        AND ${isEligible('u')} AND ${visibleTo(sql`e.host_id`, 'u')}
+        AND NOT EXISTS (SELECT FROM holds WHERE subject_id = e.id AND user_id = u.id AND expires_at > ${now})
+      ORDER BY a.position LIMIT ${limit}
+    ) AS queued_ids FROM events e WHERE e.id = ${eventId}`);
+  return queuedIds;
+};
 
 const offerSeat = async (tx, event, userId) => {
   // The hold replaces the waitlist entry, so an expired offer leaves nothing behind.
@@ -36,17 +43,17 @@ const offerSeat = async (tx, event, userId) => {
 /** Offers free seats to the waitlist. Call it under the event's lock, before `publishSeats`. */
 export const offerFreeSeats = async (tx, eventId) => {
   const now = tx.clock.now();
-  const event = await findEventWithQueue(tx, eventId, now);
+  const event = await findUpcomingEvent(tx, eventId, now);
   if (!event || getSpotsLeft(event) === 0) return;
 
   if (event.startsAt - now <= WAITLIST_OPEN_CALL) {
-    await notifyAboutEvent(tx, event, event.queuedIds, {
+    await notifyAboutEvent(tx, event, await listQueuedIds(tx, eventId, now), {
       title: `A seat opened in ${event.title}`,
       body: `${formatTimeAndVenue(event)}. The first to join has it.`,
     });
     return;
   }
-  for (const userId of event.queuedIds.slice(0, getSpotsLeft(event))) {
+  for (const userId of await listQueuedIds(tx, eventId, now, getSpotsLeft(event))) {
     await offerSeat(tx, event, userId);
   }
 };

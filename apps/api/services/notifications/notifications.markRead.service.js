@@ -5,5 +5,5 @@ export default function markRead(ctx, viewer, { upToId }) {
   return ctx.db.run(sql`
     UPDATE notifications SET read_at = ${ctx.clock.now()}
     WHERE user_id = ${viewer.id} AND read_at IS NULL
-      AND position <= (SELECT position FROM notifications WHERE id = ${upToId} AND user_id = ${viewer.id})`);
+      AND position <= (SELECT CASE WHEN user_id = ${viewer.id} THEN position END FROM notifications WHERE id = ${upToId})`);
 }

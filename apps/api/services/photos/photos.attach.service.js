@@ -8,9 +8,10 @@ import { invalidField } from '../../lib/errors.js';
  */
 export default async function attachPhotos(tx, subject, { ownerId, urls, field = 'photos' }) {
   const ids = [...new Set(urls.map(photoIdOf))];
+  // IS TRUE keeps the lookup on the primary key, instead of the index of all the owner's photos.
   const owned = await tx.db.rows(sql`
     WITH owned AS (
-      SELECT id FROM photos WHERE id = ANY(${ids}) AND owner_id = ${ownerId} FOR KEY SHARE
+      SELECT id FROM photos WHERE id = ANY(${ids}) AND (owner_id = ${ownerId}) IS TRUE FOR KEY SHARE
     ), dropped AS (
       DELETE FROM photo_uses
       WHERE subject_id = ${subject.id} AND subject_type = ${subject.type} AND photo_id <> ALL(${ids})

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { after } from '@teeward/rules/time';
+import { isOpenDisputeOf } from './orderEffects.js';
 import { applyTransition, requireTransition } from './orderTransitions.js';
 import runOrderAction from './runOrderAction.js';
 
@@ -9,7 +10,7 @@ export default function withdrawDispute(ctx, viewer, orderId) {
     const step = { action: 'withdrawDispute', actor };
     requireTransition(tx, order, step);
     const { openedAt, pausedDueAt, pausedRemindAt } = await tx.db.row(sql`
-      SELECT * FROM disputes WHERE order_id = ${orderId} AND outcome IS NULL`);
+      SELECT * FROM disputes WHERE ${isOpenDisputeOf(orderId)}`);
     const pausedMs = tx.clock.now() - openedAt;
     const columns = {
       awaitsReply: false,

@@ -30,10 +30,13 @@ const STATUS_EFFECTS = {
   },
 };
 
+/** Tests `outcome`, because `closed_at IS NULL` would let the planner scan all open disputes. */
+export const isOpenDisputeOf = (orderId) => sql`order_id = ${orderId} AND outcome IS NULL`;
+
 const closeDispute = (tx, order, { action, actor, note }) => tx.db.run(sql`
   UPDATE disputes SET closed_at = ${tx.clock.now()}, note = ${actor === 'admin' ? note : null},
     outcome = ${action === 'withdrawDispute' ? 'withdrawn' : order.status}
-  WHERE order_id = ${order.id} AND outcome IS NULL`);
+  WHERE ${isOpenDisputeOf(order.id)}`);
 
 /** @param {object} order the row after it left the status `step.from` */
 export const applyStatusEffects = async (tx, order, step) => {

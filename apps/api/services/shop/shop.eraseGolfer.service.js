@@ -24,8 +24,10 @@ export default async function eraseGolferFromShop(tx, userId) {
   await tx.db.run(sql`
     UPDATE listings SET status = 'removed' WHERE seller_id = ${userId} AND status IN ('draft', 'active', 'sold_out')`);
   await tx.db.run(sql`DELETE FROM addresses WHERE user_id = ${userId}`);
+  const isListedPurchase = sql`buyer_id = ${userId} AND NOT was_replaced`;
   // An open purchase that finishes concurrently then waits, and erases its own address.
   await tx.db.run(sql`
-    SELECT FROM orders WHERE buyer_id = ${userId} AND buyer_urgency > ${URGENCY.finished} FOR NO KEY UPDATE`);
-  await eraseOrderAddresses(tx, sql`buyer_id = ${userId} AND buyer_urgency = ${URGENCY.finished}`);
+    SELECT FROM orders WHERE ${isListedPurchase} AND buyer_urgency > ${URGENCY.finished} FOR NO KEY UPDATE`);
+  await eraseOrderAddresses(tx, sql`${isListedPurchase} AND buyer_urgency = ${URGENCY.finished}`);
+  await eraseOrderAddresses(tx, sql`buyer_id = ${userId} AND status = 'cancelled' AND was_replaced`);
 }

@@ -25,6 +25,15 @@ describe('listings', () => {
     expect(page.match(/listings\/[\w-]+/g)).toEqual([`listings/${listing.id}`]);
   });
 
+  it("should list a suspended seller's listing only under that seller", async () => {
+    const { seller, listing } = await createMarket(api);
+
+    await admin.submitForm(`/users/${seller.id}/suspend`, FORM);
+
+    expect(await admin.getPage('/listings')).not.toContain(listing.id);
+    expect(await admin.getPage('/listings', { userId: seller.id })).toContain(listing.id);
+  });
+
   it('should hide a removed listing from buyers', async () => {
     const { buyer, listing } = await createMarket(api);
 
@@ -50,6 +59,12 @@ describe('events and lessons', () => {
     const page = await admin.getPage('/events', { q: 'senor' });
 
     expect(page.match(/events\/[\w-]+\/remove/g)).toEqual([`events/${event.id}/remove`]);
+  });
+
+  it.each(['/events', '/lessons', '/users'])('should find nothing in %s for a search without letters or digits', async (path) => {
+    await Promise.all([createEvent(), createLesson(api)]);
+
+    expect(await admin.getPage(path, { q: '$$$' })).not.toMatch(/users\/[\w-]+/);
   });
 
   it('should hide a removed event', async () => {

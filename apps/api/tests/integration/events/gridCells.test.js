@@ -45,4 +45,12 @@ describe('grid cells', () => {
 
     expect(body.events.map(({ id }) => id)).toEqual(expectedIds);
   });
+
+  it('should find an event across the pole', async () => {
+    const event = await createEvent({ lat: 89.95, lng: 170 });
+
+    const { body } = await (await api.golfer()).get('/events', { lat: 89.95, lng: -10 }).expect(200);
+
+    expect(body.events.map(({ id }) => id)).toEqual([event.id]);
+  });
 });

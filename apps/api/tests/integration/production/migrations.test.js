@@ -60,6 +60,18 @@ const createRecords = async () => {
   await createPayoutBatch(api.ctx);
 };
 
+// A charge whose purchase was refused had a void entry then.
+const insertRefusedCharge = (db) => db.run(sql`
+  WITH payment AS (
+    INSERT INTO payments (purpose, subject_id, payer_id, payee_id, description, amount_minor, fee_minor, currency,
+      status, succeeded_at, refusal_code, refund_owed_at, created_at)
+    SELECT purpose, gen_random_uuid(), payer_id, payee_id, description, amount_minor, fee_minor, currency,
+      'succeeded', created_at, 'unavailable', created_at, created_at
+    FROM payments LIMIT 1 RETURNING *
+  )
+  INSERT INTO earnings (payment_id, user_id, gross_minor, fee_minor, currency, status, created_at)
+  SELECT id, payee_id, amount_minor, fee_minor, currency, 'void', created_at FROM payment`);
+
 describe('a database with records from migration 014', () => {
   let upgradedDb;
 
@@ -72,6 +84,7 @@ describe('a database with records from migration 014', () => {
     });
     upgradedDb = createDb(createPool(databaseUrl, 1, api.ctx.log));
     for (const table of SOURCE_TABLES) await copyTable(upgradedDb, table);
+    await insertRefusedCharge(upgradedDb);
     await migrate(databaseUrl, api.ctx.log);
 
     return () => upgradedDb.connection.end().then(() => dropDatabase(databaseUrl));

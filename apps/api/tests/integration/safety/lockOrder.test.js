@@ -4,9 +4,10 @@ import { inTransaction } from '../../../lib/transaction.js';
 import { lockEvent } from '../../../services/events/viewerEvents.js';
 import eraseAccount from '../../../services/safety/account.erase.service.js';
 import suspendAccount from '../../../services/safety/account.suspend.service.js';
+import { lockSellerListings } from '../../../services/shop/locks.js';
 import createEventHelpers from '../../support/events.js';
 import { waitForLockWaiters } from '../../support/races.js';
-import { createMarket } from '../../support/shop.js';
+import { createMarket, createSale } from '../../support/shop.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
@@ -27,5 +28,18 @@ describe.each([['deletion', eraseAccount], ['suspension', suspendAccount]])('%s'
     await closing;
 
     expect(unlockedListings).toEqual([{ id: listing.id }]);
+  });
+});
+
+describe("locking a seller's listings", () => {
+  it.each([['paid', true], ['delivered', false]])('should, for one sold out to a %s order, lock it: %s', async (status, isLocked) => {
+    const { seller, listing } = await createSale(api, status, { quantity: 1 });
+
+    const unlockedListing = await inTransaction(api.ctx, async (tx) => {
+      await lockSellerListings(tx, seller.id);
+      return api.db.row(sql`SELECT id FROM listings WHERE id = ${listing.id} FOR UPDATE SKIP LOCKED`);
+    });
+
+    expect(unlockedListing === null).toBe(isLocked);
   });
 });

@@ -8,7 +8,7 @@ import applyBlockToShop from '../../../services/shop/shop.applyBlock.service.js'
 import eraseGolferFromShop from '../../../services/shop/shop.eraseGolfer.service.js';
 import withdrawGolferFromShop from '../../../services/shop/shop.withdrawGolfer.service.js';
 import {
-  createSale, getListing, getOrder, ORDER_REQUESTS,
+  createSale, getListing, getOrder, ORDER_REQUESTS, placeOrder,
 } from '../../support/shop.js';
 import useTestApi from '../../support/testApi.js';
 
@@ -93,6 +93,15 @@ describe('an account deletion', () => {
 
     expect((await buyer.get('/addresses')).body.addresses).toEqual([]);
     expect((await getOrder(seller, order)).shipLine1).toBeNull();
+  });
+
+  it("should erase a replaced order's address", async () => {
+    const { buyer, listing, order } = await createSale(api, 'pending_payment');
+    await placeOrder(buyer, listing, { shipLine1: '9 Bunker Rd' });
+
+    await runService(eraseGolferFromShop, buyer);
+
+    expect(await api.db.row(sql`SELECT ship_line1 FROM orders WHERE id = ${order.id}`)).toEqual({ shipLine1: null });
   });
 
   it("should keep an open order's address until the order is finished", async () => {

@@ -1,25 +1,18 @@
-import sql from 'sql-template-tag';
 import {
   beforeAll, describe, expect, it,
 } from 'vitest';
 import { listListings } from '../../../services/admin/listingQueries.js';
-import { createListing } from '../../support/shop.js';
+import insertNumberedListings from '../../support/numberedListings.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
 const ROW_COUNT = 30_000;
 let viewer;
 
-// Listing n is titled n, costs n, and has the word "every<k>" for each k that divides n.
+// Listing n costs n.
 beforeAll(async () => {
   viewer = await api.golfer();
-  const template = await createListing(await api.golfer({ payout: true }), { priceMinor: 99_999 });
-  await api.db.run(sql`
-    INSERT INTO listings (id, seller_id, price_minor, shipping_minor, quantity, highest_quantity, created_at, status,
-      title, category, condition, currency, photos, ships_to, search_terms)
-    SELECT gen_random_uuid(), seller_id, n, 0, 1, 1, created_at, status, n, category, condition, currency, photos, ships_to,
-      array_to_tsvector(ARRAY(SELECT 'every' || k FROM unnest(ARRAY[10, 250, 5000]) k WHERE n % k = 0))
-    FROM listings, generate_series(1, ${ROW_COUNT}) n WHERE id = ${template.id} ORDER BY n`);
+  await insertNumberedListings(api, Array.from({ length: ROW_COUNT }, (_, index) => index + 1));
 });
 
 const fetchPrices = async (query, pageCount) => {

@@ -1,17 +1,15 @@
 import Chance from 'chance';
 import fc from 'fast-check';
-import sql from 'sql-template-tag';
 import {
   beforeAll, describe, expect, it,
 } from 'vitest';
-import { createListing } from '../../support/shop.js';
+import insertNumberedListings from '../../support/numberedListings.js';
 import useTestApi from '../../support/testApi.js';
 
 const api = useTestApi();
 const MAX_PRICE = 5000;
 const COMPARED_ROW_COUNT = 120;
 
-// Listing `number` is created after the smaller ones, and has the word "every<k>" if k divides it.
 const chance = new Chance('prices');
 const LISTINGS = Array.from({ length: 30_000 }, (_, index) => ({
   number: index + 1, price: chance.integer({ min: 1, max: MAX_PRICE }),
@@ -27,14 +25,7 @@ let viewer;
 
 beforeAll(async () => {
   viewer = await api.golfer();
-  const template = await createListing(await api.golfer({ payout: true }), { priceMinor: 99_999 });
-  await api.db.run(sql`
-    INSERT INTO listings (id, seller_id, price_minor, shipping_minor, quantity, highest_quantity, created_at, status,
-      title, category, condition, currency, photos, ships_to, search_terms)
-    SELECT gen_random_uuid(), seller_id, price, 0, 1, 1, created_at, status, number, category, condition, currency, photos, ships_to,
-      array_to_tsvector(ARRAY(SELECT 'every' || k FROM unnest(ARRAY[10, 250, 5000]) k WHERE number % k = 0))
-    FROM listings, json_to_recordset(${JSON.stringify(LISTINGS)}) AS generated (number integer, price integer)
-    WHERE id = ${template.id} ORDER BY number`);
+  await insertNumberedListings(api, LISTINGS.map(({ price }) => price));
 });
 
 const fetchNumbers = async (query) => {

@@ -12,6 +12,8 @@ export const foldText = (text) => text
   .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
   .trim();
 
+export const splitFoldedWords = (text) => foldText(text ?? '').split(' ').filter(Boolean);
+
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 export const listOf = (words) => (

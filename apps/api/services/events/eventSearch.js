@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { foldText } from '@teeward/rules/text';
+import { splitFoldedWords } from '@teeward/rules/text';
 
 const TRIGRAM_LENGTH = 3;
 
@@ -16,7 +16,7 @@ const toTrigramTerms = (word) => {
  * `text`, or null if it has none. `isMatch` is cheaper per row; `isIndexedMatch` uses the index.
  */
 export default function buildEventSearch(text) {
-  const words = foldText(text ?? '').split(' ').filter(Boolean);
+  const words = splitFoldedWords(text);
   if (words.length === 0) return null;
   const isMatch = sql`search_text LIKE ALL (${words.map((word) => `%${word}%`)})`;
   const trigramQuery = words.flatMap(toTrigramTerms).join(' & ');

@@ -3,13 +3,13 @@ import {
   CATEGORIES, CLUB_TYPES, FLEXES, HANDS,
 } from '@teeward/rules/shop/labels';
 import { MAX_SEARCH_WORD_LENGTH } from '@teeward/rules/shop/limits';
-import { foldText } from '@teeward/rules/text';
+import { splitFoldedWords } from '@teeward/rules/text';
 
 const FILTER_FIELDS = ['category', 'condition', 'clubType', 'hand', 'flex'];
 const HAND_ALIASES = { left: 'lh lefty', right: 'rh' };
 
 /** Truncates each word, because PostgreSQL rejects a search term of more than 2 KB. */
-export const splitWords = (text) => foldText(text ?? '').split(' ').filter(Boolean)
+export const splitWords = (text) => splitFoldedWords(text)
   .map((word) => [...word].slice(0, MAX_SEARCH_WORD_LENGTH).join(''));
 
 /** Concatenates neighbours, so that "Pro V1" and "prov1" match each other. */

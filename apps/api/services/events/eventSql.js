@@ -47,11 +47,13 @@ export const isEligible = (alias) => {
     AND (e.handicap_max IS NULL OR e.handicap_max >= ${handicap}))`);
 };
 
+// One index range per state, because `state IN (…)` also reads the golfers who left.
+const selectAttendees = (state) => sql`SELECT user_id, state FROM event_attendees WHERE event_id = e.id AND state = ${state}`;
+
 /** Rows of `(user_id, state)` for everyone with a seat, a live hold, a request or a queue entry. */
 export const selectParticipants = (now) => sql`
   SELECT DISTINCT ON (user_id) user_id, state FROM (
     SELECT user_id, 'held' AS state FROM holds
     WHERE subject_id = e.id AND subject_type = 'event' AND expires_at > ${now}
-    UNION ALL SELECT user_id, state FROM event_attendees
-    WHERE event_id = e.id AND state IN ('going', 'requested', 'waitlisted')
+    UNION ALL ${selectAttendees('going')} UNION ALL ${selectAttendees('requested')} UNION ALL ${selectAttendees('waitlisted')}
   ) participant ORDER BY user_id, state = 'held' DESC`;

@@ -31,7 +31,8 @@ export const fetchSearchPage = async (ctx, paging, query, {
 
   const page = await fetchMatches(sql`${selectRows} ${paging.orderBy} LIMIT ${SCANNED_ROW_COUNT}`);
   if (page.pagination.hasMore) return page;
-  if (!await hasMoreRows(ctx, selectRows, SCANNED_ROW_COUNT)) return page;
+  // One user's rows usually fit the first scan. For a whole table, checking would double its cost.
+  if (query.userId && !await hasMoreRows(ctx, selectRows, SCANNED_ROW_COUNT)) return page;
   // OFFSET 0 selects the search index instead of the sort order's.
   return fetchMatches(sql`${selectRows} AND ${isIndexedMatch} OFFSET 0`);
 };
